@@ -3,7 +3,7 @@ CREATE TABLE users (
     id                   uuid PRIMARY KEY,
     email                text NOT NULL UNIQUE,
     display_name         text,
-    photo_id             uuid UNIQUE,
+    photo_id             uuid,
     pin_hash             text,
     pin_salt             text,
     pin_attempt_count    integer NOT NULL DEFAULT 0,
@@ -12,6 +12,7 @@ CREATE TABLE users (
     locations_removed_at timestamptz,
     created_at           timestamptz NOT NULL
 );
+CREATE INDEX ON users (photo_id) WHERE photo_id IS NOT NULL;
 
 CREATE TABLE photos (
     user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,

@@ -1,0 +1,40 @@
+// Package push delivers notifications to phones through a self-hosted relay.
+package push
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"porchlight/server/api"
+	"porchlight/server/internal/model"
+)
+
+// Gateway is the server's interface to push delivery. It names no vendor.
+type Gateway interface {
+	// Register stores the push token of the caller's phone.
+	Register(ctx context.Context, caller model.Caller, registration api.PushRegistration) error
+	// Send delivers message to userID's registered phones. After an error it may be called again.
+	Send(ctx context.Context, userID uuid.UUID, message Message) error
+}
+
+// Message is one notification. Type selects its Android channel, sound and urgency. Title and Body
+// never hold coordinates, and both are empty for a data-only wake-up.
+type Message struct {
+	Type  api.PushType `json:"type"`
+	ID    uuid.UUID    `json:"id"`
+	Title string       `json:"title,omitempty"`
+	Body  string       `json:"body,omitempty"`
+	// ExpiresAt is the time after which delivery is no longer attempted.
+	ExpiresAt time.Time `json:"expiresAt"`
+	// SessionID, if set, restricts delivery to that phone.
+	SessionID *uuid.UUID `json:"sessionId,omitempty"`
+	// ExcludedSessionID, if set, skips that phone.
+	ExcludedSessionID *uuid.UUID `json:"excludedSessionId,omitempty"`
+}
+
+// IsSOS reports whether the message is delivered as an alarm, ahead of all others.
+func (m Message) IsSOS() bool {
+	return m.Type == api.PushTypeSOSStart || m.Type == api.PushTypeSOSTest
+}
