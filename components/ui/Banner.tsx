@@ -1,0 +1,94 @@
+import { Pressable, View } from 'react-native';
+import { tones, type Tone } from '@/styles/theme';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToneView } from './ToneView';
+import { useAnnouncement } from './useAnnouncement';
+
+// Banners are pinned, so unlimited scaling would push the screen's content out of view.
+const FONT_SCALE_LIMIT = 1.5;
+const CONTENT_CLASS_NAME = 'min-h-touch flex-1 flex-row items-center gap-3 px-4 py-2.5';
+
+type BannerProps = {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** What a screen reader speaks. Pass a constant if `title` contains a running timer. */
+  announcement?: string;
+  onPress?: () => void;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+};
+
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  announcement = title,
+  onPress,
+  action,
+  onDismiss,
+}: BannerProps) {
+  useAnnouncement(announcement);
+  const color = tones[tone].content;
+  const textProps = { color, maxFontSizeMultiplier: FONT_SCALE_LIMIT };
+  const hasTrailingControl = Boolean(action ?? onDismiss);
+  const contentClassName = `${CONTENT_CLASS_NAME} ${hasTrailingControl ? 'pr-0' : ''}`;
+  const content = (
+    <>
+      <Icon name={icon} size={22} color={color} />
+      <View className="flex-1">
+        <Text variant="calloutStrong" {...textProps}>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="callout" {...textProps}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {onPress && !hasTrailingControl && <Icon name="chevron-forward" size={18} color={color} />}
+    </>
+  );
+
+  return (
+    <ToneView tone={tone} className="flex-row items-center rounded-card">
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={onPress}
+          className={`${contentClassName} active:opacity-70`}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View accessible className={contentClassName}>
+          {content}
+        </View>
+      )}
+      {action && (
+        <Pressable
+          role="button"
+          onPress={action.onPress}
+          className={`min-h-touch min-w-touch max-w-[40%] justify-center pl-3 active:opacity-70 ${onDismiss ? '' : 'pr-4'}`}
+        >
+          <Text variant="calloutStrong" className="text-center underline" {...textProps}>
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          variant="plain"
+          color={color}
+          onPress={onDismiss}
+        />
+      )}
+    </ToneView>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { CodeCells } from './CodeCells';
+import { FieldError } from './FieldError';
+import { getFieldBorderClassName } from './TextField';
+
+type CodeInputProps = Omit<TextInputProps, 'value' | 'onChangeText' | 'maxLength'> & {
+  label: string;
+  length: number;
+  value: string;
+  /** Receives the raw text, which can be a whole pasted message. The caller normalizes it. */
+  onChangeText: (text: string) => void;
+  errorMessage?: string | null;
+};
+
+export function CodeInput({ label, length, value, errorMessage, ...inputProps }: CodeInputProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = Math.min(value.length, length - 1);
+
+  return (
+    <View className="gap-2">
+      <View>
+        <CodeCells
+          code={value}
+          length={length}
+          getCellClassName={(index) =>
+            `border-[1.5px] bg-surface ${getFieldBorderClassName(Boolean(errorMessage), isFocused && index === activeIndex)}`
+          }
+        />
+        {/* One input covers the cells, so that paste and autofill work. iOS ignores touches below 0.01 opacity. */}
+        <TextInput
+          aria-label={label}
+          value={value}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          autoCorrect={false}
+          caretHidden
+          className="absolute inset-0 text-transparent opacity-[0.02] outline-none"
+          {...inputProps}
+        />
+      </View>
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}

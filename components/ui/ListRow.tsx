@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Tone } from '@/styles/theme';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 py-2.5';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Takes the position of the icon tile, for example an avatar. */
+  leading?: ReactNode;
+  value?: string;
+  /** Must not be a control if the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  'aria-label'?: string;
+};
+
+/** Has no horizontal padding; `ListCard` or the enclosing list provides it. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined && !trailing,
+  isDestructive = false,
+  'aria-label': label,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
+      <View className="flex-1">
+        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="callout" color="muted" className="max-w-[40%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
+    </>
+  );
+
+  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className={`${ROW_CLASS_NAME} active:opacity-60`}
+    >
+      {content}
+    </Pressable>
+  );
+}

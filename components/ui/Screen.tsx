@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StatusBanners } from '@/components/banners/StatusBanners';
+import { sizes } from '@/styles/theme';
+import { StackHeader, TabHeader } from './ScreenHeader';
+import { useBottomInset } from './useBottomInset';
+
+const CONTENT_GAP = 12;
+
+/** Returns the `contentContainerStyle` for the list of a `Screen` that is not scrollable itself. */
+export function useScreenContentStyle(variant: ScreenVariant) {
+  const tabBarHeight = variant === 'tab' ? sizes.bar : 0;
+  return {
+    flexGrow: 1,
+    gap: CONTENT_GAP,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: useBottomInset() + tabBarHeight + CONTENT_GAP,
+  };
+}
+
+/** `stack` has a back button, `tab` a large title and room for the tab bar, `bare` no header. */
+type ScreenVariant = 'stack' | 'tab' | 'bare';
+
+type ScreenProps = {
+  variant?: ScreenVariant;
+  title?: string;
+  headerTrailing?: ReactNode;
+  /** Pinned to the bottom, and above the keyboard while that is open. */
+  footer?: ReactNode;
+  /** Pass false if `children` is a list that scrolls itself; see `useScreenContentStyle`. */
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+export function Screen({
+  variant = 'stack',
+  title,
+  headerTrailing,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps) {
+  const { top: topInset } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const contentStyle = useScreenContentStyle(variant);
+
+  return (
+    <View role="main" className="flex-1 bg-background" style={{ paddingTop: topInset }}>
+      {variant === 'tab' && <TabHeader title={title} trailing={headerTrailing} />}
+      {variant === 'stack' && <StackHeader title={title} trailing={headerTrailing} />}
+      {variant === 'bare' && <View className="h-2" />}
+      <StatusBanners />
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, so the footer does not need it then.
+        keyboardVerticalOffset={CONTENT_GAP - bottomInset}
+        style={{ flex: 1 }}
+      >
+        {isScrollable ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[contentStyle, footer ? { paddingBottom: CONTENT_GAP } : null]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer ? (
+          <View className="gap-2.5 px-gutter pt-2" style={{ paddingBottom: bottomInset }}>
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+type HeaderProps = { title?: string; trailing?: ReactNode };
+
+export function BackButton({ variant }: { variant?: 'surface' | 'floating' }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-back"
+      label="Back"
+      variant={variant}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+export function TabHeader({ title, trailing }: HeaderProps) {
+  return (
+    <View className="min-h-[60px] flex-row flex-wrap items-center justify-between gap-x-2 px-gutter py-2">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        {title}
+      </Text>
+      <View className="flex-row items-center gap-2">{trailing}</View>
+    </View>
+  );
+}
+
+export function StackHeader({ title, trailing }: HeaderProps) {
+  return (
+    <View className="flex-row items-center gap-3 px-gutter py-2">
+      <BackButton />
+      <View className="flex-1">
+        {title ? (
+          <Text
+            role="heading"
+            variant="cardTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            className="text-center"
+          >
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      <View className="min-w-touch items-end">{trailing}</View>
+    </View>
+  );
+}

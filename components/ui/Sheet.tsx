@@ -1,0 +1,110 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheet,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetHandle } from './SheetHandle';
+import { Text } from './Text';
+import { useBottomInset } from './useBottomInset';
+
+const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 1, overshootClamping: true };
+
+function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+  }));
+  return (
+    <Animated.View style={[style, fadeStyle]}>
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={() => close()}
+        className="flex-1 bg-backdrop"
+      />
+    </Animated.View>
+  );
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View className="rounded-t-sheet bg-surface" style={style} />;
+}
+
+type SheetProps = {
+  isOpen: boolean;
+  /** Called once the sheet has closed, whatever closed it. Must set `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  isTitleCentered?: boolean;
+  children: ReactNode;
+};
+
+/** A modal sheet as tall as its content. It closes when another screen opens over its own. */
+export function Sheet({ isOpen, onClose, title, isTitleCentered, children }: SheetProps) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const isVisible = useIsFocused() && isOpen;
+  const { top: topInset } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+
+  useEffect(() => {
+    if (!isVisible) return;
+    const modal = modalRef.current;
+    isPresentedRef.current = true;
+    modal?.present();
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      modal?.dismiss();
+      return true;
+    });
+    return () => {
+      backSubscription.remove();
+      // Dismissing an already dismissed modal makes the library ignore the next `present`.
+      if (isPresentedRef.current) modal?.dismiss();
+    };
+  }, [isVisible]);
+
+  function handleDismiss() {
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      topInset={topInset}
+      animationConfigs={SPRING_CONFIG}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={() => modalRef.current?.dismiss()}
+          className="gap-3 px-gutter pt-1"
+          style={{ paddingBottom: bottomInset + keyboardHeight }}
+        >
+          <Text role="heading" variant="heading" className={isTitleCentered ? 'text-center' : ''}>
+            {title}
+          </Text>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
