@@ -1,0 +1,75 @@
+import { isAxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
+
+import { SECOND_MS } from '@/utils/time';
+
+import { ApiError } from './apiError';
+import type { Error as ErrorResponse } from './generated';
+import { createClient, type Client } from './generated/client';
+
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+export const SERVER_TIME_HEADER = 'porchlight-server-time';
+
+export type ApiClient = Client;
+
+type ApiClientOptions = {
+  apiUrl: string;
+  /** Replaces the transport of axios. */
+  httpAdapter?: AxiosAdapter;
+  /** Rejects with an `ApiError` if there is no usable token. */
+  getToken(): Promise<string>;
+  isCurrentToken(token: string): boolean;
+  onUnauthorized(): void;
+  onServerTime(serverTimeMs: number): void;
+};
+
+function isErrorResponse(body: unknown): body is ErrorResponse {
+  return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+}
+
+function createRetryableError(message: string): ApiError {
+  return new ApiError('retryable', { message });
+}
+
+/** Creates the `client` that the generated SDK functions take. Requests reject with `ApiError`. */
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const client = createClient({
+    baseURL: options.apiUrl,
+    adapter: options.httpAdapter,
+    auth: options.getToken,
+    timeout: REQUEST_TIMEOUT_MS,
+    throwOnError: true,
+    validateStatus: () => true,
+  });
+
+  function validateResponse(response: AxiosResponse<unknown>) {
+    const { status, data, config } = response;
+    const serverTimeMs = Number(response.headers[SERVER_TIME_HEADER]);
+    if (!serverTimeMs) throw createRetryableError(`HTTP ${status} has no ${SERVER_TIME_HEADER}`);
+    options.onServerTime(serverTimeMs);
+
+    // Keeps a late response from changing the state of the next session or account.
+    const token = config.headers.Authorization?.toString().replace('Bearer ', '');
+    if (token && !options.isCurrentToken(token)) {
+      throw createRetryableError('The session ended during the request');
+    }
+
+    if (status < 300) {
+      // axios returns the raw text of a JSON body that it cannot parse.
+      if (config.responseType === 'json' && typeof data !== 'object') {
+        throw createRetryableError(`HTTP ${status} has a truncated body`);
+      }
+      return response;
+    }
+    if (!isErrorResponse(data)) throw createRetryableError(`HTTP ${status} has no error code`);
+    if (status === 401) {
+      options.onUnauthorized();
+      throw new ApiError('unauthorized', data);
+    }
+    throw new ApiError(status >= 500 ? 'retryable' : 'refused', data);
+  }
+
+  client.instance.interceptors.response.use(validateResponse, (error: unknown) => {
+    throw isAxiosError(error) ? createRetryableError(error.message) : error;
+  });
+  return client;
+}

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+export type QueueEntry<Payload = unknown> = {
+  id: string;
+  type: string;
+  payload: Payload;
+  /** Unix time on the phone's clock. */
+  enqueuedAtMs: number;
+};
+
+type QueueState = {
+  /** The writes that the server has not answered yet, oldest first. */
+  entries: QueueEntry[];
+};
+
+export const useQueueStore = create<QueueState>()(() => ({ entries: [] }));

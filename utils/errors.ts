@@ -1,0 +1,13 @@
+/** A failure whose `message` is written for the user and shown unchanged. */
+export class UserFacingError extends Error {}
+
+/** Logs the error's name and message only: its other fields can hold tokens and coordinates. */
+export function logError(operation: string, error: unknown): void {
+  const description = error instanceof Error ? `${error.name}: ${error.message}` : String(error);
+  console.warn(`${operation} failed: ${description}`);
+}
+
+/** Logs the rejection of a task that no caller awaits. */
+export function runDetached(operation: string, task: Promise<unknown>): void {
+  task.catch((error: unknown) => logError(operation, error));
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+export const DISPLAY_NAME_MAX_LENGTH = 40;
+export const GROUP_NAME_MAX_LENGTH = 50;
+export const PLACE_LABEL_MAX_LENGTH = 40;
+const EMAIL_MAX_LENGTH = 254;
+
+const REMOVED_CHARACTERS = /[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
+const VISIBLE_CHARACTER = /[^\p{Z}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
+
+/** Applies the server's normalization: no control or bidirectional overrides, NFC, trimmed. */
+export function normalizeText(text: string): string {
+  return text.replace(REMOVED_CHARACTERS, '').normalize('NFC').trim();
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .refine((text) => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+function hasVisibleCharacter(text: string): boolean {
+  return VISIBLE_CHARACTER.test(text);
+}
+
+export const displayNameSchema = createTextSchema(DISPLAY_NAME_MAX_LENGTH).refine(
+  hasVisibleCharacter,
+  'Enter your name.',
+);
+
+export const groupNameSchema = createTextSchema(GROUP_NAME_MAX_LENGTH).refine(
+  hasVisibleCharacter,
+  'Enter a name for the group.',
+);
+
+/** A blank or invisible label becomes the empty string. */
+export const placeLabelSchema = createTextSchema(PLACE_LABEL_MAX_LENGTH).overwrite((text) =>
+  hasVisibleCharacter(text) ? text : '',
+);
+
+export const emailSchema = z
+  .string()
+  .overwrite((text) => normalizeText(text).toLowerCase())
+  .min(1, 'Enter your e-mail address.')
+  .max(EMAIL_MAX_LENGTH, 'That e-mail address is too long.')
+  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an address like name@example.com.');
