@@ -14,6 +14,7 @@ CREATE TABLE sos_alerts (
 );
 CREATE UNIQUE INDEX ON sos_alerts (user_id) WHERE state = 'active';
 CREATE INDEX ON sos_alerts (user_id, started_at DESC);
+CREATE INDEX ON sos_alerts USING gin (group_ids);
 CREATE INDEX ON sos_alerts (next_reminder_at) WHERE next_reminder_at IS NOT NULL;
 
 CREATE TABLE sos_points (
@@ -43,5 +44,13 @@ CREATE TABLE sos_resumes (
     PRIMARY KEY (sos_id, hold_id)
 );
 
+-- The receivers who were e-mailed about an alert. They are e-mailed again when it ends.
+CREATE TABLE sos_mail_recipients (
+    sos_id  uuid NOT NULL REFERENCES sos_alerts ON DELETE CASCADE,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    PRIMARY KEY (sos_id, user_id)
+);
+CREATE INDEX ON sos_mail_recipients (user_id);
+
 -- +goose Down
-DROP TABLE sos_resumes, sos_receipts, sos_points, sos_alerts;
+DROP TABLE sos_mail_recipients, sos_resumes, sos_receipts, sos_points, sos_alerts;
