@@ -1,0 +1,25 @@
+import './phone/airplaneMode';
+import { registerRootComponent } from 'expo';
+import { PreviewPage } from './controls/PreviewPage';
+import { startApp } from './phone/startApp';
+import { DEV_PORTS, getLocalUrl } from './stack/ports';
+
+// In a browser, NativeWind takes the colour scheme from a class on the root element.
+const darkModeQuery = matchMedia('(prefers-color-scheme: dark)');
+const applyColorScheme = () =>
+  document.documentElement.classList.toggle('dark', darkModeQuery.matches);
+darkModeQuery.addEventListener('change', applyColorScheme);
+applyColorScheme();
+
+const parameters = new URLSearchParams(location.search);
+const getPortUrl = (name: string, defaultPort: number) =>
+  getLocalUrl(Number(parameters.get(name) ?? defaultPort));
+
+if (parameters.get('view') === 'phone') {
+  startApp({
+    apiUrl: getPortUrl('apiPort', DEV_PORTS.api),
+    pushRelayUrl: getPortUrl('pushRelayPort', DEV_PORTS.pushRelay),
+  });
+} else {
+  registerRootComponent(PreviewPage);
+}

@@ -1,0 +1,84 @@
+import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const START_TIMEOUT_MS = 10 * 60_000;
+const POLL_INTERVAL_MS = 200;
+
+// Without these, the Expo CLI asks its hosted service about the account and package versions.
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+const runningProcesses = new Set<ChildProcess>();
+let isStopping = false;
+
+/** Ends every child process, then this process with `exitCode`. */
+export async function stopAll(exitCode: number): Promise<never> {
+  isStopping = true;
+  await Promise.all(
+    [...runningProcesses].map((child) => {
+      child.kill('SIGTERM');
+      return once(child, 'exit');
+    }),
+  );
+  process.exit(exitCode);
+}
+
+process.on('SIGINT', () => stopAll(0));
+process.on('SIGTERM', () => stopAll(0));
+
+function spawnWithPrefix(name: string, [command, ...args]: Command, env: SpawnOptions['env']) {
+  const child = spawn(command, args, {
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  for (const stream of [child.stdout, child.stderr]) {
+    createInterface(stream).on('line', (line) => line && console.log(`[${name}] ${line}`));
+  }
+  runningProcesses.add(child);
+  child.on('exit', () => runningProcesses.delete(child));
+  return child;
+}
+
+type Command = [string, ...string[]];
+type Environment = Record<string, string>;
+
+/** Starts a long-running process. If it exits, everything else is stopped too. */
+export function startProcess(name: string, command: Command, env: Environment = {}): void {
+  spawnWithPrefix(name, command, env).on('exit', (exitCode) => {
+    if (isStopping) return;
+    console.error(`${name} exited with code ${exitCode}.`);
+    void stopAll(1);
+  });
+}
+
+/** Runs a process to its end, and rejects unless it succeeds. */
+export async function runProcess(name: string, command: Command, env: Environment = {}) {
+  const [exitCode] = await once(spawnWithPrefix(name, command, env), 'exit');
+  if (exitCode !== 0) throw new Error(`${command.join(' ')} exited with code ${exitCode}.`);
+}
+
+export async function waitForUrl(url: string): Promise<void> {
+  const deadlineMs = Date.now() + START_TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
+    const isReady = await fetch(url).then(
+      (response) => response.ok,
+      () => false,
+    );
+    if (isReady) return;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`${url} did not answer within ${START_TIMEOUT_MS} ms.`);
+}
+
+/** Runs `main`. A failure prints its one-line message and stops every child process. */
+export function runMain(main: () => Promise<void>): void {
+  main().catch((error: Error) => {
+    console.error(error.message);
+    return stopAll(1);
+  });
+}

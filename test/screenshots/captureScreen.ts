@@ -1,0 +1,65 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { PHONE_SIZES, type Phone } from '@/test/e2e/support/phone';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+const ANIMATION_DURATION_MS = 500;
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+async function saveScreenshot(page: Page, fileName: string) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await expect(page.locator('[data-map-state]:not([data-map-state="idle"]):visible')).toHaveCount(
+    0,
+  );
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
+}
+
+async function expectNoAccessibilityViolation(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_TAGS)
+    .setLegacyMode()
+    .analyze();
+  const descriptions = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
+  );
+  expect.soft(descriptions, `axe violations on ${name}`).toEqual([]);
+}
+
+/** Imitates the system's font scale, which react-native-web does not have. Icons keep their size. */
+function setTextScale(page: Page, scale: 1 | 2) {
+  return page.evaluate((factor) => {
+    const elements = [
+      ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input'),
+    ].filter((element) => getComputedStyle(element).fontFamily.includes('Inter'));
+    const scaledStyles = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return `;font-size:${parseFloat(fontSize) * factor}px;line-height:${parseFloat(lineHeight) * factor}px`;
+    });
+    elements.forEach((element, index) => {
+      element.dataset.unscaledStyle ??= element.style.cssText;
+      element.style.cssText =
+        element.dataset.unscaledStyle + (factor === 1 ? '' : scaledStyles[index]);
+      if (factor === 1) delete element.dataset.unscaledStyle;
+    });
+  }, scale);
+}
+
+/**
+ * Saves the current screen in light and dark at both phone sizes, and once with text at 200%.
+ * Fails the test if axe finds a violation in either colour scheme.
+ */
+export async function captureScreen(phone: Phone, name: string): Promise<void> {
+  const { page } = phone;
+  for (const size of [PHONE_SIZES.small, PHONE_SIZES.regular]) {
+    await phone.resize(size);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await saveScreenshot(page, `${name}.${size.viewport.width}.${colorScheme}`);
+      if (size === PHONE_SIZES.regular)
+        await expectNoAccessibilityViolation(page, `${name} (${colorScheme})`);
+    }
+  }
+  await setTextScale(page, 2);
+  await saveScreenshot(page, `${name}.390.large-text`);
+  await setTextScale(page, 1);
+}
