@@ -135,7 +135,7 @@ func (h *Hub) readSessionGroupIDs(ctx context.Context, userID, sessionID uuid.UU
 		FROM sessions
 		LEFT JOIN memberships ON memberships.user_id = sessions.user_id AND memberships.status = 'active'
 		WHERE sessions.id = ? AND sessions.user_id = ? AND sessions.expires_at > ?`,
-		sessionID, userID, h.options.Clock.Now()).Find(&rows).Error
+		sessionID, userID, h.options.DB.NowFunc()).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("read groups of session %s: %w", sessionID, err)
 	}

@@ -9,7 +9,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
-	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
 	"porchlight/server/internal/event"
@@ -25,7 +24,6 @@ const (
 // HubOptions are the dependencies and settings of a Hub.
 type HubOptions struct {
 	DB     *gorm.DB
-	Clock  clockwork.Clock
 	Logger *slog.Logger
 	// ParseToken verifies a token's signature and expiry without reading the database.
 	ParseToken func(token string) (userID, sessionID uuid.UUID, err error)
