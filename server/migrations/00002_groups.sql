@@ -29,6 +29,14 @@ CREATE TABLE memberships (
 );
 CREATE INDEX ON memberships (user_id);
 
+-- The request ids that have been processed. A row outlives its check-ins, so that a repeated
+-- request cannot restore what leaving a group erased.
+CREATE TABLE check_in_requests (
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    id      uuid NOT NULL,
+    PRIMARY KEY (user_id, id)
+);
+
 CREATE TABLE check_ins (
     id           uuid PRIMARY KEY,
     request_id   uuid NOT NULL,
@@ -45,7 +53,8 @@ CREATE TABLE check_ins (
     CHECK ((lat IS NULL) = (lng IS NULL))
 );
 CREATE INDEX ON check_ins (group_id, user_id, created_at DESC);
-CREATE INDEX ON check_ins (group_id, created_at DESC);
+CREATE INDEX ON check_ins (group_id, created_at DESC, request_id DESC) INCLUDE (user_id);
+CREATE INDEX ON check_ins (created_at) WHERE lat IS NOT NULL;
 CREATE INDEX ON check_ins (requester_id) WHERE requester_id IS NOT NULL;
 
 CREATE TABLE location_checks (
@@ -58,30 +67,35 @@ CREATE TABLE location_checks (
     created_at           timestamptz NOT NULL,
     expires_at           timestamptz NOT NULL,
     resolved_at          timestamptz,
-    resolved_check_in_id uuid REFERENCES check_ins ON DELETE SET NULL
+    resolved_check_in_id uuid REFERENCES check_ins ON DELETE SET NULL,
+    -- Set when either user leaves the group. The row is no longer listed, but counts for the pair's limit.
+    is_archived          boolean NOT NULL DEFAULT false
 );
 CREATE UNIQUE INDEX ON location_checks (requester_id, target_id) WHERE state = 'pending';
 CREATE INDEX ON location_checks (expires_at) WHERE resolved_at IS NULL;
-CREATE INDEX ON location_checks (group_id, created_at DESC);
+CREATE INDEX ON location_checks (target_id) WHERE resolved_at IS NULL;
+CREATE INDEX ON location_checks (group_id, created_at DESC, id DESC);
 CREATE INDEX ON location_checks (requester_id, created_at DESC);
 CREATE INDEX ON location_checks (target_id, created_at DESC);
 CREATE INDEX ON location_checks (resolved_check_in_id) WHERE resolved_check_in_id IS NOT NULL;
 
 CREATE TABLE nudges (
-    id         uuid PRIMARY KEY,
-    group_id   uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
-    from_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    to_id      uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    created_at timestamptz NOT NULL
+    id          uuid PRIMARY KEY,
+    group_id    uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
+    from_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    to_id       uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    created_at  timestamptz NOT NULL,
+    -- As in location_checks.
+    is_archived boolean NOT NULL DEFAULT false
 );
-CREATE INDEX ON nudges (group_id, created_at DESC);
+CREATE INDEX ON nudges (group_id, created_at DESC, id DESC);
 CREATE INDEX ON nudges (from_id, created_at DESC);
 CREATE INDEX ON nudges (to_id, created_at DESC);
 
 -- The owner's record of each share. It holds no coordinates, so it outlives pins and groups.
 CREATE TABLE location_shares (
     user_id      uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    -- The id of the check-in request, the location check or the SOS alert.
+    -- For an SOS, the id of the alert.
     id           uuid NOT NULL,
     cause        text NOT NULL CHECK (cause IN ('check_in', 'check_response', 'timeout_share', 'sos')),
     group_names  text[] NOT NULL,
@@ -90,8 +104,8 @@ CREATE TABLE location_shares (
     created_at   timestamptz NOT NULL,
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON location_shares (user_id, created_at DESC);
+CREATE INDEX ON location_shares (user_id, created_at DESC, id DESC);
 CREATE INDEX ON location_shares (requester_id) WHERE requester_id IS NOT NULL;
 
 -- +goose Down
-DROP TABLE location_shares, nudges, location_checks, check_ins, memberships, groups;
+DROP TABLE location_shares, nudges, location_checks, check_ins, check_in_requests, memberships, groups;
