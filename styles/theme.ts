@@ -12,6 +12,7 @@ const fixedColors = {
   onSharing: '#422006',
   slate: '#334155',
   night: '#0C1740',
+  dusk: '#2450C8',
 };
 
 const lightColors = {

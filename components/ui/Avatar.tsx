@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import { use, useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { getAvatarColor, getInitial } from './avatarAppearance';
+import { getInitial } from '@/utils/names';
+import { getAvatarColor } from './avatarAppearance';
 import { PhotoSourceContext } from './PhotoSourceContext';
 
 const INITIAL_SIZE_RATIO = 0.4;

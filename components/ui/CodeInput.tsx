@@ -13,9 +13,22 @@ type CodeInputProps = Omit<TextInputProps, 'value' | 'onChangeText' | 'maxLength
   errorMessage?: string | null;
 };
 
-export function CodeInput({ label, length, value, errorMessage, ...inputProps }: CodeInputProps) {
+export function CodeInput({
+  label,
+  length,
+  value,
+  onChangeText,
+  errorMessage,
+  ...inputProps
+}: CodeInputProps) {
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, length - 1);
+
+  // The caret is hidden, so a whole code that is pasted replaces the characters already entered.
+  function handleChangeText(text: string) {
+    const isPastedAfterValue = text.startsWith(value) && text.length - value.length >= length;
+    onChangeText(isPastedAfterValue ? text.slice(value.length) : text);
+  }
 
   return (
     <View className="gap-2">
@@ -31,6 +44,7 @@ export function CodeInput({ label, length, value, errorMessage, ...inputProps }:
         <TextInput
           aria-label={label}
           value={value}
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoCorrect={false}

@@ -9,6 +9,7 @@ const VARIANT_CLASSES = {
   code: 'font-bold text-[26px] leading-[32px]',
   heading: 'font-bold text-[22px] leading-[28px] tracking-[-0.3px]',
   cardTitle: 'font-bold text-[17px] leading-[22px] tracking-[-0.2px]',
+  lead: 'font-regular text-[17px] leading-[24px]',
   button: 'font-semibold text-[16px] leading-[21px]',
   body: 'font-regular text-[15px] leading-[21px]',
   bodyStrong: 'font-semibold text-[15px] leading-[21px]',

@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import ToastMessage, { type ToastConfigParams } from 'react-native-toast-message';
+import { takeToasts, useToastStore } from '@/store/toastStore';
 import { shadows, sizes } from '@/styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,6 +13,7 @@ const TOAST_TYPES = {
   error: { icon: 'alert-circle', durationMs: 6000 },
 } as const;
 const GAP_ABOVE_BAR = 12;
+const MIN_ERROR_DISPLAY_MS = 2500;
 
 export type ToastType = keyof typeof TOAST_TYPES;
 
@@ -41,9 +44,36 @@ const TOAST_CONFIG = {
   error: (params: ToastConfigParams<unknown>) => renderToast('error', params),
 };
 
+/** Shows the messages that services raise. An error stays readable before the next replaces it. */
+function subscribeToRaisedToasts(): () => void {
+  let errorTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function showRaisedToasts() {
+    if (errorTimer !== undefined) return;
+    const toasts = takeToasts();
+    const tone = (toasts.find((toast) => toast.tone === 'error') ?? toasts.at(-1))?.tone;
+    if (!tone) return;
+    showToast([...new Set(toasts.map((toast) => toast.message))].join('\n'), tone);
+    if (tone !== 'error') return;
+    errorTimer = setTimeout(() => {
+      errorTimer = undefined;
+      showRaisedToasts();
+    }, MIN_ERROR_DISPLAY_MS);
+  }
+
+  showRaisedToasts();
+  const unsubscribe = useToastStore.subscribe(showRaisedToasts);
+  return () => {
+    unsubscribe();
+    clearTimeout(errorTimer);
+  };
+}
+
 /** Mounted once, at the root. Toasts clear the tab bar and never intercept a touch. */
 export function ToastHost() {
   const bottomOffset = useBottomInset() + sizes.bar + GAP_ABOVE_BAR;
+  useEffect(() => subscribeToRaisedToasts(), []);
+
   return (
     <View className="absolute inset-0" style={{ pointerEvents: 'none' }}>
       <ToastMessage position="bottom" bottomOffset={bottomOffset} config={TOAST_CONFIG} />
