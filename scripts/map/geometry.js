@@ -1,0 +1,27 @@
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Converts `[lng, lat]` to fractional Web Mercator tile coordinates at `zoom`. */
+export function projectToTileGrid([lng, lat], zoom) {
+  const x = (lng + 180) / 360;
+  const y = (1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2;
+  return [x * 2 ** zoom, y * 2 ** zoom];
+}
+
+/** The inverse of `projectToTileGrid`. */
+export function unprojectFromTileGrid([x, y], zoom) {
+  const lng = (x / 2 ** zoom) * 360 - 180;
+  const lat = Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / 2 ** zoom))) / RADIANS_PER_DEGREE;
+  return [lng, lat];
+}
+
+/** Omits undefined properties, which the tile encoder would store as values. */
+export function createFeature(geometry, properties = {}) {
+  const entries = Object.entries(properties).filter(([, value]) => value !== undefined);
+  return { type: 'Feature', geometry, properties: Object.fromEntries(entries) };
+}
+
+/** Returns the zoom of the first `[threshold, zoom]` step whose threshold `size` exceeds. */
+export function getMinZoom(size, steps) {
+  const [, zoom] = steps.find(([threshold]) => size > threshold);
+  return zoom;
+}
