@@ -20,8 +20,8 @@ export type MapMarker = {
 
 export type AccuracyCircle = { center: Coordinates; radiusM: number; color: string };
 
-/** Connects a marker that was moved to avoid an overlap with the position that it stands for. */
-export type LeaderLine = { origin: Coordinates; target: Coordinates; color: string };
+/** A dot at a member's position, and a line to their marker if an overlap has moved that to `target`. */
+export type LeaderLine = { origin: Coordinates; target: Coordinates | null; color: string };
 
 export type MapShapes = {
   /** Oldest point first. */

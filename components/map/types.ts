@@ -8,6 +8,8 @@ export type MemberPin = Coordinates & {
   at: string;
   /** Draws the pin red and on top. It pulses and reads "live" while `at` is recent. */
   isSos?: boolean;
+  /** Replaces "live" or the age, and stops the pulse. */
+  statusLabel?: string;
 };
 
 export type MapInsets = { top: number; bottom: number };

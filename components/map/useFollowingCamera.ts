@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+
+import type { MapCamera } from '@/adapters/types';
+import { useConnectionStore } from '@/store/connectionStore';
+
+import { frameCamera, TOWN_ZOOM, type FramingInput } from './cameraFraming';
+
+/** `camera` is the last one that the map was given, and `zoom` is where the user has left it. */
+type ManualView = { camera: MapCamera; zoom: number };
+
+/** Keeps the pins framed until the user moves the map, and again after a selection or `recenter`. */
+export function useFollowingCamera({
+  pins,
+  trail,
+  selectedUserId,
+  viewport,
+  coverage,
+}: FramingInput) {
+  const [manualView, setManualView] = useState<ManualView | null>(null);
+  const [areStreetsMissing, setAreStreetsMissing] = useState(false);
+
+  const [followedUserId, setFollowedUserId] = useState(selectedUserId);
+  if (followedUserId !== selectedUserId) {
+    setFollowedUserId(selectedUserId);
+    setAreStreetsMissing(false);
+    if (selectedUserId !== null) setManualView(null);
+  }
+
+  const isOnline = useConnectionStore((state) => state.status === 'online');
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (wasOnline !== isOnline) {
+    setWasOnline(isOnline);
+    if (isOnline) setAreStreetsMissing(false);
+  }
+
+  const heldCamera = manualView?.camera;
+  const camera = useMemo(
+    () =>
+      heldCamera ??
+      frameCamera({
+        pins,
+        trail,
+        selectedUserId,
+        viewport,
+        coverage: areStreetsMissing ? null : coverage,
+      }),
+    [heldCamera, pins, trail, selectedUserId, viewport, coverage, areStreetsMissing],
+  );
+
+  return {
+    camera,
+    zoom: (manualView ?? camera).zoom,
+    handleUserMove: () => setManualView((view) => view ?? { camera, zoom: camera.zoom }),
+    handleMoveEnd: (zoom: number) => setManualView((view) => view && { ...view, zoom }),
+    /** Offline, the streets may not be cached. The wide frame avoids a blank view. */
+    handleStreetTilesMissing() {
+      const expectsStreets = camera.zoom > TOWN_ZOOM && camera.zoom >= (coverage?.minZoom ?? 0);
+      if (expectsStreets && !manualView) setAreStreetsMissing(true);
+    },
+    recenter() {
+      setManualView(null);
+      setAreStreetsMissing(false);
+    },
+  };
+}
