@@ -11,7 +11,8 @@ import type { ServerClock } from './sync/createServerClock';
 export type LifecycleEvents = {
   /**
    * An account's storage became available, at launch or sign-in. Read it and make no request: the
-   * first screen and background tasks wait for this. The session may be expired.
+   * first screen and background tasks wait for this. The queue and the groups are already
+   * restored. The session may be expired.
    */
   restore: void;
   /** Once, after `restore`, with or without an account or a UI. */
@@ -25,7 +26,9 @@ export type LifecycleEvents = {
   refetch: void;
   foreground: void;
   background: void;
-  /** The account leaves the phone: stop its work and reset its stores. A 401 does not emit this. */
+  /** A 401 ended the session: drop other members' data, but keep the queue and a running SOS. */
+  expire: void;
+  /** The account leaves the phone: stop its work and reset its stores. */
   signOut: void;
   /** Clear timers and subscriptions. */
   dispose: void;
@@ -39,6 +42,8 @@ export type ServiceContext = {
   /** Pass to each generated SDK function. */
   client: ApiClient;
   clock: ServerClock;
+  /** Outlives a sign-out, so it holds nothing about an account. */
+  deviceStorage: Storage;
   events: Subscribable<SocketEvents>;
   groupCache: GroupCache;
   lifecycle: Subscribable<LifecycleEvents>;

@@ -2,6 +2,8 @@ import { create } from 'zustand';
 
 export type QueueEntry<Payload = unknown> = {
   id: string;
+  /** Increases with each entry, and orders the queue when it is restored. */
+  index: number;
   type: string;
   payload: Payload;
   /** Unix time on the phone's clock. */

@@ -6,7 +6,7 @@ export const PIN_MIN_LENGTH = 4;
 export const PIN_MAX_LENGTH = 6;
 
 const DECIMAL_DIGIT = /\p{Nd}/u;
-const SEPARATORS = /[\s\p{Pd}\p{Cf}\p{Cc}\u2212]/gu;
+const SEPARATORS = /[\s\p{Dash}\p{Cf}\p{Cc}]/gu;
 const INVITE_LINK = /\/join\/([A-Za-z0-9]{6})(?![A-Za-z0-9])/i;
 
 // Unicode encodes every set of decimal digits as a contiguous run from 0 to 9.

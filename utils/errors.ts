@@ -7,7 +7,16 @@ export function logError(operation: string, error: unknown): void {
   console.warn(`${operation} failed: ${description}`);
 }
 
+/** Awaits a step whose failure must not stop the caller, and logs its rejection. */
+export async function runLogged(operation: string, task: Promise<unknown>): Promise<void> {
+  try {
+    await task;
+  } catch (error) {
+    logError(operation, error);
+  }
+}
+
 /** Logs the rejection of a task that no caller awaits. */
 export function runDetached(operation: string, task: Promise<unknown>): void {
-  task.catch((error: unknown) => logError(operation, error));
+  void runLogged(operation, task);
 }

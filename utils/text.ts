@@ -6,7 +6,11 @@ export const PLACE_LABEL_MAX_LENGTH = 40;
 const EMAIL_MAX_LENGTH = 254;
 
 const REMOVED_CHARACTERS = /[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
-const VISIBLE_CHARACTER = /[^\p{Z}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+const EMAIL_ATOM = String.raw`[^\s@.,;:"<>()[\]\\]+`;
+const EMAIL_PATTERN = new RegExp(
+  `^${EMAIL_ATOM}(\\.${EMAIL_ATOM})*@${EMAIL_ATOM}(\\.${EMAIL_ATOM})+$`,
+);
 
 /** Applies the server's normalization: no control or bidirectional overrides, NFC, trimmed. */
 export function normalizeText(text: string): string {
@@ -45,7 +49,7 @@ export const placeLabelSchema = createTextSchema(PLACE_LABEL_MAX_LENGTH).overwri
 
 export const emailSchema = z
   .string()
-  .overwrite((text) => normalizeText(text).toLowerCase())
+  .overwrite((text) => normalizeText(text.replace(/\p{Cf}/gu, '')).toLowerCase())
   .min(1, 'Enter your e-mail address.')
   .max(EMAIL_MAX_LENGTH, 'That e-mail address is too long.')
-  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an address like name@example.com.');
+  .regex(EMAIL_PATTERN, 'Enter an address like name@example.com.');

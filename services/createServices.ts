@@ -1,0 +1,43 @@
+import type { Adapters, BackgroundTaskHandlers } from '@/adapters/types';
+
+import { createAlertsService } from './alerts/createAlertsService';
+import { createCheckInsService } from './checkIns/createCheckInsService';
+import { createServiceContext, type ServiceOptions } from './createServiceContext';
+import { createGroupsService } from './groups/createGroupsService';
+import { createPermissionsService } from './permissions/createPermissionsService';
+import { createPinService } from './pin/createPinService';
+import { createSessionService } from './session/createSessionService';
+import { createSosService } from './sos/createSosService';
+
+/** Creates the app's logic and starts restoring it from storage. Call once, with or without a UI. */
+export function createServices(adapters: Adapters, options: ServiceOptions) {
+  const { context, sessionManager, dispose } = createServiceContext(adapters, options);
+  const session = createSessionService(context, sessionManager);
+  const permissions = createPermissionsService(context);
+  const groups = createGroupsService(context);
+  const checkIns = createCheckInsService(context, permissions);
+  const alerts = createAlertsService(context);
+  const pin = createPinService(context, session);
+  const sos = createSosService(context, { alerts, permissions, pin, session });
+
+  const backgroundTaskHandlers: BackgroundTaskHandlers = {
+    handleLocationFixes: sos.handleLocationFixes,
+    handlePush: alerts.handlePush,
+  };
+
+  return {
+    ...backgroundTaskHandlers,
+    adapters,
+    apiUrl: context.apiUrl,
+    dispose,
+    alerts,
+    checkIns,
+    groups,
+    permissions,
+    pin,
+    session,
+    sos,
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;

@@ -1,0 +1,128 @@
+import { ApiError, isRefusal } from '@/api/apiError';
+import type { ApiClient } from '@/api/createApiClient';
+import { getErrorMessage } from '@/api/errorMessage';
+import type { QueueEntry } from '@/store/queueStore';
+import { isSignedIn } from '@/store/sessionStore';
+import { raiseToast } from '@/store/toastStore';
+import { getBackoffDelayMs } from '@/utils/backoff';
+import { logError, runDetached } from '@/utils/errors';
+import { SECOND_MS } from '@/utils/time';
+
+import type { QueueEntries } from './createQueueEntries';
+import type { QueueHandlers } from './queueTypes';
+
+const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+const MAX_URGENT_RETRY_DELAY_MS = 5 * SECOND_MS;
+
+type QueueSenderOptions = {
+  client: ApiClient;
+  entries: QueueEntries;
+  getHandlers(entry: QueueEntry): QueueHandlers<unknown>;
+};
+
+/** Sends one entry at a time: the oldest urgent one, or else the oldest. */
+export function createQueueSender({ client, entries, getHandlers }: QueueSenderOptions) {
+  let activeRun: Promise<void> | null = null;
+  let activeAttempt: { entry: QueueEntry; controller: AbortController } | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isDisposed = false;
+
+  const isUrgent = (entry: QueueEntry) => getHandlers(entry).isUrgent === true;
+
+  function removeExpiredEntries() {
+    for (const entry of entries.list()) {
+      const { expiry } = getHandlers(entry);
+      // A negative age means that the phone's clock was set back.
+      if (expiry && Math.abs(Date.now() - entry.enqueuedAtMs) >= expiry.afterMs) {
+        raiseToast({ tone: 'error', message: expiry.getMessage(entry.payload) });
+        void entries.remove([entry]);
+      }
+    }
+  }
+
+  async function reportRefusal(entry: QueueEntry, error: ApiError) {
+    const { onRefused } = getHandlers(entry);
+    if (!onRefused) return raiseToast({ tone: 'error', message: getErrorMessage(error) });
+    try {
+      await onRefused(entry.payload, error);
+    } catch (handlerError) {
+      logError(`Handling the refusal of "${entry.type}"`, handlerError);
+    }
+  }
+
+  /** Resolves to whether the server settled `entry`. */
+  async function sendEntry(entry: QueueEntry, signal: AbortSignal): Promise<boolean> {
+    try {
+      await entries.waitUntilStored();
+      if (signal.aborted) return false;
+      await getHandlers(entry).send(entry.payload, { client, signal });
+      return true;
+    } catch (error) {
+      if (!(error instanceof ApiError)) logError(`Sending "${entry.type}"`, error);
+      if (!isRefusal(error)) return false;
+      await reportRefusal(entry, error);
+      return true;
+    }
+  }
+
+  function scheduleRetry() {
+    failureCount += 1;
+    const maxDelayMs = entries.list().some(isUrgent)
+      ? MAX_URGENT_RETRY_DELAY_MS
+      : MAX_RETRY_DELAY_MS;
+    retryTimer = setTimeout(startSending, getBackoffDelayMs(failureCount, maxDelayMs));
+  }
+
+  async function sendAllEntries() {
+    // Yields so that `flush` assigns `activeRun` before the `finally` block can clear it.
+    await Promise.resolve();
+    try {
+      while (isSignedIn() && !isDisposed) {
+        removeExpiredEntries();
+        const entry = entries.list().find(isUrgent) ?? entries.list()[0];
+        if (!entry) return;
+
+        const controller = new AbortController();
+        activeAttempt = { entry, controller };
+        if (await sendEntry(entry, controller.signal)) {
+          failureCount = 0;
+          await entries.remove([entry]);
+        } else if (!controller.signal.aborted) {
+          return scheduleRetry();
+        }
+      }
+    } finally {
+      activeAttempt = null;
+      activeRun = null;
+    }
+  }
+
+  function flush(): Promise<void> {
+    clearTimeout(retryTimer);
+    return (activeRun ??= sendAllEntries());
+  }
+
+  function startSending() {
+    runDetached('Sending the queue', flush());
+  }
+
+  /** The sender continues with the next entry, which is the same one if that is still first. */
+  function abortAttempt() {
+    activeAttempt?.controller.abort();
+  }
+
+  return {
+    flush,
+    startSending,
+    abortAttempt,
+    isUrgent,
+    getEntryInFlight: () => activeAttempt?.entry,
+
+    dispose() {
+      isDisposed = true;
+      clearTimeout(retryTimer);
+      abortAttempt();
+    },
+  };
+}
