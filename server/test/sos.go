@@ -1,0 +1,79 @@
+package test
+
+import (
+	"crypto/sha256"
+	"fmt"
+	"net/http"
+
+	"github.com/google/uuid"
+
+	"porchlight/server/api"
+)
+
+const pinSalt = "test-salt"
+
+// StartSOS starts an alert and returns its id.
+func (u *User) StartSOS() uuid.UUID {
+	u.Server.T.Helper()
+	return Decode[api.SOSAlert](u.PostSOS(uuid.New()), http.StatusCreated).ID
+}
+
+// PostSOS sends the start of alert sosID, captured now.
+func (u *User) PostSOS(sosID uuid.UUID) *Response {
+	return u.Post("/sos", api.SOSRequest{ID: sosID, CapturedAt: u.Server.Now(), SentAt: u.Server.Now()})
+}
+
+// GetSOS reads alert sosID.
+func (u *User) GetSOS(sosID uuid.UUID) api.SOSAlert {
+	u.Server.T.Helper()
+	return Decode[api.SOSAlert](u.Get("/sos/"+sosID.String()), http.StatusOK)
+}
+
+// NewSOSPoint returns a point captured now.
+func (s *Server) NewSOSPoint(sequenceNumber int64, lat, lng float64) api.SOSPointRequest {
+	return api.SOSPointRequest{SequenceNumber: sequenceNumber, Lat: lat, Lng: lng, At: s.Now()}
+}
+
+// PostSOSPoints uploads points, sent now.
+func (u *User) PostSOSPoints(sosID uuid.UUID, points ...api.SOSPointRequest) *Response {
+	return u.Post("/sos/"+sosID.String()+"/points", api.SOSPointsRequest{SentAt: u.Server.Now(), Points: points})
+}
+
+// AddSOSPoint stores one point, captured now.
+func (u *User) AddSOSPoint(sosID uuid.UUID, sequenceNumber int64, lat, lng float64) {
+	u.Server.T.Helper()
+	u.PostSOSPoints(sosID, u.Server.NewSOSPoint(sequenceNumber, lat, lng)).RequireStatus(http.StatusNoContent)
+}
+
+// RecordSOSReceipt marks alert sosID as seen.
+func (u *User) RecordSOSReceipt(sosID uuid.UUID) {
+	u.Server.T.Helper()
+	u.Post("/sos/"+sosID.String()+"/receipts", api.SOSReceiptRequest{}).RequireStatus(http.StatusNoContent)
+}
+
+// PostSOSCancel sends a cancel of alert sosID.
+func (u *User) PostSOSCancel(sosID uuid.UUID, request api.SOSCancelRequest) *Response {
+	return u.Post("/sos/"+sosID.String()+"/cancel", request)
+}
+
+// CancelSOS cancels alert sosID, for a user without a PIN.
+func (u *User) CancelSOS(sosID uuid.UUID) {
+	u.Server.T.Helper()
+	u.PostSOSCancel(sosID, api.SOSCancelRequest{}).RequireStatus(http.StatusNoContent)
+}
+
+// NewPINRequest returns the request that sets pin, for a user who has none.
+func NewPINRequest(pin string) api.PINRequest {
+	return api.PINRequest{PINSalt: pinSalt, PINDigest: *ComputePINDigest(pin)}
+}
+
+// ComputePINDigest returns the digest that a phone sends for pin, with NewPINRequest's salt.
+func ComputePINDigest(pin string) *string {
+	return new(fmt.Sprintf("%x", sha256.Sum256([]byte(pinSalt+pin))))
+}
+
+// SetPIN sets the user's first PIN.
+func (u *User) SetPIN(pin string) {
+	u.Server.T.Helper()
+	u.Put("/me/pin", NewPINRequest(pin)).RequireStatus(http.StatusNoContent)
+}
