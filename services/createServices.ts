@@ -4,6 +4,7 @@ import { createAlertsService } from './alerts/createAlertsService';
 import { createCheckInsService } from './checkIns/createCheckInsService';
 import { createServiceContext, type ServiceOptions } from './createServiceContext';
 import { createGroupsService } from './groups/createGroupsService';
+import { createMapService } from './map/createMapService';
 import { createPermissionsService } from './permissions/createPermissionsService';
 import { createPinService } from './pin/createPinService';
 import { createSessionService } from './session/createSessionService';
@@ -33,6 +34,7 @@ export function createServices(adapters: Adapters, options: ServiceOptions) {
     alerts,
     checkIns,
     groups,
+    map: createMapService(context),
     permissions,
     pin,
     session,
