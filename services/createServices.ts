@@ -2,11 +2,14 @@ import type { Adapters, BackgroundTaskHandlers } from '@/adapters/types';
 
 import { createAlertsService } from './alerts/createAlertsService';
 import { createCheckInsService } from './checkIns/createCheckInsService';
+import { createChecksService } from './checks/createChecksService';
 import { createServiceContext, type ServiceOptions } from './createServiceContext';
 import { createGroupsService } from './groups/createGroupsService';
 import { createMapService } from './map/createMapService';
+import { createNudgesService } from './nudges/createNudgesService';
 import { createPermissionsService } from './permissions/createPermissionsService';
 import { createPinService } from './pin/createPinService';
+import { createPushService } from './push/createPushService';
 import { createSessionService } from './session/createSessionService';
 import { createSosService } from './sos/createSosService';
 
@@ -20,10 +23,12 @@ export function createServices(adapters: Adapters, options: ServiceOptions) {
   const alerts = createAlertsService(context);
   const pin = createPinService(context, session);
   const sos = createSosService(context, { alerts, permissions, pin, session });
+  const checks = createChecksService(context, { checkIns, permissions, session });
+  const push = createPushService(context, { alerts, checks });
 
   const backgroundTaskHandlers: BackgroundTaskHandlers = {
     handleLocationFixes: sos.handleLocationFixes,
-    handlePush: alerts.handlePush,
+    handlePush: push.handlePush,
   };
 
   return {
@@ -33,10 +38,13 @@ export function createServices(adapters: Adapters, options: ServiceOptions) {
     dispose,
     alerts,
     checkIns,
+    checks,
     groups,
     map: createMapService(context),
+    nudges: createNudgesService(context, checkIns),
     permissions,
     pin,
+    push,
     session,
     sos,
   };

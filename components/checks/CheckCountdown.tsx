@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import type { LocationCheck } from '@/api/generated';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useServerNow } from '@/hooks/useServerNow';
+import { convertToMs, formatCountdown, MINUTE_MS, SECOND_MS } from '@/utils/time';
+
+const RING_SIZE = 216;
+const RING_FONT_SCALE_LIMIT = 1.2;
+
+/** Returns the time left as "4:07" and as a fraction of the window. Re-renders every second. */
+export function useCheckCountdown({ createdAt, expiresAt }: LocationCheck) {
+  const windowMs = convertToMs(expiresAt) - convertToMs(createdAt);
+  const remainingMs = Math.min(windowMs, convertToMs(expiresAt) - useServerNow(SECOND_MS));
+  return { remainingMs, label: formatCountdown(remainingMs), fraction: remainingMs / windowMs };
+}
+
+type CheckCountdownProps = { check: LocationCheck; isCompact: boolean };
+
+export function CheckCountdown({ check, isCompact }: CheckCountdownProps) {
+  const { remainingMs, label, fraction } = useCheckCountdown(check);
+  useAnnouncement(remainingMs <= MINUTE_MS ? 'Less than a minute left to answer' : null);
+  const timerProps = {
+    accessible: true,
+    role: 'timer',
+    'aria-label': `${label} left to answer`,
+  } as const;
+
+  if (isCompact) {
+    return (
+      <View {...timerProps} className="flex-row flex-wrap items-center justify-center gap-x-3">
+        <ProgressRing progress={fraction} size={36} strokeWidth={6} color="pending" />
+        <Text variant="wordmark" isTabular maxFontSizeMultiplier={RING_FONT_SCALE_LIMIT}>
+          {label}
+        </Text>
+        <Text color="muted">left to answer</Text>
+      </View>
+    );
+  }
+  return (
+    <View {...timerProps} className="items-center py-3">
+      <ProgressRing progress={fraction} size={RING_SIZE} color="pending">
+        <Text variant="display" isTabular maxFontSizeMultiplier={RING_FONT_SCALE_LIMIT}>
+          {label}
+        </Text>
+        <Text color="muted" maxFontSizeMultiplier={RING_FONT_SCALE_LIMIT}>
+          left to answer
+        </Text>
+      </ProgressRing>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import { SosButton } from '@/components/sos/SosButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { CheckParties } from '@/hooks/useCheckParties';
+
+import { useIsShortWindow } from './useIsShortWindow';
+
+const MAX_AVATAR_COUNT = 3;
+
+type CheckHeaderProps = { title: string; parties: CheckParties[] };
+
+/** The top of the prompt and of the missed-check screen: every requester and group, and SOS. */
+export function CheckHeader({ title, parties }: CheckHeaderProps) {
+  useAnnouncement(title);
+  const isShortWindow = useIsShortWindow();
+  const requesters = [
+    ...new Map(parties.map(({ requester }) => [requester.userId, requester])).values(),
+  ];
+  const hasOneRequester = requesters.length === 1;
+  const chipLabels = parties.map(({ group, requester }) =>
+    hasOneRequester ? group.name : `${requester.displayName} · ${group.name}`,
+  );
+
+  return (
+    <View className="items-center gap-3">
+      <View aria-hidden className={`flex-row pl-4 ${isShortWindow ? 'pt-1' : 'pt-4'}`}>
+        {requesters.slice(0, MAX_AVATAR_COUNT).map((requester) => (
+          <View
+            key={requester.userId}
+            className="-ml-4 rounded-full border-[3px] border-background"
+          >
+            <Avatar person={requester} size={hasOneRequester && !isShortWindow ? 64 : 52} />
+          </View>
+        ))}
+      </View>
+      <View className="absolute right-0 top-0">
+        <SosButton />
+      </View>
+      <Text
+        role="heading"
+        variant={isShortWindow ? 'heading' : 'title'}
+        className="max-w-[290px] text-center"
+      >
+        {title}
+      </Text>
+      <View className="max-w-full flex-row flex-wrap justify-center gap-2">
+        {[...new Set(chipLabels)].map((label) => (
+          <Chip key={label} icon="people" label={label} />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { Group, Member } from '@/api/generated';
+import { useScreenContentStyle } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useMemberHistory } from '@/hooks/useMemberHistory';
+import { useUserId } from '@/store/sessionStore';
+
+import { CheckInHistory } from './CheckInHistory';
+import { getEntryTitle, isLocated } from './historyEntry';
+import { MemberActions } from './MemberActions';
+import { MemberLocationCard } from './MemberLocationCard';
+import { MemberSummary } from './MemberSummary';
+import { OwnCheckInAction } from './OwnCheckInAction';
+
+type MemberDetailProps = { group: Group; member: Member };
+
+export function MemberDetail({ group, member }: MemberDetailProps) {
+  const userId = useUserId();
+  const history = useMemberHistory(group.id, member);
+  const contentStyle = useScreenContentStyle('stack');
+  const scrollView = useRef<ScrollView>(null);
+  const mapOffsetY = useRef(0);
+  const [selectedCheckInId, setSelectedCheckInId] = useState<string | null>(null);
+
+  const isSelf = member.userId === userId;
+  const checkIn = history.checkIns?.filter(isLocated).find(({ id }) => id === selectedCheckInId);
+
+  function showOnMap(checkInId: string) {
+    setSelectedCheckInId(checkInId);
+    scrollView.current?.scrollTo({ y: mapOffsetY.current });
+  }
+
+  return (
+    <ScrollView ref={scrollView} tabIndex={0} contentContainerStyle={contentStyle}>
+      <View
+        className="gap-3"
+        onLayout={({ nativeEvent }) => {
+          mapOffsetY.current = nativeEvent.layout.height;
+        }}
+      >
+        <MemberSummary group={group} member={member} isSelf={isSelf} />
+        {isSelf ? (
+          <OwnCheckInAction groupId={group.id} groupName={group.name} />
+        ) : (
+          <MemberActions groupId={group.id} member={member} />
+        )}
+      </View>
+      <MemberLocationCard
+        member={member}
+        selection={checkIn && { checkIn, title: getEntryTitle(checkIn, group, userId) }}
+        onClearSelection={() => setSelectedCheckInId(null)}
+      />
+      <SectionLabel>Check-in history</SectionLabel>
+      <CheckInHistory
+        group={group}
+        history={history}
+        selectedCheckInId={checkIn?.id}
+        onSelectCheckIn={showOnMap}
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import type { LocationCheck } from '@/api/generated';
+import { useCheckCountdown } from '@/components/checks/CheckCountdown';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { IconTile } from '@/components/ui/IconTile';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/useServices';
+
+import { CheckStatusCard } from './CheckStatusCard';
+
+function CountdownRing({ check }: { check: LocationCheck }) {
+  const { label, fraction } = useCheckCountdown(check);
+  return (
+    <View role="timer" aria-label={`${label} left`}>
+      <ProgressRing progress={fraction} size={72} strokeWidth={6} color="pending">
+        <Text variant="cardTitle" isTabular allowFontScaling={false}>
+          {label}
+        </Text>
+      </ProgressRing>
+    </View>
+  );
+}
+
+function CancelCheckButton({ checkId }: { checkId: string }) {
+  const { checks } = useServices();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function cancelCheck() {
+    setIsCancelling(true);
+    setErrorMessage(null);
+    try {
+      await checks.cancelCheck(checkId);
+    } catch (error) {
+      setErrorMessage(`The check is still running. ${getErrorMessage(error)}`);
+    } finally {
+      setIsCancelling(false);
+    }
+  }
+
+  return (
+    <>
+      <FieldError message={errorMessage} />
+      <Button
+        label="Cancel check"
+        variant="outline"
+        isLoading={isCancelling}
+        onPress={cancelCheck}
+      />
+    </>
+  );
+}
+
+export function QueuedCheckCard({ checkId, targetName }: { checkId: string; targetName: string }) {
+  return (
+    <CheckStatusCard
+      leading={<IconTile icon="time" tone="neutral" />}
+      title="Sending…"
+      message={`${targetName} hasn’t been asked yet.`}
+    >
+      <CancelCheckButton checkId={checkId} />
+    </CheckStatusCard>
+  );
+}
+
+export function PendingCheckCard({
+  check,
+  targetName,
+}: {
+  check: LocationCheck;
+  targetName: string;
+}) {
+  return (
+    <CheckStatusCard
+      leading={<CountdownRing check={check} />}
+      title={`Waiting for ${targetName}`}
+      message="With no answer, their location is shared once. A locked phone may not be able to share."
+    >
+      <CancelCheckButton checkId={check.id} />
+    </CheckStatusCard>
+  );
+}

@@ -1,0 +1,39 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { AnswerButtons } from '@/components/checks/AnswerButtons';
+import { CheckCountdown } from '@/components/checks/CheckCountdown';
+import { CheckHeader } from '@/components/checks/CheckHeader';
+import { TimeoutConsequence } from '@/components/checks/TimeoutConsequence';
+import { useIsShortWindow } from '@/components/checks/useIsShortWindow';
+import { Screen } from '@/components/ui/Screen';
+import { useCheckParties } from '@/hooks/useCheckParties';
+import { useServices } from '@/hooks/useServices';
+import { formatPromptTitle } from '@/services/checks/checkMessages';
+import { useChecksStore } from '@/store/checksStore';
+
+/** `useCheckNavigation` opens this screen, and closes it once no check is open. */
+export function LocationCheckPromptScreen() {
+  const { checks } = useServices();
+  const openChecks = useChecksStore((state) => state.openChecks);
+  const parties = useCheckParties(openChecks);
+  const isShortWindow = useIsShortWindow();
+
+  useFocusEffect(
+    useCallback(() => {
+      checks.setPromptFocused(true);
+      return () => checks.setPromptFocused(false);
+    }, [checks]),
+  );
+
+  if (!parties[0]) return <Screen variant="bare">{null}</Screen>;
+
+  const requesterNames = parties.map(({ requester }) => requester.displayName);
+  return (
+    <Screen variant="bare" footer={<AnswerButtons checks={openChecks} />}>
+      <CheckHeader title={formatPromptTitle(requesterNames)} parties={parties} />
+      <CheckCountdown check={parties[0].check} isCompact={isShortWindow} />
+      <TimeoutConsequence parties={parties} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { NotificationPayload } from '@/adapters/types';
+import type { AlertsService } from '@/services/alerts/createAlertsService';
+import type { ChecksService } from '@/services/checks/createChecksService';
+import type { ServiceContext } from '@/services/serviceContext';
+import { usePushStore } from '@/store/pushStore';
+import { isSignedIn } from '@/store/sessionStore';
+
+import { createTapResolver } from './createTapResolver';
+import { maintainPushRegistration } from './maintainPushRegistration';
+import { notifyWithoutRelay } from './notifyWithoutRelay';
+
+type Dependencies = {
+  alerts: AlertsService;
+  checks: ChecksService;
+};
+
+export function createPushService(context: ServiceContext, { alerts, checks }: Dependencies) {
+  const { adapters, groupCache, lifecycle } = context;
+  maintainPushRegistration(context);
+  notifyWithoutRelay(context, checks);
+
+  const unsubscribeFromTaps = adapters.notifications.subscribeToTaps((pendingTap) =>
+    usePushStore.setState({ pendingTap }),
+  );
+  lifecycle.on('dispose', unsubscribeFromTaps);
+  // The server removes the push token with the session.
+  lifecycle.on('signOut', async () => {
+    usePushStore.setState({ pendingTap: null });
+    await adapters.notifications.dismissNotifications();
+  });
+
+  return {
+    resolveTap: createTapResolver(context),
+
+    /** A push holds only a type and an id and can be late or repeated, so the state is refetched. */
+    async handlePush(payload: NotificationPayload): Promise<void> {
+      await context.waitUntilRestored();
+      if (!isSignedIn()) return;
+
+      if (payload.type.startsWith('sos:')) return alerts.handlePush(payload);
+      if (payload.type === 'locationCheck:expired') return checks.handleWakeUpPush(payload.id);
+      if (payload.type === 'session:start') return;
+
+      await groupCache.refetchAll();
+      if (payload.type === 'locationCheck') await checks.recordPresentedNotifications();
+    },
+  };
+}

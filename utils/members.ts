@@ -1,0 +1,14 @@
+import type { Group, Member } from '@/api/generated';
+
+const FORMER_MEMBER_NAME = 'A former member';
+
+export function findMember(
+  group: Group | undefined,
+  userId: string | null | undefined,
+): Member | undefined {
+  return group?.members.find((member) => member.userId === userId);
+}
+
+export function getMemberName(group: Group | undefined, userId: string | null): string {
+  return findMember(group, userId)?.displayName ?? FORMER_MEMBER_NAME;
+}
