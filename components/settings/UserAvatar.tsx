@@ -1,0 +1,12 @@
+import type { User } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+
+export function UserAvatar({
+  user: { id, displayName, photoId },
+  size,
+}: {
+  user: User;
+  size: number;
+}) {
+  return <Avatar person={{ userId: id, displayName: displayName ?? '', photoId }} size={size} />;
+}

@@ -1,0 +1,49 @@
+import { LockedPhoneSwitch } from '@/components/checks/LockedPhoneSwitch';
+import { GroupTimeoutShareSwitch } from '@/components/group/GroupTimeoutShareSwitch';
+import { Footnote } from '@/components/settings/Footnote';
+import { GroupList } from '@/components/settings/GroupList';
+import { PermissionCard } from '@/components/settings/PermissionCard';
+import { describeLocationAccess } from '@/components/settings/permissionText';
+import { ListCard } from '@/components/ui/ListCard';
+import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useServices } from '@/hooks/useServices';
+import { isLocationGranted, usePermissionsStore } from '@/store/permissionsStore';
+
+function LocationPermissionCard() {
+  const { permissions } = useServices();
+  const access = usePermissionsStore((state) => state.location);
+  if (!access) return null;
+  const canRequest = !isLocationGranted(access) && access.canAskAgain;
+
+  return (
+    <PermissionCard
+      icon="location"
+      text={describeLocationAccess(access)}
+      request={
+        canRequest ? { label: 'Allow location', run: permissions.requestLocation } : undefined
+      }
+    />
+  );
+}
+
+export function LocationSettingsScreen() {
+  return (
+    <Screen title="Location" isScrollable={false}>
+      <GroupList
+        header={
+          <>
+            <LocationPermissionCard />
+            <SectionLabel>If you miss a location check</SectionLabel>
+            <ListCard>
+              <LockedPhoneSwitch />
+            </ListCard>
+            <SectionLabel>Share once with</SectionLabel>
+          </>
+        }
+        renderGroup={(group) => <GroupTimeoutShareSwitch group={group} title={group.name} />}
+        emptyState={<Footnote>Each group that you join gets a private switch here.</Footnote>}
+      />
+    </Screen>
+  );
+}

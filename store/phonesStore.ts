@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+import type { Session } from '@/api/generated';
+
+type PhonesState = {
+  /** The account's signed-in phones, newest first. Null until the first fetch succeeds. */
+  sessions: Session[] | null;
+  hasFetchFailed: boolean;
+};
+
+export const usePhonesStore = create<PhonesState>()(() => ({
+  sessions: null,
+  hasFetchFailed: false,
+}));
