@@ -10,12 +10,10 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"porchlight/server/internal/event"
 	"porchlight/server/internal/mail"
 	"porchlight/server/internal/push"
 )
-
-// NotifyChannel is the PostgreSQL channel on which a commit with new messages wakes every Sender.
-const NotifyChannel = "porchlight_outbox"
 
 const (
 	channelPush = "push"
@@ -44,14 +42,11 @@ func enqueue(tx *gorm.DB, channel string, userIDs []uuid.UUID, message any, isUr
 	// Reading users with a key lock skips a recipient whose account is being deleted, who would
 	// otherwise fail the foreign key, and with it someone else's SOS.
 	err = tx.Exec(`
-		WITH inserted AS (
-			INSERT INTO outbox_messages (channel, user_id, content, is_urgent, next_attempt_at, expires_at)
-			SELECT ?, id, ?::jsonb, ?, ?, ? FROM users WHERE id IN ? FOR KEY SHARE
-		)
-		SELECT pg_notify(?, '')`,
-		channel, string(content), isUrgent, tx.NowFunc(), expiresAt, userIDs, NotifyChannel).Error
+		INSERT INTO outbox_messages (channel, user_id, content, is_urgent, next_attempt_at, expires_at)
+		SELECT ?, id, ?::jsonb, ?, ?, ? FROM users WHERE id IN ? FOR KEY SHARE`,
+		channel, string(content), isUrgent, tx.NowFunc(), expiresAt, userIDs).Error
 	if err != nil {
 		return fmt.Errorf("enqueue %s message for %d users: %w", channel, len(userIDs), err)
 	}
-	return nil
+	return event.PublishOutboxWakeUp(tx)
 }

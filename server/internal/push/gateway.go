@@ -38,3 +38,7 @@ type Message struct {
 func (m Message) IsSOS() bool {
 	return m.Type == api.PushTypeSOSStart || m.Type == api.PushTypeSOSTest
 }
+
+func (m Message) isDataOnly() bool {
+	return m.Title == "" && m.Body == ""
+}

@@ -2,6 +2,7 @@
 package query
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -40,6 +41,19 @@ func LockCaller(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
 	user, exists := usersByID[userID]
 	if !exists {
 		return model.User{}, apierror.NewUnauthorized()
+	}
+	return user, nil
+}
+
+// GetCaller is LockCaller without the lock.
+func GetCaller(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
+	var user model.User
+	err := tx.Take(&user, "id = ?", userID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return model.User{}, apierror.NewUnauthorized()
+	}
+	if err != nil {
+		return model.User{}, fmt.Errorf("read user %s: %w", userID, err)
 	}
 	return user, nil
 }

@@ -85,11 +85,3 @@ func (l Limit) hashKey(subject string) []byte {
 	digest := sha256.Sum256([]byte(l.Name + "\x00" + subject))
 	return digest[:]
 }
-
-// DeleteExpired deletes the events that have left their window.
-func DeleteExpired(tx *gorm.DB) error {
-	if err := tx.Where("expires_at <= ?", tx.NowFunc()).Delete(&rateLimitEvent{}).Error; err != nil {
-		return fmt.Errorf("delete expired rate limit events: %w", err)
-	}
-	return nil
-}

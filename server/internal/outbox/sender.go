@@ -1,0 +1,222 @@
+package outbox
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"log/slog"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/promauto"
+	"gorm.io/gorm"
+
+	"porchlight/server/internal/event"
+	"porchlight/server/internal/mail"
+	"porchlight/server/internal/push"
+)
+
+const (
+	pollInterval = 2 * time.Second
+	// batchTimeout bounds the claim, the deliveries and the updates of one batch.
+	batchTimeout = 15 * time.Second
+	// claimDuration is how long a message stays with an instance that may have crashed.
+	claimDuration = batchTimeout + 5*time.Second
+
+	firstRetryDelay     = 2 * time.Second
+	maxRetryDelay       = 5 * time.Minute
+	maxUrgentRetryDelay = 10 * time.Second
+
+	pushBatchSize = 50
+	mailBatchSize = 5
+)
+
+type outboxMessage struct {
+	ID           int64
+	UserID       uuid.UUID
+	Email        string
+	Content      []byte
+	IsUrgent     bool
+	AttemptCount int
+}
+
+// worker delivers one channel, so that a hanging SMTP server delays no push.
+type worker struct {
+	channel   string
+	batchSize int
+	deliver   func(ctx context.Context, message outboxMessage) error
+	wakeUp    chan struct{}
+}
+
+// Sender delivers due messages, and retries each until it expires. Every instance runs one. It is
+// an event.Subscriber, woken by the commit that enqueued a message.
+type Sender struct {
+	db         *gorm.DB
+	clock      clockwork.Clock
+	logger     *slog.Logger
+	workers    []worker
+	deliveries *prometheus.CounterVec
+}
+
+// NewSender returns a Sender that delivers through gateway and mailSender.
+func NewSender(db *gorm.DB, clock clockwork.Clock, logger *slog.Logger, registry prometheus.Registerer, gateway push.Gateway, mailSender mail.Sender) *Sender {
+	deliverPush := func(ctx context.Context, stored outboxMessage) error {
+		var message push.Message
+		if err := json.Unmarshal(stored.Content, &message); err != nil {
+			return fmt.Errorf("decode push: %w", err)
+		}
+		return gateway.Send(ctx, stored.UserID, message)
+	}
+	deliverMail := func(ctx context.Context, stored outboxMessage) error {
+		var message mail.Message
+		if err := json.Unmarshal(stored.Content, &message); err != nil {
+			return fmt.Errorf("decode mail: %w", err)
+		}
+		return mailSender.Send(ctx, stored.Email, message)
+	}
+	return &Sender{
+		db:     db,
+		clock:  clock,
+		logger: logger,
+		workers: []worker{
+			{channel: channelPush, batchSize: pushBatchSize, deliver: deliverPush, wakeUp: make(chan struct{}, 1)},
+			{channel: channelMail, batchSize: mailBatchSize, deliver: deliverMail, wakeUp: make(chan struct{}, 1)},
+		},
+		deliveries: promauto.With(registry).NewCounterVec(prometheus.CounterOpts{
+			Name: "porchlight_outbox_deliveries_total",
+			Help: "Attempts to deliver a push or an e-mail.",
+		}, []string{"channel", "result"}),
+	}
+}
+
+// HandleNotification wakes the workers when a write has enqueued messages.
+func (s *Sender) HandleNotification(notification event.Notification) {
+	if notification.Kind != event.KindOutboxWakeUp {
+		return
+	}
+	for _, w := range s.workers {
+		select {
+		case w.wakeUp <- struct{}{}:
+		default:
+		}
+	}
+}
+
+// SetListening does nothing: polling finds the messages whose notification was lost.
+func (s *Sender) SetListening(bool) {}
+
+// Run delivers messages until ctx is done, and then finishes the batches in progress.
+func (s *Sender) Run(ctx context.Context) {
+	var workers sync.WaitGroup
+	for _, w := range s.workers {
+		workers.Go(func() { s.runWorker(ctx, w) })
+	}
+	workers.Wait()
+}
+
+// DeliverDue makes one attempt at every message that is due now.
+func (s *Sender) DeliverDue(ctx context.Context) error {
+	var errs []error
+	for _, w := range s.workers {
+		errs = append(errs, s.drainChannel(ctx, w))
+	}
+	return errors.Join(errs...)
+}
+
+func (s *Sender) runWorker(ctx context.Context, w worker) {
+	ticker := s.clock.NewTicker(pollInterval)
+	defer ticker.Stop()
+	for {
+		if err := s.drainChannel(ctx, w); err != nil {
+			s.logger.Error("process outbox", "channel", w.channel, "error", err)
+		}
+		select {
+		case <-ctx.Done():
+			return
+		case <-w.wakeUp:
+		case <-ticker.Chan():
+		}
+	}
+}
+
+func (s *Sender) drainChannel(ctx context.Context, w worker) error {
+	for ctx.Err() == nil {
+		messageCount, err := s.deliverBatch(context.WithoutCancel(ctx), w)
+		if err != nil || messageCount < w.batchSize {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *Sender) deliverBatch(ctx context.Context, w worker) (messageCount int, err error) {
+	ctx, cancel := context.WithTimeout(ctx, batchTimeout)
+	defer cancel()
+
+	messages, err := claimMessages(s.db.WithContext(ctx), w.channel, w.batchSize)
+	if err != nil {
+		return 0, err
+	}
+	errs := make([]error, len(messages))
+	var deliveries sync.WaitGroup
+	for index, message := range messages {
+		deliveries.Go(func() { errs[index] = s.deliverMessage(ctx, w, message) })
+	}
+	deliveries.Wait()
+	return len(messages), errors.Join(errs...)
+}
+
+// claimMessages postpones the messages that it returns, so no transaction stays open during delivery.
+func claimMessages(db *gorm.DB, channel string, maxCount int) ([]outboxMessage, error) {
+	now := db.NowFunc()
+	var messages []outboxMessage
+	err := db.Raw(`
+		WITH due AS MATERIALIZED (
+			SELECT id FROM outbox_messages
+			WHERE channel = ? AND next_attempt_at <= ? AND expires_at > ?
+			ORDER BY is_urgent DESC, id LIMIT ? FOR UPDATE SKIP LOCKED
+		)
+		UPDATE outbox_messages AS message SET next_attempt_at = ?, attempt_count = attempt_count + 1
+		FROM due, users WHERE message.id = due.id AND users.id = message.user_id
+		RETURNING message.id, message.user_id, users.email, message.content, message.is_urgent, message.attempt_count`,
+		channel, now, now, maxCount, now.Add(claimDuration)).Scan(&messages).Error
+	if err != nil {
+		return nil, fmt.Errorf("claim %s messages: %w", channel, err)
+	}
+	return messages, nil
+}
+
+// deliverMessage returns an error only if it could not store the outcome.
+func (s *Sender) deliverMessage(ctx context.Context, w worker, message outboxMessage) error {
+	deliveryErr := w.deliver(ctx, message)
+
+	row := s.db.WithContext(ctx).Model(&outboxMessage{}).Where("id = ?", message.ID)
+	if deliveryErr == nil {
+		s.deliveries.WithLabelValues(w.channel, "success").Inc()
+		row = row.Delete(&outboxMessage{})
+	} else {
+		s.deliveries.WithLabelValues(w.channel, "failure").Inc()
+		s.logger.Warn("deliver outbox message", "channel", w.channel, "attemptCount", message.AttemptCount, "error", deliveryErr)
+		row = row.Update("next_attempt_at", s.db.NowFunc().Add(getRetryDelay(message)))
+	}
+	if row.Error != nil {
+		return fmt.Errorf("store outcome of outbox message %d: %w", message.ID, row.Error)
+	}
+	return nil
+}
+
+func getRetryDelay(message outboxMessage) time.Duration {
+	maxDelay := maxRetryDelay
+	if message.IsUrgent {
+		maxDelay = maxUrgentRetryDelay
+	}
+	delay := firstRetryDelay
+	for attempt := 1; attempt < message.AttemptCount && delay < maxDelay; attempt++ {
+		delay *= 2
+	}
+	return min(delay, maxDelay)
+}
