@@ -1,0 +1,83 @@
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { runUserAction } from '@/components/ui/runUserAction';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/useServices';
+import { useGroupsStore } from '@/store/groupsStore';
+import { usePermissionsStore } from '@/store/permissionsStore';
+
+import { AudiencePicker } from './AudiencePicker';
+import { PlacePicker } from './PlacePicker';
+import { useCheckInForm } from './useCheckInForm';
+
+type CheckInSheetProps = {
+  isVisible: boolean;
+  onClose: () => void;
+  /** The audience when "All my groups" is off. Without it, the user chooses groups. */
+  groupId?: string;
+};
+
+/** Mounts each time that the sheet opens, so no choice carries over from the last check-in. */
+function CheckInForm({ groupId, onClose }: Omit<CheckInSheetProps, 'isVisible'>) {
+  const { permissions } = useServices();
+  const groups = useGroupsStore((state) => state.groups);
+  const isLocationDenied = usePermissionsStore((state) => state.location?.permission === 'denied');
+  const { form, progress, submitCheckIn } = useCheckInForm(groupId, onClose);
+  const isLocating = progress.phase === 'locating';
+  const failure = progress.phase === 'failed' ? progress : null;
+  const canRetryFix = failure?.wasWithLocation && !isLocationDenied;
+  const idleLabel = canRetryFix ? 'Try again with location' : 'With location';
+
+  return (
+    <>
+      <PlacePicker form={form} />
+      <AudiencePicker
+        control={form.control}
+        groups={groups}
+        canChooseGroups={groupId === undefined}
+        isDisabled={isLocating}
+      />
+      {isLocationDenied && (
+        <Banner
+          tone="neutral"
+          icon="location-outline"
+          title="Location access is off"
+          message="Allow it to add your pin."
+          action={{
+            label: 'Open Settings',
+            onPress: () => runUserAction(permissions.openSettings),
+          }}
+        />
+      )}
+      {(canRetryFix || !failure?.wasWithLocation) && <FieldError message={failure?.message} />}
+      <Button
+        label={isLocating ? 'Finding your location…' : idleLabel}
+        icon={canRetryFix ? 'refresh' : 'location'}
+        isDisabled={isLocationDenied}
+        isLoading={isLocating}
+        onPress={() => submitCheckIn(true)}
+      />
+      <Button
+        label="Without location"
+        icon="checkmark"
+        variant={isLocationDenied ? 'primary' : 'tinted'}
+        onPress={() => submitCheckIn(false)}
+      />
+      {!isLocationDenied && (
+        <Text variant="detail" color="muted" className="text-center">
+          Your location is sent once. It won’t follow you.
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function CheckInSheet({ isVisible, onClose, groupId }: CheckInSheetProps) {
+  return (
+    <Sheet isOpen={isVisible} onClose={onClose} title="Let them know you’re OK">
+      <CheckInForm groupId={groupId} onClose={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { TextField } from '@/components/ui/TextField';
+
+import { OTHER_PLACE, type CheckInValues } from './checkInForm';
+
+const PLACES = [
+  { label: 'Home', icon: 'home' },
+  { label: 'Work', icon: 'briefcase' },
+  { label: 'School', icon: 'school' },
+  { label: OTHER_PLACE, icon: 'create' },
+] as const;
+
+export function PlacePicker({ form }: { form: UseFormReturn<CheckInValues> }) {
+  const place = useWatch({ control: form.control, name: 'place' });
+
+  function togglePlace(label: string) {
+    form.setValue('place', label === place ? '' : label);
+    // A hidden field must not hold an invalid value.
+    form.setValue('customLabel', '');
+    form.clearErrors('customLabel');
+  }
+
+  return (
+    <>
+      <View
+        role="group"
+        aria-label="Place label, optional"
+        className="-my-1 flex-row flex-wrap gap-x-2"
+      >
+        {PLACES.map(({ label, icon }) => (
+          <ChoiceChip
+            key={label}
+            label={label}
+            icon={icon}
+            isSelected={label === place}
+            onPress={() => togglePlace(label)}
+          />
+        ))}
+      </View>
+      {place === OTHER_PLACE && (
+        <TextField
+          control={form.control}
+          name="customLabel"
+          label="Where are you?"
+          placeholder="Library, Gym, Mum’s…"
+          autoCapitalize="sentences"
+          enterKeyHint="done"
+          autoFocus
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,139 @@
+import BottomSheet, {
+  BottomSheetFlatList,
+  useBottomSheet,
+  type BottomSheetFlatListMethods,
+} from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, type Ref } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { Group } from '@/api/generated';
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { SheetBackground } from '@/components/ui/Sheet';
+import { SheetHandle } from '@/components/ui/SheetHandle';
+
+import type { MemberEntry } from './memberEntries';
+import { MemberRow } from './MemberRow';
+import { SNAP_INDEXES, type MemberSheetLayout } from './memberSheetLayout';
+import { useMemberEntries } from './useMemberEntries';
+
+/** A tap does what a drag does, for people who cannot drag. */
+function ToggleHandle() {
+  const { animatedIndex, snapToIndex } = useBottomSheet();
+  function toggleExpansion() {
+    const isExpanded = animatedIndex.get() > SNAP_INDEXES.resting + 0.5;
+    snapToIndex(isExpanded ? SNAP_INDEXES.resting : SNAP_INDEXES.expanded);
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label="Expand or shrink the member list"
+      hitSlop={10}
+      onPress={toggleExpansion}
+    >
+      <SheetHandle />
+    </Pressable>
+  );
+}
+
+function RowDivider() {
+  return (
+    <View className="px-gutter">
+      <Divider />
+    </View>
+  );
+}
+
+function InviteRow({ groupId }: { groupId: string }) {
+  const navigation = useNavigation();
+  return (
+    <View className="px-gutter">
+      <Divider />
+      <ListRow
+        icon="person-add"
+        tone="accent"
+        title="Invite your people"
+        subtitle="You’re the only one here so far."
+        onPress={() => navigation.navigate('Invite', { groupId })}
+      />
+    </View>
+  );
+}
+
+/** The list scrolls only while the sheet is expanded, so a selected row out of view moves to the top. */
+function promoteSelection(
+  entries: MemberEntry[],
+  selectedUserId: string | null,
+  visibleRowCount: number,
+): MemberEntry[] {
+  const selectedEntry = entries
+    .slice(visibleRowCount)
+    .find(({ member }) => member.userId === selectedUserId);
+  return selectedEntry
+    ? [selectedEntry, ...entries.filter((entry) => entry !== selectedEntry)]
+    : entries;
+}
+
+type MemberSheetProps = {
+  ref: Ref<BottomSheet>;
+  group: Group;
+  layout: MemberSheetLayout;
+  selectedUserId: string | null;
+  onSelectMember: (userId: string) => void;
+  onSnap: (snapIndex: number) => void;
+};
+
+export function MemberSheet({
+  ref,
+  group,
+  layout,
+  selectedUserId,
+  onSelectMember,
+  onSnap,
+}: MemberSheetProps) {
+  const navigation = useNavigation();
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+  const entries = promoteSelection(useMemberEntries(group), selectedUserId, layout.restingRowCount);
+  const openDetails = useCallback(
+    (userId: string) => navigation.navigate('Member', { groupId: group.id, userId }),
+    [navigation, group.id],
+  );
+
+  useEffect(() => {
+    if (selectedUserId !== null) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [selectedUserId]);
+
+  return (
+    <BottomSheet
+      ref={ref}
+      index={SNAP_INDEXES.resting}
+      snapPoints={layout.snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={SheetBackground}
+      handleComponent={ToggleHandle}
+      onChange={onSnap}
+    >
+      <BottomSheetFlatList
+        ref={listRef}
+        data={entries}
+        keyExtractor={({ member }: MemberEntry) => member.userId}
+        renderItem={({ item }: { item: MemberEntry }) => (
+          <MemberRow
+            {...item}
+            isSelected={item.member.userId === selectedUserId}
+            onSelect={onSelectMember}
+            onOpenDetails={openDetails}
+          />
+        )}
+        ItemSeparatorComponent={RowDivider}
+        ListFooterComponent={entries.length === 1 ? <InviteRow groupId={group.id} /> : null}
+        windowSize={5}
+      />
+    </BottomSheet>
+  );
+}

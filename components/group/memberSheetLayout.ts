@@ -1,0 +1,49 @@
+import { MEMBER_ROW_HEIGHT } from './MemberRow';
+
+const HANDLE_HEIGHT = 25;
+const MAX_RESTING_HEIGHT_RATIO = 0.41;
+/** A lone member's list also has the invite row. */
+const MIN_ROW_COUNT = 2;
+/** Leaves room for rows that have a second line. */
+const RESTING_SLACK = 16;
+
+export const SNAP_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
+
+export type MemberSheetLayout = {
+  /** The sheet's heights, in the order of `SNAP_INDEXES`. */
+  snapPoints: [number, number, number];
+  restingRowCount: number;
+};
+
+type LayoutInput = {
+  containerHeight: number;
+  headerHeight: number;
+  memberCount: number;
+  fontScale: number;
+};
+
+/** The sheet never covers the header, so that its banners are always visible. */
+export function getMemberSheetLayout({
+  containerHeight,
+  headerHeight,
+  memberCount,
+  fontScale,
+}: LayoutInput): MemberSheetLayout {
+  const rowHeight = MEMBER_ROW_HEIGHT * fontScale;
+  const collapsedHeight = HANDLE_HEIGHT + MEMBER_ROW_HEIGHT;
+  const contentHeight =
+    HANDLE_HEIGHT + Math.max(MIN_ROW_COUNT, memberCount) * rowHeight + RESTING_SLACK;
+  // The library needs strictly ascending snap points.
+  const expandedHeight = Math.max(collapsedHeight + 2, containerHeight - headerHeight);
+  const preferredHeight = Math.min(
+    contentHeight,
+    containerHeight * MAX_RESTING_HEIGHT_RATIO,
+    expandedHeight - 1,
+  );
+  const restingHeight = Math.max(collapsedHeight + 1, Math.floor(preferredHeight));
+
+  return {
+    snapPoints: [collapsedHeight, restingHeight, expandedHeight],
+    restingRowCount: Math.floor((restingHeight - HANDLE_HEIGHT) / rowHeight),
+  };
+}
