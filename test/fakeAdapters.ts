@@ -165,6 +165,7 @@ function createFakeNetwork() {
 /** A phone that is on screen and connected, with location and notifications granted. */
 export function createFakeAdapters() {
   const urls = createLaunchListeners<string>();
+  const links = { subscribeToUrls: urls.subscribe, openUrl: urls.notify };
   return {
     appState: createFakeAppState(),
     crypto: {
@@ -184,7 +185,7 @@ export function createFakeAdapters() {
       openSmsComposer: createAsyncMock<string>(),
       openMaps: createAsyncMock<unknown>(),
     },
-    links: { subscribeToUrls: urls.subscribe, openUrl: urls.notify },
+    links,
     location: createFakeLocation(),
     map: createFakeMapAdapter(),
     network: createFakeNetwork(),

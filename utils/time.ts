@@ -1,9 +1,11 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+const DAYS_PER_WEEK = 7;
 
 /** An ISO 8601 timestamp or Unix milliseconds. */
 export type Time = string | number;
@@ -33,9 +35,19 @@ export function formatCountdown(remainingMs: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
-/** Returns the local time of day, such as "9:41 PM". */
+/** Returns the time of day in the phone's locale, such as "9:41 PM" or "21:41". */
 export function formatClockTime(time: Time): string {
-  return format(time, 'p');
+  return new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** Returns "Today", "Yesterday", a weekday within the last week, "3 Jan" or "3 Jan 2025". */
+export function formatDay(time: Time, nowMs: number): string {
+  const dayCount = differenceInCalendarDays(nowMs, time);
+  if (dayCount <= 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  if (dayCount < DAYS_PER_WEEK) return format(time, 'EEEE');
+  const isThisYear = new Date(time).getFullYear() === new Date(nowMs).getFullYear();
+  return format(time, isThisYear ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Whether `time` is after `otherTime`. Null is before every time. */

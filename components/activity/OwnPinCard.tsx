@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '@/components/ui/Button';
+import { requestConfirmation } from '@/components/ui/ConfirmDialog';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { runUserAction } from '@/components/ui/runUserAction';
+import { showToast } from '@/components/ui/Toast';
+import { useServices } from '@/hooks/useServices';
+import { assertNoActiveSos } from '@/services/sos/sosGuard';
+import { useGroupsStore } from '@/store/groupsStore';
+import { useUserId } from '@/store/sessionStore';
+import { formatCount, formatNameList } from '@/utils/names';
+
+/** Says on which groups' maps the user's pin is, and removes it from all of them. */
+export function OwnPinCard() {
+  const services = useServices();
+  const userId = useUserId();
+  const hasGroupData = useGroupsStore((state) => state.loadStatus === 'loaded');
+  const groupNames = useGroupsStore(
+    useShallow(({ groups }) =>
+      groups
+        .filter(({ members }) =>
+          members.some((each) => each.userId === userId && each.lastLocation),
+        )
+        .map(({ name }) => name),
+    ),
+  );
+  const [isRemoving, setIsRemoving] = useState(false);
+
+  async function removePin() {
+    assertNoActiveSos();
+    const isConfirmed = await requestConfirmation({
+      icon: 'location',
+      title: 'Remove your pin?',
+      message:
+        'This erases your pin and every location you’ve shared, in all your groups. Your check-in times stay, and nobody is notified.',
+      confirmLabel: 'Remove my pin',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    setIsRemoving(true);
+    await services.groups.removeMyLocations().finally(() => setIsRemoving(false));
+    showToast('Your pin was removed', 'success');
+  }
+
+  if (!hasGroupData) return null;
+  return (
+    <ListCard>
+      {groupNames.length === 0 ? (
+        <ListRow
+          icon="eye-off"
+          tone="neutral"
+          title="Your pin isn’t on any map"
+          subtitle="Nobody can see where you are"
+        />
+      ) : (
+        <ListRow
+          icon="location"
+          tone="sharing"
+          title={`Your pin is on ${formatCount(groupNames.length, 'map')}`}
+          subtitle={formatNameList(groupNames)}
+          trailing={
+            <Button
+              label="Remove"
+              variant="plain"
+              size="inline"
+              isLoading={isRemoving}
+              onPress={() => runUserAction(removePin)}
+            />
+          }
+        />
+      )}
+    </ListCard>
+  );
+}

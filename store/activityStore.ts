@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+
+import type { ActivityEntry, LocationShare } from '@/api/generated';
+
+export type Feed<Item> = {
+  /** Newest first. */
+  items: Item[];
+  nextCursor: string | null;
+  /** A failed refresh keeps `items`. */
+  loadStatus: 'loading' | 'loaded' | 'failed';
+  nextPageStatus: 'idle' | 'loading' | 'failed';
+};
+
+function createFeedStore<Item>() {
+  return create<Feed<Item>>()(() => ({
+    items: [],
+    nextCursor: null,
+    loadStatus: 'loading',
+    nextPageStatus: 'idle',
+  }));
+}
+
+export const useActivityFeedStore = createFeedStore<ActivityEntry>();
+export const useLocationShareFeedStore = createFeedStore<LocationShare>();
