@@ -12,5 +12,4 @@ export const SOS_TEXT_OFFER_DELAY_MS = 10_000;
 export const SOS_LIVE_MAX_AGE_MS = 60_000;
 export const SOS_LOST_CONTACT_AGE_MS = 72 * 60 * 60 * 1_000;
 
-export const MIN_PIN_LENGTH = 4;
-export const MAX_PIN_LENGTH = 6;
+export const PIN_LOCK_DURATION_MS = 60_000;

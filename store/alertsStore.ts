@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { SosAlert, SosPoint } from '@/api/generated';
+import type { SosAlert, SosPoint, SosReceipt } from '@/api/generated';
 
 /** An alert without its trail, which changes far more often and is stored beside it. */
 export type AlertSummary = Omit<SosAlert, 'points'>;
@@ -11,9 +11,15 @@ export type AlertsState = {
   alertsById: Record<string, AlertSummary>;
   /** Bounded, in sequence order. The last point is the live pin. */
   trailsBySosId: Record<string, SosPoint[]>;
+  /** A cancel is final, and can become known before the alert itself. */
+  cancelledSosIds: string[];
 };
 
-export const useAlertsStore = create<AlertsState>()(() => ({ alertsById: {}, trailsBySosId: {} }));
+export const useAlertsStore = create<AlertsState>()(() => ({
+  alertsById: {},
+  trailsBySosId: {},
+  cancelledSosIds: [],
+}));
 
 const EMPTY_TRAIL: SosPoint[] = [];
 
@@ -30,6 +36,10 @@ export function selectTrail(state: AlertsState, sosId: string): SosPoint[] {
 
 export function selectNewestPoint(state: AlertsState, sosId: string): SosPoint | undefined {
   return selectTrail(state, sosId).at(-1);
+}
+
+export function findReceipt(alert: AlertSummary, viewerId?: string): SosReceipt | undefined {
+  return alert.receipts.find((receipt) => receipt.viewerId === viewerId);
 }
 
 /** The active alerts, the user's own included. A new point does not change the result. */

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { SosPoint } from '@/api/generated';
+import type { LocationFix } from '@/adapters/types';
 
 /** The SOS that this phone raised or resumed, and for which it runs location updates. */
 export type LocalSos = {
@@ -15,34 +15,45 @@ export type LocalSos = {
   sequenceOffset: number;
 };
 
+/** What the "15 s or 20 m" filter remembers between fixes. */
+export type PointCursor = { nextIndex: number; lastFix: LocationFix | null };
+
+/** `sequenceNumber` holds the point's index. */
+export type UnsentPoint = LocationFix & { sequenceNumber: number };
+
 export type SosState = {
   localSos: LocalSos | null;
   /** The user's active alert on the server, whichever of their phones raised it. */
   ownAlertId: string | null;
-  /** The newest point that this phone took. `at` is on the phone's clock. */
-  newestLocalPoint: SosPoint | null;
-  /** The queued points, thinned for drawing. `sequenceNumber` holds the point's index. */
-  unsentTrail: SosPoint[];
+  pointCursor: PointCursor;
+  /** The queued points, thinned for drawing. */
+  unsentTrail: UnsentPoint[];
   /** When the newest uploaded point was taken, on the phone's clock. */
   uploadedPointAtMs: number | null;
   hasLocationStartFailed: boolean;
-  /** The user's SOS that has just ended, until they leave its summary. */
-  endedSosId: string | null;
 };
 
 export const useSosStore = create<SosState>()(() => ({
   localSos: null,
   ownAlertId: null,
-  newestLocalPoint: null,
+  pointCursor: { nextIndex: 0, lastFix: null },
   unsentTrail: [],
   uploadedPointAtMs: null,
   hasLocationStartFailed: false,
-  endedSosId: null,
 }));
 
 /** The id of the user's active SOS, even an unsent one or one raised on another of their phones. */
 export function selectOwnSosId(state: SosState): string | null {
   return state.localSos?.sosId ?? state.ownAlertId;
+}
+
+/** The newest fix of the running SOS. A fix from before the hold is not a point and is excluded. */
+export function selectNewestFix({ pointCursor }: SosState): LocationFix | null {
+  return pointCursor.nextIndex > 0 ? pointCursor.lastFix : null;
+}
+
+export function getLocalSos(): LocalSos | null {
+  return useSosStore.getState().localSos;
 }
 
 export function isSosActive(): boolean {

@@ -1,0 +1,100 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import type { SosPoint } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/Toast';
+import { useEmergencyCall } from '@/hooks/useEmergencyCall';
+import { useServices } from '@/hooks/useServices';
+import { formatCoordinates } from '@/services/sos/helpMessage';
+import { selectNewestPoint, useAlertsStore, type AlertSummary } from '@/store/alertsStore';
+
+import { runAction } from './runAction';
+
+/** Reads the newest point at the press, so that the buttons do not re-render with each one. */
+function usePointAction(
+  sosId: string,
+  run: (point: SosPoint) => Promise<void>,
+  failureMessage: string,
+) {
+  const hasPoint = useAlertsStore((state) => selectNewestPoint(state, sosId) !== undefined);
+  return {
+    isDisabled: !hasPoint,
+    onPress() {
+      const point = selectNewestPoint(useAlertsStore.getState(), sosId);
+      if (point) runAction(run(point), failureMessage);
+    },
+  };
+}
+
+export function AlertActions({ alert }: { alert: AlertSummary }) {
+  const { launcher } = useServices().adapters;
+  const { callEmergencyServices } = useEmergencyCall();
+  const mapsAction = usePointAction(
+    alert.id,
+    ({ lat, lng }) => launcher.openMaps({ lat, lng, label: alert.displayName }),
+    'Couldn’t open a maps app. Copy the coordinates instead.',
+  );
+
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        label="Open in Maps"
+        icon="navigate"
+        variant="tinted"
+        className="flex-1"
+        {...mapsAction}
+      />
+      <Button
+        label="Emergency call"
+        icon="call"
+        variant="destructiveTinted"
+        className="flex-1"
+        onPress={callEmergencyServices}
+      />
+    </View>
+  );
+}
+
+export function CopyCoordinatesButton({ sosId }: { sosId: string }) {
+  const { share } = useServices().adapters;
+
+  async function copyCoordinates(point: SosPoint): Promise<void> {
+    const coordinates = formatCoordinates(point);
+    await share.copyText(coordinates);
+    showToast(`Copied ${coordinates}`, 'success');
+  }
+
+  const copyAction = usePointAction(sosId, copyCoordinates, 'Couldn’t copy the coordinates.');
+  return (
+    <Button
+      label="Copy coordinates"
+      icon="copy-outline"
+      variant="plain"
+      size="inline"
+      {...copyAction}
+    />
+  );
+}
+
+export function GoToGroupButton({ alert }: { alert: AlertSummary }) {
+  const navigation = useNavigation();
+  const [groupId] = alert.groupIds;
+  if (!groupId) return null;
+
+  function openGroup(): void {
+    navigation.dispatch(StackActions.popTo('Group', { groupId }));
+  }
+
+  return alert.state === 'active' ? (
+    <Button
+      label="Go to group"
+      icon="people-outline"
+      variant="plain"
+      size="inline"
+      onPress={openGroup}
+    />
+  ) : (
+    <Button label="Go to group" icon="people" onPress={openGroup} />
+  );
+}

@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Text } from '@/components/ui/Text';
+import { useServerNow } from '@/hooks/useServerNow';
+import { getContactStatus } from '@/services/alerts/contactStatus';
+import { formatAccuracy } from '@/services/sos/helpMessage';
+import { selectNewestPoint, useAlertsStore } from '@/store/alertsStore';
+import { convertToMs, formatDuration, SECOND_MS } from '@/utils/time';
+
+const LOW_BATTERY_PERCENT = 15;
+const UNKNOWN_VALUE = 'Unknown';
+
+function Figure({
+  label,
+  value,
+  isWarning,
+}: {
+  label: string;
+  value: string;
+  isWarning?: boolean;
+}) {
+  return (
+    <View
+      accessible
+      className="min-w-[30%] grow rounded-field border border-border bg-field px-3 py-2.5"
+    >
+      <Text variant="detail" color="muted">
+        {label}
+      </Text>
+      <Text variant="cardTitle" color={isWarning ? 'danger' : 'foreground'} isTabular>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** The age, accuracy and battery level of an active alert's newest point. */
+export function AlertFigures({ sosId }: { sosId: string }) {
+  const nowMs = useServerNow(SECOND_MS);
+  const point = useAlertsStore((state) => selectNewestPoint(state, sosId));
+  const status = useAlertsStore((state) => getContactStatus(state, sosId, nowMs));
+  const age = point && formatDuration(nowMs - convertToMs(point.at));
+
+  return (
+    <>
+      {(status === 'stale' || status === 'lost') && (
+        <Banner
+          tone="danger"
+          icon="warning"
+          title={status === 'lost' ? 'Lost contact' : `No update for ${age}`}
+          message="Their phone may be off or out of signal."
+        />
+      )}
+      {point && (
+        <View className="flex-row flex-wrap gap-2">
+          <Figure label="Updated" value={`${age} ago`} isWarning={status !== 'live'} />
+          <Figure
+            label="Accurate to"
+            value={point.accuracyM === null ? UNKNOWN_VALUE : formatAccuracy(point.accuracyM)}
+          />
+          <Figure
+            label="Battery"
+            value={point.batteryPercent === null ? UNKNOWN_VALUE : `${point.batteryPercent}%`}
+            isWarning={point.batteryPercent !== null && point.batteryPercent <= LOW_BATTERY_PERCENT}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
+import { useServices } from '@/hooks/useServices';
+import { SOS_RECEIPT_KIND } from '@/services/alerts/alertFormats';
+import { findReceipt, type AlertSummary } from '@/store/alertsStore';
+import { useUserId } from '@/store/sessionStore';
+import { formatNameList } from '@/utils/names';
+
+import { runAction } from './runAction';
+
+/** What the sender has been told about this viewer, and who else is coming. */
+export function ReceiptStatus({ alert }: { alert: AlertSummary }) {
+  const userId = useUserId();
+  const isRecorded = findReceipt(alert, userId) !== undefined;
+  const names = alert.recipients
+    .filter((person) => person.userId !== userId && findReceipt(alert, person.userId)?.replyType)
+    .map((person) => person.displayName);
+  const others =
+    names.length > 0
+      ? ` ${formatNameList(names)} ${names.length > 1 ? 'are' : 'is'} on the way.`
+      : '';
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon
+        name={isRecorded ? 'checkmark-done' : 'time'}
+        size={18}
+        color={isRecorded ? 'success' : 'muted'}
+      />
+      <Text variant="detail" color="muted" className="flex-1">
+        {(isRecorded ? 'Marked as seen.' : 'Sending… Not marked as seen yet.') + others}
+      </Text>
+    </View>
+  );
+}
+
+export function OnMyWayButton({ alert }: { alert: AlertSummary }) {
+  const { alerts } = useServices();
+  const isSent = findReceipt(alert, useUserId())?.replyType === 'on_my_way';
+  const isQueued = useQueuedPayloads(SOS_RECEIPT_KIND).some(
+    (receipt) => receipt.sosId === alert.id && receipt.replyType,
+  );
+
+  if (isSent) {
+    return (
+      <Banner
+        tone="success"
+        icon="walk"
+        title="You said you’re on your way"
+        message="Your location isn’t shared."
+      />
+    );
+  }
+  return (
+    <Button
+      label={isQueued ? 'Sending…' : 'I’m on my way'}
+      icon="walk"
+      isLoading={isQueued}
+      onPress={() => runAction(alerts.replyOnMyWay(alert.id), 'Your reply wasn’t sent. Try again.')}
+    />
+  );
+}

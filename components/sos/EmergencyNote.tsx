@@ -1,0 +1,15 @@
+import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
+
+export function EmergencyNote() {
+  return (
+    <Text
+      variant="detail"
+      color="muted"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      className="text-center"
+    >
+      Porchlight doesn’t contact emergency services.
+    </Text>
+  );
+}

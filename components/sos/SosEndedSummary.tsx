@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import { Button } from '@/components/ui/Button';
+import { requestConfirmation } from '@/components/ui/ConfirmDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
+import { useServices } from '@/hooks/useServices';
+import { SOS_CANCEL_KIND } from '@/services/sos/sosFormats';
+
+export function SosEndedSummary() {
+  const navigation = useNavigation();
+  const { groups } = useServices();
+  const isCancelQueued = useQueuedPayloads(SOS_CANCEL_KIND).length > 0;
+  const [removal, setRemoval] = useState<'offered' | 'removing' | 'removed'>('offered');
+  const title = isCancelQueued ? 'Sharing has stopped' : 'Your SOS has ended';
+  useAnnouncement(title);
+
+  async function removePinAndTrail(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove your pin and trail?',
+      message: 'This also erases the locations of your earlier check-ins, in every group.',
+      confirmLabel: 'Remove',
+      icon: 'trash',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    setRemoval('removing');
+    try {
+      await groups.removeMyLocations();
+      setRemoval('removed');
+    } catch (error) {
+      setRemoval('offered');
+      showToast(getErrorMessage(error), 'error');
+    }
+  }
+
+  const message = isCancelQueued
+    ? 'This phone no longer shares your location. Your groups will be told as soon as there’s a connection.'
+    : `Everyone who was alerted has been told. ${
+        removal === 'removed'
+          ? 'Your pin and trail are removed.'
+          : 'Your location is no longer live, but your last pin and trail stay visible to your groups.'
+      }`;
+
+  return (
+    <Screen
+      variant="bare"
+      footer={
+        <>
+          <Button label="Done" onPress={() => navigation.goBack()} />
+          {removal !== 'removed' && (
+            <Button
+              label="Remove my pin and trail"
+              variant="destructivePlain"
+              isDisabled={isCancelQueued}
+              isLoading={removal === 'removing'}
+              onPress={removePinAndTrail}
+            />
+          )}
+        </>
+      }
+    >
+      <EmptyState
+        icon={isCancelQueued ? 'time' : 'checkmark-circle'}
+        tone={isCancelQueued ? 'neutral' : 'success'}
+        title={title}
+        message={message}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useBottomInset } from '@/components/ui/useBottomInset';
+import { radii } from '@/styles/theme';
+import { useThemeColors } from '@/styles/useThemeColors';
+
+const COMPACT_MAX_HEIGHT = 700;
+
+/** The header and the panel overlap the map by their corner radius. */
+export const SOS_MAP_INSETS = { top: radii.sheet, bottom: radii.sheet };
+
+/** Whether the display is too short for a stack of full-width buttons. */
+export function useIsCompact(): boolean {
+  return useWindowDimensions().height < COMPACT_MAX_HEIGHT;
+}
+
+type SosLayoutProps = {
+  isEnded?: boolean;
+  headline: ReactNode;
+  /** Brings its own gutter. */
+  banners: ReactNode;
+  map: ReactNode;
+  /** Must scroll: it gets the height that the header, the map and `actions` leave. */
+  children: ReactNode;
+  /** Always in view. */
+  actions: ReactNode;
+};
+
+/** The frame of both SOS screens: a red header, the map, and a panel. */
+export function SosLayout({ isEnded, headline, banners, map, children, actions }: SosLayoutProps) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const colors = useThemeColors();
+  const { top: topInset } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+
+  return (
+    <View role="main" className="flex-1 bg-background">
+      {isFocused && <StatusBar style="light" />}
+      <View
+        className="z-10 max-h-[46%] overflow-hidden rounded-b-sheet bg-sos"
+        style={{ paddingTop: topInset }}
+      >
+        <LinearGradient
+          colors={isEnded ? [colors.night, colors.slate] : [colors.sosDeep, colors.sos]}
+          style={StyleSheet.absoluteFill}
+        />
+        <ScrollView tabIndex={0} bounces={false} contentContainerClassName="pb-2 pt-1">
+          <View className="flex-row items-center pb-2.5 pl-gutter pr-2">
+            <View className="flex-1">{headline}</View>
+            <IconButton
+              icon="chevron-down"
+              label="Minimise"
+              variant="plain"
+              color="white"
+              onPress={() => navigation.goBack()}
+            />
+          </View>
+          {banners}
+        </ScrollView>
+      </View>
+      <View className="-my-6 min-h-[28%] flex-1">{map}</View>
+      <View
+        className="max-h-[52%] shrink rounded-t-sheet bg-surface pt-4"
+        style={{ paddingBottom: bottomInset }}
+      >
+        {children}
+        <View className="gap-2.5 px-gutter pt-2.5">{actions}</View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import type { Person } from '@/api/generated';
+import { MemberMap } from '@/components/map/MemberMap';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { selectTrail, useAlertsStore } from '@/store/alertsStore';
+import type { UnsentPoint } from '@/store/sosStore';
+
+import { SOS_MAP_INSETS } from './SosLayout';
+
+const NO_UNSENT_POINTS: UnsentPoint[] = [];
+
+type SosMapProps = {
+  sosId: string;
+  person: Person;
+  isActive: boolean;
+  /** The sender's queued points, which continue the trail. */
+  unsentTrail?: UnsentPoint[];
+  /** Labels a pin whose position the groups do not have. */
+  statusLabel?: string;
+  emptyMessage: string;
+};
+
+/** Subscribes to the trail itself, so that a new point re-renders nothing around it. */
+export function SosMap(props: SosMapProps) {
+  const {
+    sosId,
+    person,
+    isActive,
+    unsentTrail = NO_UNSENT_POINTS,
+    statusLabel,
+    emptyMessage,
+  } = props;
+  const sentTrail = useAlertsStore((state) => selectTrail(state, sosId));
+  const trail = useMemo(() => [...sentTrail, ...unsentTrail], [sentTrail, unsentTrail]);
+
+  const pins = useMemo(() => {
+    const point = trail.at(-1);
+    if (!point) return [];
+    const { lat, lng, accuracyM } = point;
+    const at =
+      'at' in point
+        ? point.at
+        : (sentTrail.at(-1)?.at ?? new Date(point.capturedAtMs).toISOString());
+    return [{ person, lat, lng, accuracyM, at, isSos: isActive, statusLabel }];
+  }, [isActive, person, sentTrail, statusLabel, trail]);
+
+  if (pins.length === 0) {
+    return (
+      <View className="flex-1 items-center justify-center gap-2 bg-neutral-tint px-gutter py-6">
+        <Icon name="location-outline" size={32} color="muted" />
+        <Text variant="bodyStrong" color="muted" className="text-center">
+          {emptyMessage}
+        </Text>
+      </View>
+    );
+  }
+  return <MemberMap pins={pins} trail={trail} insets={SOS_MAP_INSETS} />;
+}

@@ -1,0 +1,21 @@
+import { Button, type ButtonVariant } from '@/components/ui/Button';
+import { useServices } from '@/hooks/useServices';
+import { shouldOfferText } from '@/services/sos/sharingStatus';
+
+import { runAction } from './runAction';
+import { useSharingFacts } from './useSharingFacts';
+
+/** Appears once the alert or its points are stuck. A text often gets through where data does not. */
+export function TextLocationButton({ variant }: { variant: ButtonVariant }) {
+  const { sos } = useServices();
+  if (!shouldOfferText(useSharingFacts())) return null;
+
+  return (
+    <Button
+      label="Text my location"
+      icon="chatbubble"
+      variant={variant}
+      onPress={() => runAction(sos.textLocation(), 'This phone can’t send texts. Try calling.')}
+    />
+  );
+}

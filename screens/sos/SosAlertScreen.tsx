@@ -1,0 +1,140 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { StatusBanners } from '@/components/banners/StatusBanners';
+import {
+  AlertActions,
+  CopyCoordinatesButton,
+  GoToGroupButton,
+} from '@/components/sos/AlertActions';
+import { AlertFigures } from '@/components/sos/AlertFigures';
+import { AlertHeadline } from '@/components/sos/AlertHeadline';
+import { OnMyWayButton, ReceiptStatus } from '@/components/sos/AlertReply';
+import { EmergencyNote } from '@/components/sos/EmergencyNote';
+import { SosLayout, useIsCompact } from '@/components/sos/SosLayout';
+import { SosMap } from '@/components/sos/SosMap';
+import { useWatchedAlert } from '@/components/sos/useWatchedAlert';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonList } from '@/components/ui/Skeleton';
+import type { ScreenProps } from '@/constants/routes';
+import { useServices } from '@/hooks/useServices';
+import type { AlertSummary } from '@/store/alertsStore';
+import { useUserId } from '@/store/sessionStore';
+import { runDetached } from '@/utils/errors';
+import { formatClockTime } from '@/utils/time';
+
+import { ActiveSosScreen } from './ActiveSosScreen';
+
+const LABELS_BY_CANCEL_REASON = { safe: '“I’m safe”', mistake: '“Sent by mistake”' };
+
+/** Records a receipt while the user can see the alert, and again when a resume has cleared it. */
+function useReceipt({ id, alertedAt }: AlertSummary): void {
+  const { adapters, alerts } = useServices();
+  const { subscribeToVisibility, isOnScreen } = adapters.appState;
+  const isFocused = useIsFocused();
+  const isVisible = useSyncExternalStore(subscribeToVisibility, isOnScreen) && isFocused;
+
+  useEffect(() => {
+    if (isVisible) runDetached('Recording the receipt', alerts.recordReceipt(id));
+  }, [alerts, id, alertedAt, isVisible]);
+}
+
+function ActiveAlert({ alert }: { alert: AlertSummary }) {
+  const isCompact = useIsCompact();
+  useReceipt(alert);
+
+  const links = (
+    <View className="-my-1.5 flex-row flex-wrap justify-evenly gap-x-3">
+      <CopyCoordinatesButton sosId={alert.id} />
+      <GoToGroupButton alert={alert} />
+    </View>
+  );
+
+  return (
+    <SosLayout
+      headline={<AlertHeadline alert={alert} />}
+      banners={<StatusBanners />}
+      map={<SosMap sosId={alert.id} person={alert} isActive emptyMessage="No location available" />}
+      actions={
+        <>
+          <OnMyWayButton alert={alert} />
+          <AlertActions alert={alert} />
+          {!isCompact && links}
+          <EmergencyNote />
+        </>
+      }
+    >
+      <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-2.5 px-gutter">
+        <AlertFigures sosId={alert.id} />
+        <ReceiptStatus alert={alert} />
+        {isCompact && links}
+      </ScrollView>
+    </SosLayout>
+  );
+}
+
+function EndedAlert({ alert }: { alert: AlertSummary }) {
+  const time = alert.cancelledAt ? ` at ${formatClockTime(alert.cancelledAt)}` : '';
+  return (
+    <SosLayout
+      isEnded
+      headline={<AlertHeadline alert={alert} />}
+      banners={<StatusBanners />}
+      map={
+        <SosMap
+          sosId={alert.id}
+          person={alert}
+          isActive={false}
+          emptyMessage="No location to show"
+        />
+      }
+      actions={<GoToGroupButton alert={alert} />}
+    >
+      <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="px-gutter">
+        <ListRow
+          icon="checkmark-circle"
+          tone={alert.cancelReason ? 'success' : 'neutral'}
+          title={alert.cancelReason ? LABELS_BY_CANCEL_REASON[alert.cancelReason] : 'Cancelled'}
+          subtitle={`${alert.displayName} cancelled the SOS${time}. The location is no longer live.`}
+        />
+      </ScrollView>
+    </SosLayout>
+  );
+}
+
+function SosAlert({ sosId }: { sosId: string }) {
+  const { alert, load, retryLoad } = useWatchedAlert(sosId);
+  const userId = useUserId();
+
+  if (alert?.state === 'cancelled') return <EndedAlert alert={alert} />;
+  if (alert) return alert.userId === userId ? <ActiveSosScreen /> : <ActiveAlert alert={alert} />;
+  return (
+    <Screen title="SOS">
+      {load.status === 'loading' && <SkeletonList label="Loading the SOS" />}
+      {load.status === 'failed' && (
+        <ErrorState
+          title="Couldn’t load this SOS"
+          message={load.errorMessage}
+          onRetry={retryLoad}
+        />
+      )}
+      {load.status === 'loaded' && (
+        <EmptyState
+          icon="eye-off"
+          tone="neutral"
+          title="This SOS is no longer available"
+          message="You and its sender no longer share a group."
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function SosAlertScreen({ route }: ScreenProps<'SosAlert'>) {
+  const { sosId } = route.params;
+  return <SosAlert key={sosId} sosId={sosId} />;
+}

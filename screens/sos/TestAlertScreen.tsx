@@ -1,0 +1,98 @@
+import { useState } from 'react';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { PageIntro } from '@/components/ui/PageIntro';
+import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { showToast } from '@/components/ui/Toast';
+import { useServices } from '@/hooks/useServices';
+import type { TestAlertRoute } from '@/services/alerts/createAlertsService';
+import { usePermissionsStore } from '@/store/permissionsStore';
+
+const BANNERS_BY_ROUTE = {
+  push: {
+    tone: 'success',
+    icon: 'checkmark-circle',
+    title: 'Test alert sent',
+    message: 'It should arrive in a few seconds, the same way as a real SOS.',
+  },
+  local: {
+    tone: 'neutral',
+    icon: 'information-circle',
+    title: 'Played on this phone',
+    message:
+      'Alerts can’t be pushed to it, so an SOS reaches you only while Porchlight is open, or by e-mail.',
+  },
+} as const;
+
+export function TestAlertScreen() {
+  const { alerts, permissions } = useServices();
+  const access = usePermissionsStore((state) => state.notifications);
+  const [isSending, setIsSending] = useState(false);
+  const [route, setRoute] = useState<TestAlertRoute | null>(null);
+  const isAllowed = access?.permission === 'granted';
+
+  async function sendTestAlert(): Promise<void> {
+    setIsSending(true);
+    setRoute(null);
+    try {
+      setRoute(await alerts.sendTestAlert());
+    } catch (error) {
+      showToast(getErrorMessage(error), 'error');
+    } finally {
+      setIsSending(false);
+    }
+  }
+
+  function allowNotifications() {
+    return access?.canAskAgain ? permissions.requestNotifications() : permissions.openSettings();
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {route && <Banner {...BANNERS_BY_ROUTE[route]} />}
+          {isAllowed ? (
+            <Button
+              label="Send a test alert"
+              icon="notifications"
+              isLoading={isSending}
+              onPress={sendTestAlert}
+            />
+          ) : (
+            <Button label="Allow notifications first" onPress={allowNotifications} />
+          )}
+        </>
+      }
+    >
+      <PageIntro icon="notifications" title="Test my alert">
+        Hear what an SOS sounds like. Only this phone is alerted, and no location is shared.
+      </PageIntro>
+      <SectionLabel>If you don’t hear it</SectionLabel>
+      <ListCard>
+        <ListRow
+          icon="volume-mute"
+          tone="neutral"
+          title="Mute"
+          subtitle="A muted phone shows the alert without its sound. Porchlight can’t override that."
+        />
+        <ListRow
+          icon="moon"
+          tone="neutral"
+          title="Do Not Disturb"
+          subtitle="On iPhone, allow Time Sensitive notifications for Porchlight. On Android, let its SOS alerts override Do Not Disturb."
+        />
+        <ListRow
+          icon="settings"
+          title="Open phone settings"
+          onPress={() => permissions.openSettings()}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,123 @@
+import { isRefusal } from '@/api/apiError';
+import { getSosAlert, listActiveSosAlerts, type SosPoint } from '@/api/generated';
+import type { ServiceContext } from '@/services/serviceContext';
+import { createSnapshotSync } from '@/services/sync/createSnapshotSync';
+import {
+  selectActiveAlerts,
+  selectNewestPoint,
+  selectTrail,
+  useAlertsStore,
+  type AlertsState,
+} from '@/store/alertsStore';
+import { runDetached } from '@/utils/errors';
+import { hasSequenceGap } from '@/utils/trail';
+
+import { ALERT_CACHE_FORMAT } from './alertFormats';
+import { addPoints, putAlert, removeAlert, removeTrail } from './alertUpdates';
+import { notifyAlertChange } from './notifyAlertChange';
+
+/** Keeps the alerts store in step with the server, and its active alerts on disk. */
+export function createAlertCache(context: ServiceContext) {
+  const { adapters, client, groupCache, lifecycle, storage } = context;
+  const storedAlerts = storage.defineValue(ALERT_CACHE_FORMAT);
+  const sync = createSnapshotSync(useAlertsStore.getState, commitState);
+  /** The alerts that a screen shows. Only their trails are fetched in full. */
+  const watchers = new Set<{ sosId: string }>();
+
+  function commitState(state: AlertsState): void {
+    const previousAlertsById = useAlertsStore.getState().alertsById;
+    useAlertsStore.setState(state);
+    for (const alert of Object.values(state.alertsById)) {
+      notifyAlertChange(adapters, alert, previousAlertsById[alert.id]);
+    }
+    const alerts = selectActiveAlerts(state).map((alert) => ({
+      ...alert,
+      points: selectTrail(state, alert.id).slice(-1),
+    }));
+    runDetached('Caching alerts', storedAlerts.write(alerts));
+  }
+
+  /** Reads the alert with its trail. An alert that the user may no longer see is removed. */
+  function refreshAlert(sosId: string): Promise<void> {
+    return sync.refetch(sosId, async () => {
+      try {
+        const { data: alert } = await getSosAlert({ client, path: { id: sosId } });
+        return (state) => putAlert(removeTrail(state, sosId), alert);
+      } catch (error) {
+        if (!isRefusal(error, 'not_found')) throw error;
+        return (state) => removeAlert(state, sosId);
+      }
+    });
+  }
+
+  function refreshOnGap(sosId: string, firstNewPoint: SosPoint | undefined): void {
+    const isWatched = [...watchers].some((watcher) => watcher.sosId === sosId);
+    const trail = selectTrail(useAlertsStore.getState(), sosId);
+    if (isWatched && firstNewPoint && hasSequenceGap(trail, firstNewPoint)) {
+      runDetached('Refetching the trail', refreshAlert(sosId));
+    }
+  }
+
+  async function refreshActiveAlerts(): Promise<void> {
+    let unlistedIds: string[] = [];
+    await sync.refetch('active', async () => {
+      const knownIds = selectActiveAlerts(useAlertsStore.getState()).map((alert) => alert.id);
+      const { alerts } = (await listActiveSosAlerts({ client })).data;
+      unlistedIds = knownIds.filter((id) => !alerts.some((alert) => alert.id === id));
+      alerts.forEach((alert) => refreshOnGap(alert.id, alert.points[0]));
+      return (state) => alerts.reduce(putAlert, state);
+    });
+    // Only the alert itself says whether it has ended or the user has left its groups.
+    await Promise.all(unlistedIds.map(refreshAlert));
+  }
+
+  function moveGroupPins(sosId: string): void {
+    const state = useAlertsStore.getState();
+    const alert = state.alertsById[sosId];
+    const point = selectNewestPoint(state, sosId);
+    if (!alert || !point) return;
+    const { lat, lng, accuracyM, at } = point;
+    for (const groupId of alert.groupIds) {
+      groupCache.movePin({ groupId, userId: alert.userId, lat, lng, accuracyM, at, source: 'sos' });
+    }
+  }
+
+  lifecycle.on('restore', async () => {
+    const alerts = (await storedAlerts.read()) ?? [];
+    useAlertsStore.setState((state) => alerts.reduce(putAlert, state));
+  });
+  lifecycle.on('expire', () => commitState(useAlertsStore.getInitialState()));
+  lifecycle.on('signOut', () => useAlertsStore.setState(useAlertsStore.getInitialState()));
+
+  return {
+    applyUpdate: sync.applyUpdate,
+    refreshAlert,
+    refreshActiveAlerts,
+
+    async refreshAll(): Promise<void> {
+      await Promise.all([
+        refreshActiveAlerts(),
+        ...[...watchers].map((watcher) => refreshAlert(watcher.sosId)),
+      ]);
+    },
+
+    applyPoints(sosId: string, points: SosPoint[]): void {
+      refreshOnGap(sosId, points[0]);
+      sync.applyUpdate((state) => addPoints(state, sosId, points));
+      moveGroupPins(sosId);
+    },
+
+    /** Keeps the alert's trail complete until the returned function is called. */
+    watchAlert(sosId: string): () => void {
+      const watcher = { sosId };
+      watchers.add(watcher);
+      return () => {
+        watchers.delete(watcher);
+        // The sender may remove an ended trail, and only a watched alert would hear of that.
+        if (useAlertsStore.getState().cancelledSosIds.includes(sosId)) {
+          sync.applyUpdate((state) => removeTrail(state, sosId));
+        }
+      };
+    },
+  };
+}

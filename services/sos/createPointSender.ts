@@ -1,0 +1,122 @@
+import type { LocationFix } from '@/adapters/types';
+import { isRefusal } from '@/api/apiError';
+import { addSosPoints, type SosPoint } from '@/api/generated';
+import { SOS_POINT_BATCH_SIZE } from '@/constants/sos';
+import type { AlertsService } from '@/services/alerts/createAlertsService';
+import type { RequestOptions } from '@/services/queue/queueTypes';
+import type { ServiceContext } from '@/services/serviceContext';
+import { getLocalSos, useSosStore, type UnsentPoint } from '@/store/sosStore';
+import { logError } from '@/utils/errors';
+import { convertToMs } from '@/utils/time';
+import { mergeTrail } from '@/utils/trail';
+
+import { getTracking, type TrackingRepository } from './createTrackingRepository';
+import { filterFixes } from './pointFilter';
+import { SOS_POINTS_KIND, type PointRow, type QueuedPoints } from './sosFormats';
+
+/** Six decimals resolve 11 cm. */
+const COORDINATE_DECIMAL_COUNT = 6;
+
+const roundCoordinate = (degrees: number) => Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
+
+function encodePoint(point: UnsentPoint, batteryPercent: number | null): PointRow {
+  return [
+    point.sequenceNumber,
+    roundCoordinate(point.lat),
+    roundCoordinate(point.lng),
+    point.accuracyM === null ? null : Math.ceil(point.accuracyM),
+    batteryPercent,
+    point.capturedAtMs,
+  ];
+}
+
+function decodePoint(row: PointRow, sequenceOffset: number): SosPoint {
+  const [index, lat, lng, accuracyM, batteryPercent, capturedAtMs] = row;
+  const at = new Date(capturedAtMs).toISOString();
+  return { sequenceNumber: sequenceOffset + index, lat, lng, accuracyM, batteryPercent, at };
+}
+
+function mergeBatches(last: QueuedPoints, next: QueuedPoints): QueuedPoints | null {
+  const rows = [...last.rows, ...next.rows];
+  return rows.length <= SOS_POINT_BATCH_SIZE ? { ...last, rows } : null;
+}
+
+type Dependencies = { alerts: AlertsService; repository: TrackingRepository };
+
+/** Turns fixes into queued points, and uploads them to the alert of this phone's SOS. */
+export function createPointSender(context: ServiceContext, { alerts, repository }: Dependencies) {
+  const { adapters, clock, queue } = context;
+
+  function convertToServerTime(point: SosPoint): SosPoint {
+    const ageMs = Math.max(0, Date.now() - convertToMs(point.at));
+    return { ...point, at: new Date(clock.getServerNowMs() - ageMs).toISOString() };
+  }
+
+  async function markUploaded(sosId: string, points: SosPoint[], newestRow: PointRow) {
+    if (getLocalSos()?.sosId !== sosId) return;
+    const [newestIndex, , , , , capturedAtMs] = newestRow;
+    // The server does not echo points to the session that uploaded them.
+    alerts.applyPoints(sosId, points.map(convertToServerTime));
+    useSosStore.setState(({ unsentTrail }) => ({
+      unsentTrail: unsentTrail.filter((point) => point.sequenceNumber > newestIndex),
+    }));
+    await repository.update({ uploadedPointAtMs: Math.min(capturedAtMs, Date.now()) });
+  }
+
+  async function sendPoints({ rows, lastServerTime }: QueuedPoints, request: RequestOptions) {
+    const localSos = getLocalSos();
+    const newestRow = rows.at(-1);
+    if (!localSos || !newestRow) return;
+    const { sosId, sequenceOffset } = localSos;
+    const points = rows.map((row) => decodePoint(row, sequenceOffset));
+
+    try {
+      await addSosPoints({
+        ...request,
+        path: { id: sosId },
+        body: {
+          sentAt: new Date().toISOString(),
+          points: points.map((point) => ({ ...point, lastServerTime })),
+        },
+      });
+      await markUploaded(sosId, points, newestRow);
+    } catch (error) {
+      if (!isRefusal(error, 'sos_cancelled')) throw error;
+      alerts.markCancelled(sosId);
+    }
+  }
+
+  const pointQueue = queue.register(SOS_POINTS_KIND, {
+    isUrgent: true,
+    send: sendPoints,
+    merge: mergeBatches,
+    // The sharing banner reports points that do not arrive; a toast for each batch would bury it.
+    onRefused: (_, error) => logError('Uploading SOS points', error),
+  });
+
+  return {
+    /** Updates the cursor before its first await, because task invocations can overlap. */
+    async enqueueFixes(fixes: LocationFix[], batteryPercent: number | null): Promise<void> {
+      const tracking = getTracking();
+      if (!tracking) return;
+      const { cursor, points } = filterFixes(tracking.pointCursor, fixes, {
+        heldAtMs: tracking.localSos.heldAtMs,
+        nowMs: Date.now(),
+      });
+      if (cursor.lastFix === tracking.pointCursor.lastFix) return;
+
+      useSosStore.setState(({ unsentTrail }) => ({ unsentTrail: mergeTrail(unsentTrail, points) }));
+      // The cursor is stored first: after a kill, a reused index would be skipped as a repeat.
+      const writes = [repository.update({ pointCursor: cursor })];
+      const { lastServerTime } = clock.captureTime();
+      const rows = points.map((point) => encodePoint(point, batteryPercent));
+      for (let offset = 0; offset < rows.length; offset += SOS_POINT_BATCH_SIZE) {
+        const batchRows = rows.slice(offset, offset + SOS_POINT_BATCH_SIZE);
+        writes.push(pointQueue.enqueue({ rows: batchRows, lastServerTime }));
+      }
+      await Promise.all(writes);
+    },
+
+    removeQueued: () => pointQueue.remove(() => true),
+  };
+}

@@ -1,0 +1,61 @@
+import type { ServiceContext } from '@/services/serviceContext';
+import { useSosStore } from '@/store/sosStore';
+import { logError } from '@/utils/errors';
+
+import { TRACKING_FORMAT, type Tracking } from './sosFormats';
+
+export function getTracking(): Tracking | null {
+  const { localSos, pointCursor, uploadedPointAtMs } = useSosStore.getState();
+  return localSos && { localSos, pointCursor, uploadedPointAtMs };
+}
+
+/**
+ * Keeps this phone's SOS in the store and on disk. A change is visible at once, and a failed write
+ * is logged, not thrown: the SOS must go out without storage too.
+ */
+export function createTrackingRepository({ storage }: ServiceContext) {
+  const storedTracking = storage.defineValue(TRACKING_FORMAT);
+  let hasReadFailed = false;
+
+  async function persist(): Promise<void> {
+    const tracking = getTracking();
+    try {
+      await (tracking ? storedTracking.write(tracking) : storedTracking.remove());
+    } catch (error) {
+      logError('Storing the SOS', error);
+    }
+  }
+
+  async function restore(): Promise<void> {
+    try {
+      const tracking = await storedTracking.read();
+      hasReadFailed = false;
+      if (tracking && !getTracking()) useSosStore.setState(tracking);
+    } catch (error) {
+      hasReadFailed = true;
+      throw error;
+    }
+  }
+
+  return {
+    restore,
+
+    /** Rejects while storage is unreadable, which must not be taken for "no SOS". */
+    async retryFailedRestore(): Promise<void> {
+      if (hasReadFailed && !getTracking()) await restore();
+    },
+
+    update(changes: Partial<Tracking>): Promise<void> {
+      hasReadFailed = false;
+      useSosStore.setState(changes);
+      return persist();
+    },
+
+    clear(): Promise<void> {
+      useSosStore.setState(({ ownAlertId }) => ({ ...useSosStore.getInitialState(), ownAlertId }));
+      return persist();
+    },
+  };
+}
+
+export type TrackingRepository = ReturnType<typeof createTrackingRepository>;
