@@ -10,7 +10,7 @@ import { projectToTileGrid } from './geometry.js';
 
 // Keeps a bound that lies on a tile edge from selecting the neighbouring tile.
 const EDGE_MARGIN_DEGREES = 1e-6;
-const HEADER_OFFSETS = { bounds: 102, centerZoom: 118, center: 119 };
+const HEADER_OFFSETS = { magicNumber: 0, bounds: 102, centerZoom: 118, center: 119 };
 
 function listTileAddresses({ minZoom, maxZoom, bounds: [west, south, east, north] }) {
   const addresses = [];
@@ -39,8 +39,12 @@ function encodeTile(layerIndexes, { z, x, y }, maxZoom) {
   return fromGeojsonVt(Object.fromEntries(tileLayers), { version: 2 });
 }
 
-/** s2-pmtiles leaves the bounds and centre at 0, which readers treat as an empty extent. */
-function writeExtent(archive, { minZoom, bounds }) {
+/**
+ * s2-pmtiles writes only "PM" of the magic number, which strict readers refuse, and leaves the
+ * bounds and centre at 0, which readers treat as an empty extent.
+ */
+function completeHeader(archive, { minZoom, bounds }) {
+  archive.write('PMTiles', HEADER_OFFSETS.magicNumber);
   const [west, south, east, north] = bounds;
   const writeDegrees = (values, offset) =>
     values.forEach((degrees, index) =>
@@ -71,7 +75,7 @@ export async function writeArchive({ outputUrl, layers, coverage, attribution })
   });
 
   const archive = Buffer.from(output.commit());
-  writeExtent(archive, coverage);
+  completeHeader(archive, coverage);
   fs.writeFileSync(outputUrl, archive);
   console.log(`${outputUrl.pathname}: ${archive.length} bytes`);
 }
