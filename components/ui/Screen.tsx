@@ -51,7 +51,7 @@ export function Screen({
       {variant === 'tab' && <TabHeader title={title} trailing={headerTrailing} />}
       {variant === 'stack' && <StackHeader title={title} trailing={headerTrailing} />}
       {variant === 'bare' && <View className="h-2" />}
-      <StatusBanners />
+      <StatusBanners isTabScreen={variant === 'tab'} />
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the bottom inset, so the footer does not need it then.

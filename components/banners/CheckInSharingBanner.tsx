@@ -1,0 +1,25 @@
+import { Banner } from '@/components/ui/Banner';
+import { useCheckInStore } from '@/store/checkInStore';
+import { useGroupsStore } from '@/store/groupsStore';
+import { formatNameList } from '@/utils/names';
+
+/** The amber banner for check-ins with location. Overlapping check-ins share one banner. */
+export function CheckInSharingBanner() {
+  const shares = useCheckInStore((state) => state.locationShares);
+  const groups = useGroupsStore((state) => state.groups);
+  if (shares.length === 0) return null;
+
+  const isDelivered = shares.every((share) => share.phase === 'delivered');
+  const groupIds = new Set(shares.flatMap((share) => share.groupIds));
+  const groupNames = groups.filter(({ id }) => groupIds.has(id)).map(({ name }) => name);
+  const audience = `with ${formatNameList(groupNames) || 'your groups'}`;
+
+  return (
+    <Banner
+      tone="sharing"
+      icon="bulb"
+      title={isDelivered ? 'Your location was shared once' : 'Sharing your location once'}
+      message={isDelivered ? audience : `${audience} · Sending…`}
+    />
+  );
+}

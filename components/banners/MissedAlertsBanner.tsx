@@ -1,0 +1,42 @@
+import { create } from 'zustand';
+import { Banner } from '@/components/ui/Banner';
+import { runUserAction } from '@/components/ui/runUserAction';
+import { useServices } from '@/hooks/useServices';
+import { useConnectionStore } from '@/store/connectionStore';
+import { usePermissionsStore } from '@/store/permissionsStore';
+
+// Not persisted, so the warning returns at the next launch.
+const usePushWarningStore = create(() => ({ isDismissed: false }));
+
+/** Warns when an alert cannot reach this phone while the app is closed. */
+export function MissedAlertsBanner() {
+  const { permissions } = useServices();
+  const access = usePermissionsStore((state) => state.notifications);
+  const isPushDisabled = useConnectionStore((state) => state.config?.isPushEnabled === false);
+  const isPushWarningDismissed = usePushWarningStore((state) => state.isDismissed);
+
+  if (access && access.permission !== 'granted') {
+    const enableNotifications = () =>
+      access.canAskAgain ? permissions.requestNotifications() : permissions.openSettings();
+    return (
+      <Banner
+        tone="offline"
+        icon="notifications-off"
+        title="Notifications are off"
+        message="You may miss alerts."
+        action={{ label: 'Turn on', onPress: () => runUserAction(enableNotifications) }}
+      />
+    );
+  }
+
+  if (!isPushDisabled || isPushWarningDismissed) return null;
+  return (
+    <Banner
+      tone="offline"
+      icon="notifications-off"
+      title="This server sends no notifications"
+      message="Alerts reach you only while Porchlight is open, or by e-mail."
+      onDismiss={() => usePushWarningStore.setState({ isDismissed: true })}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { Banner } from '@/components/ui/Banner';
+import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
+import { CHECK_IN_KIND } from '@/services/checkIns/checkInKind';
+import { useQueueStore } from '@/store/queueStore';
+import { formatCount, formatNameList } from '@/utils/names';
+
+/** Shows what the queue holds while an expired session has paused it. */
+export function UnsentWritesBanner() {
+  const entryCount = useQueueStore((state) => state.entries.length);
+  const checkInCount = useQueuedPayloads(CHECK_IN_KIND).length;
+  if (entryCount === 0) return null;
+
+  const otherCount = entryCount - checkInCount;
+  const parts = [];
+  if (checkInCount > 0) parts.push(formatCount(checkInCount, 'check-in'));
+  if (otherCount > 0) parts.push(formatCount(otherCount, 'update'));
+
+  return (
+    <Banner
+      tone="offline"
+      icon="time"
+      title={`${formatNameList(parts)} not sent yet`}
+      message="Sign in to the same account to send."
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import type Svg from 'react-native-svg';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CodeCells } from '@/components/ui/CodeCells';
+import { runUserAction } from '@/components/ui/runUserAction';
+import { showToast } from '@/components/ui/Toast';
+import { useServices } from '@/hooks/useServices';
+import { colorsByScheme } from '@/styles/theme';
+import { buildInviteLink, INVITE_CODE_LENGTH } from '@/utils/codes';
+
+const QR_SIZE = 184;
+const QR_QUIET_ZONE = 16;
+
+export function InviteCard({ inviteCode }: { inviteCode: string }) {
+  const { adapters, apiUrl } = useServices();
+  const qrRef = useRef<Svg>(null);
+
+  async function copyCode() {
+    await adapters.share.copyText(inviteCode);
+    showToast('Code copied', 'success');
+  }
+
+  async function sharePicture() {
+    const content = await new Promise<string>((resolve) => qrRef.current?.toDataURL(resolve));
+    await adapters.share.shareFile({
+      name: 'porchlight-invite.png',
+      mimeType: 'image/png',
+      content,
+      encoding: 'base64',
+    });
+  }
+
+  return (
+    <Card className="gap-3 pb-2">
+      <View
+        accessible
+        role="img"
+        aria-label="QR code of the invite link"
+        className="self-center overflow-hidden rounded-field"
+      >
+        {/* Scanners expect dark on light, so the code does not follow the colour scheme. */}
+        <QRCode
+          value={buildInviteLink(apiUrl, inviteCode)}
+          size={QR_SIZE}
+          quietZone={QR_QUIET_ZONE}
+          color={colorsByScheme.light.foreground}
+          backgroundColor={colorsByScheme.light.surface}
+          getRef={(svg: Svg | null) => {
+            qrRef.current = svg;
+          }}
+        />
+      </View>
+      <View accessible role="img" aria-label={`Invite code ${[...inviteCode].join(' ')}`}>
+        <CodeCells
+          code={inviteCode}
+          length={INVITE_CODE_LENGTH}
+          getCellClassName={() => 'border border-border bg-background'}
+        />
+      </View>
+      <View className="flex-row flex-wrap justify-center gap-x-6">
+        <Button
+          label="Copy code"
+          icon="copy-outline"
+          variant="plain"
+          size="inline"
+          onPress={() => runUserAction(copyCode)}
+        />
+        <Button
+          label="Share picture"
+          icon="qr-code-outline"
+          variant="plain"
+          size="inline"
+          onPress={() => runUserAction(sharePicture)}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { getErrorMessage } from '@/api/errorMessage';
+import { Card } from '@/components/ui/Card';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { useServices } from '@/hooks/useServices';
+
+/** Renews the expired invite code of `groupId`. The parent unmounts it once the new code arrives. */
+export function RenewingInvite({ groupId }: { groupId: string }) {
+  const { groups } = useServices();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (errorMessage !== null) return;
+    groups
+      .renewInviteCode(groupId)
+      .catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
+  }, [groups, groupId, errorMessage]);
+
+  if (errorMessage !== null) {
+    return (
+      <ErrorState
+        title="The last code has expired"
+        message={errorMessage}
+        onRetry={() => setErrorMessage(null)}
+      />
+    );
+  }
+  return (
+    <Skeleton label="Getting a new code">
+      <Card className="items-center gap-3 pb-16">
+        <SkeletonBlock className="h-[184px] w-[184px] rounded-field" />
+        <SkeletonBlock className="h-[58px] w-full rounded-field" />
+      </Card>
+    </Skeleton>
+  );
+}

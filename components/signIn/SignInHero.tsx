@@ -1,0 +1,31 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
+import { useThemeColors } from '@/styles/useThemeColors';
+import { PorchIllustration } from './PorchIllustration';
+
+/** Takes the height that the form leaves. */
+export function SignInHero() {
+  const colors = useThemeColors();
+  return (
+    <LinearGradient colors={[colors.night, colors.dusk]} style={{ flexGrow: 1 }}>
+      <View className="grow items-center justify-center gap-1 px-gutter pt-2">
+        <Text
+          role="heading"
+          variant="wordmark"
+          color="white"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          Porchlight
+        </Text>
+        <Text variant="lead" color="onPrimaryMuted" className="text-center">
+          {'Know they’re OK.\nWithout tracking anyone.'}
+        </Text>
+      </View>
+      <View className="-mt-8">
+        <PorchIllustration />
+      </View>
+    </LinearGradient>
+  );
+}

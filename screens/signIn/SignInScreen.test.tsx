@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import { GROUP_ID } from '@/test/builders';
+import { buildFailure } from '@/test/fakeHttpServer';
+import { enterText, pressButton } from '@/test/interactions';
+import { renderScreen } from '@/test/renderScreen';
+import { settle, startApp } from '@/test/startApp';
+import { SignInScreen } from './SignInScreen';
+
+async function renderSignedOut() {
+  const app = await startApp({ isSignedIn: false });
+  return { app, navigation: await renderScreen(app, 'SignIn', SignInScreen) };
+}
+
+async function submitEmail(email: string) {
+  await enterText('E-mail address', email);
+  await pressButton('Send me a code');
+}
+
+test('opens the code screen with the address trimmed and in lower case', async () => {
+  const { navigation } = await renderSignedOut();
+
+  await submitEmail(' Sam@Example.COM ');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'SignInCode',
+    params: { email: 'sam@example.com' },
+  });
+});
+
+test('explains a malformed address without a request', async () => {
+  const { app } = await renderSignedOut();
+
+  await submitEmail('sam@example');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/name@example.com/);
+  expect(app.server.listRequests('POST /auth/request-code')).toEqual([]);
+});
+
+test('keeps the address when the server is unreachable', async () => {
+  const { app } = await renderSignedOut();
+  await app.setOnline(false);
+
+  await submitEmail('sam@example.com');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach Porchlight/);
+  expect(screen.getByDisplayValue('sam@example.com')).toBeOnTheScreen();
+});
+
+test('continues to the code screen when a code was sent seconds ago', async () => {
+  const { app, navigation } = await renderSignedOut();
+  const refusal = buildFailure(429, 'rate_limited', { retryAfterSeconds: 20 });
+  app.server.respond('POST /auth/request-code', refusal);
+
+  await submitEmail('sam@example.com');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('SignInCode');
+});
+
+test('states the delay of a longer rate limit', async () => {
+  const { app } = await renderSignedOut();
+  const refusal = buildFailure(429, 'rate_limited', { retryAfterSeconds: 1800 });
+  app.server.respond('POST /auth/request-code', refusal);
+
+  await submitEmail('sam@example.com');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Try again in 30 min/);
+});
+
+describe('after a 401', () => {
+  async function renderExpiredWithCheckIn() {
+    const app = await startApp();
+    app.server.respond('POST /checkins', buildFailure(401, 'unauthorized'));
+    await settle(() =>
+      app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: false }),
+    );
+    await renderScreen(app, 'SignIn', SignInScreen);
+  }
+
+  test('fills in the account’s address', async () => {
+    await renderExpiredWithCheckIn();
+
+    expect(screen.getByDisplayValue('sam@example.com')).toBeOnTheScreen();
+  });
+
+  test('shows what is waiting to be sent', async () => {
+    await renderExpiredWithCheckIn();
+
+    expect(screen.getByText('1 check-in not sent yet')).toBeOnTheScreen();
+  });
+});

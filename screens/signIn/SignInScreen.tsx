@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { z } from 'zod';
+import { isRefusal } from '@/api/apiError';
+import { StatusBanners } from '@/components/banners/StatusBanners';
+import { SignInHero } from '@/components/signIn/SignInHero';
+import { SignedOutSosNotice } from '@/components/sos/SignedOutSosNotice';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useBottomInset } from '@/components/ui/useBottomInset';
+import type { ScreenProps } from '@/constants/routes';
+import { VERIFICATION_CODE_INTERVAL_SECONDS } from '@/constants/signIn';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useServices } from '@/hooks/useServices';
+import { useSessionStore } from '@/store/sessionStore';
+import { useSosStore } from '@/store/sosStore';
+import { emailSchema } from '@/utils/text';
+
+// Keeps the button below the field above the keyboard.
+const KEYBOARD_CLEARANCE = 110;
+
+const formSchema = z.object({ email: emailSchema });
+
+/** Whether the server refused a new code because it has just sent one, which is still valid. */
+function isCodeAlreadySent(error: unknown): boolean {
+  return (
+    isRefusal(error, 'rate_limited') &&
+    (error.details.retryAfterSeconds ?? Infinity) <= VERIFICATION_CODE_INTERVAL_SECONDS
+  );
+}
+
+function getIntroduction(isSessionExpired: boolean, hasInvite: boolean): string {
+  if (isSessionExpired) return 'This phone was signed out. We’ll e-mail you a new code.';
+  if (hasInvite) return 'Sign in to open your invite. We’ll e-mail you a code.';
+  return 'We’ll e-mail you a code. No password needed.';
+}
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { session } = useServices();
+  const isSessionExpired = useSessionStore((state) => state.status === 'expired');
+  const previousEmail = useSessionStore((state) => state.user?.email ?? '');
+  const hasInvite = useSessionStore((state) => state.pendingInviteCode !== null);
+  const isSosRunning = useSosStore((state) => state.localSos !== null);
+  const isFocused = useIsFocused();
+  const { top: topInset } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: previousEmail },
+  });
+  const { submitForm, isSubmitting } = useFormSubmit(form, 'email', async ({ email }) => {
+    try {
+      await session.requestCode(email);
+    } catch (error) {
+      if (!isCodeAlreadySent(error)) throw error;
+    }
+    navigation.navigate('SignInCode', { email });
+  });
+
+  return (
+    <View role="main" className="flex-1 bg-night" style={{ paddingTop: topInset }}>
+      {isFocused && <StatusBar style="light" />}
+      <View className="h-2" />
+      <StatusBanners />
+      <View className="flex-1 bg-surface">
+        <KeyboardAwareScrollView
+          bounces={false}
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          {/* During an SOS the form and its ways to get help take the hero's space. */}
+          {!isSosRunning && <SignInHero />}
+          <View className="bg-night">
+            <View
+              className="gap-3 rounded-t-sheet bg-surface px-gutter pt-6"
+              style={{ paddingBottom: bottomInset }}
+            >
+              <View className="gap-1.5 pb-1">
+                <Text role="heading" aria-level={2} variant="heading">
+                  {isSessionExpired ? 'Sign in again' : 'Sign in or sign up'}
+                </Text>
+                <Text color="muted">{getIntroduction(isSessionExpired, hasInvite)}</Text>
+              </View>
+              <TextField
+                control={form.control}
+                name="email"
+                label="E-mail address"
+                isLabelHidden
+                icon="mail-outline"
+                placeholder="Your e-mail address"
+                inputMode="email"
+                autoComplete="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="send"
+                onSubmitEditing={submitForm}
+              />
+              <Button label="Send me a code" isLoading={isSubmitting} onPress={submitForm} />
+              <SignedOutSosNotice />
+              <View className="flex-row justify-center gap-1.5 py-1">
+                <View className="pt-0.5">
+                  <Icon name="lock-closed" size={13} color="muted" />
+                </View>
+                <Text variant="detail" color="muted" className="shrink">
+                  Each person needs their own address. Nobody in your groups sees it.
+                </Text>
+              </View>
+            </View>
+          </View>
+        </KeyboardAwareScrollView>
+      </View>
+    </View>
+  );
+}
