@@ -4,15 +4,12 @@ import { createActivityService } from './activity/createActivityService';
 import { createAlertsService } from './alerts/createAlertsService';
 import { createCheckInsService } from './checkIns/createCheckInsService';
 import { createChecksService } from './checks/createChecksService';
-import { createChecksService } from './checks/createChecksService';
 import { createServiceContext, type ServiceOptions } from './createServiceContext';
 import { createGroupsService } from './groups/createGroupsService';
 import { createMapService } from './map/createMapService';
 import { createNudgesService } from './nudges/createNudgesService';
-import { createNudgesService } from './nudges/createNudgesService';
 import { createPermissionsService } from './permissions/createPermissionsService';
 import { createPinService } from './pin/createPinService';
-import { createPushService } from './push/createPushService';
 import { createPushService } from './push/createPushService';
 import { createSessionService } from './session/createSessionService';
 import { createSosService } from './sos/createSosService';
@@ -27,8 +24,6 @@ export function createServices(adapters: Adapters, options: ServiceOptions) {
   const alerts = createAlertsService(context);
   const pin = createPinService(context, session);
   const sos = createSosService(context, { alerts, permissions, pin, session });
-  const checks = createChecksService(context, { checkIns, permissions, session });
-  const push = createPushService(context, { alerts, checks });
   const checks = createChecksService(context, { checkIns, permissions, session });
   const push = createPushService(context, { alerts, checks });
 
@@ -46,14 +41,11 @@ export function createServices(adapters: Adapters, options: ServiceOptions) {
     alerts,
     checkIns,
     checks,
-    checks,
     groups,
     map: createMapService(context),
     nudges: createNudgesService(context, checkIns),
-    nudges: createNudgesService(context, checkIns),
     permissions,
     pin,
-    push,
     push,
     session,
     sos,
