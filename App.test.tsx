@@ -2,8 +2,9 @@ import { render, screen } from '@testing-library/react-native';
 import { requestConfirmation } from '@/components/ui/ConfirmDialog';
 import { navigationRef } from '@/navigation/navigationRef';
 import { buildSosAlert, buildUser } from '@/test/builders';
-import { buildSuccess } from '@/test/fakeHttpServer';
-import { enterText, pressButton } from '@/test/interactions';
+import { buildFailure, buildSuccess } from '@/test/fakeHttpServer';
+import { enterText } from '@/test/enterText';
+import { pressButton } from '@/test/pressButton';
 import { settle, startApp, type AppOptions } from '@/test/startApp';
 import { App } from './App';
 
@@ -21,7 +22,7 @@ const getRouteName = () => navigationRef.getCurrentRoute()?.name;
 test('a new user passes the code, name and permission screens on the way to Groups', async () => {
   const user = buildUser({ displayName: null });
   const app = await renderApp({ isSignedIn: false, user, groups: [] });
-  app.server.respond('PATCH /me', buildSuccess(buildUser()));
+  app.server.respond('PATCH /me', ({ body }) => buildSuccess(Object.assign(user, body)));
 
   await enterText('E-mail address', user.email);
   await pressButton('Send me a code');
@@ -53,6 +54,7 @@ test('a user with no group still has the SOS button', async () => {
 test('a revoked session returns to sign-in', async () => {
   const app = await renderApp();
 
+  app.server.respond('GET /me', buildFailure(401, 'unauthorized'));
   await settle(() => app.socket.revoke());
 
   expect(screen.getByText('Sign in again')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from '@/components/ui/Text';
-import { pressButton } from '@/test/interactions';
+import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
 import { startApp } from '@/test/startApp';
 import { ErrorBoundary } from './ErrorBoundary';

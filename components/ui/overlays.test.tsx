@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { raiseToast } from '@/store/toastStore';
-import { pressButton } from '@/test/interactions';
+import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
 import { advanceTime, settle, startApp } from '@/test/startApp';
 import { requestConfirmation } from './ConfirmDialog';

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGroup, GROUP_ID } from '@/test/builders';
 import { buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
-import { enterText, pressButton } from '@/test/interactions';
+import { enterText } from '@/test/enterText';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { settle, startApp } from '@/test/startApp';
 import { CreateGroupScreen } from './CreateGroupScreen';

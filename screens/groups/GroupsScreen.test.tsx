@@ -11,7 +11,7 @@ import {
   SAM,
 } from '@/test/builders';
 import { createHeldResponse } from '@/test/fakeHttpServer';
-import { pressButton } from '@/test/interactions';
+import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
 import { advanceTime, settle, startApp, type AppOptions } from '@/test/startApp';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import Svg from 'react-native-svg';
 import { buildGroup, buildTime, GROUP_ID } from '@/test/builders';
 import { buildSuccess } from '@/test/fakeHttpServer';
-import { pressButton } from '@/test/interactions';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { startApp, type TestApp } from '@/test/startApp';
 import { parseInviteCode } from '@/utils/codes';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '@/test/builders';
 import { buildSuccess } from '@/test/fakeHttpServer';
-import { enterText, pressButton } from '@/test/interactions';
+import { enterText } from '@/test/enterText';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { startApp } from '@/test/startApp';
 import { DisplayNameScreen } from './DisplayNameScreen';

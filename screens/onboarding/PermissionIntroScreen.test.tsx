@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { LocationAccess } from '@/adapters/types';
 import { useSessionStore } from '@/store/sessionStore';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { pressButton } from '@/test/interactions';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { startApp } from '@/test/startApp';
 import { PermissionIntroScreen } from './PermissionIntroScreen';

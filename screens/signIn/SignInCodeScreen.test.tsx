@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { isSignedIn } from '@/store/sessionStore';
 import { buildFailure } from '@/test/fakeHttpServer';
-import { enterText, pressButton } from '@/test/interactions';
+import { enterText } from '@/test/enterText';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { advanceTime, startApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { GROUP_ID } from '@/test/builders';
 import { buildFailure } from '@/test/fakeHttpServer';
-import { enterText, pressButton } from '@/test/interactions';
+import { enterText } from '@/test/enterText';
+import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { settle, startApp } from '@/test/startApp';
 import { SignInScreen } from './SignInScreen';
