@@ -4,7 +4,7 @@ import type { Adapters } from '@/adapters/types';
 import { createApiClient } from '@/api/createApiClient';
 import type { SocketEvents } from '@/api/generated';
 import { openSocket, type OpenSocket } from '@/api/socket';
-import { useSessionStore } from '@/store/sessionStore';
+import { getUserId, useSessionStore } from '@/store/sessionStore';
 import { createEmitter } from '@/utils/createEmitter';
 import { logError, runLogged } from '@/utils/errors';
 
@@ -59,24 +59,32 @@ export function createServiceContext(adapters: Adapters, options: ServiceOptions
     await lifecycle.emit('restore', undefined);
   }
 
-  async function restoreFromStorage() {
+  /** Resolves to false if storage is unreadable. Nothing is deleted then. */
+  async function restoreFromStorage(): Promise<boolean> {
     await runLogged('Restoring the clock', clock.restore());
     try {
       await sessionManager.restoreSession();
+      return true;
     } catch (error) {
-      // Nothing is deleted, so the next launch or a sign-in finds the account's queue again.
       logError('Restoring the session', error);
       useSessionStore.setState({ status: 'signedOut' });
+      return false;
     }
   }
 
-  const restoration = restoreFromStorage();
+  let restoration = restoreFromStorage();
   void restoration.then(() => lifecycle.emit('launch', undefined));
 
-  const unsubscribeFromVisibility = adapters.appState.subscribeToVisibility((isOnScreen) => {
-    void restoration.then(() =>
-      lifecycle.emit(isOnScreen ? 'foreground' : 'background', undefined),
+  async function waitUntilRestored() {
+    restoration = restoration.then(
+      (isRestored) => isRestored || getUserId() !== undefined || restoreFromStorage(),
     );
+    await restoration;
+  }
+
+  const unsubscribeFromVisibility = adapters.appState.subscribeToVisibility(async (isOnScreen) => {
+    await waitUntilRestored();
+    await lifecycle.emit(isOnScreen ? 'foreground' : 'background', undefined);
   });
   lifecycle.on('dispose', unsubscribeFromVisibility);
 
@@ -91,7 +99,7 @@ export function createServiceContext(adapters: Adapters, options: ServiceOptions
     lifecycle,
     queue,
     storage,
-    waitUntilRestored: () => restoration,
+    waitUntilRestored,
   };
   startConfigSync(context);
   startRealtimeSync({

@@ -1,5 +1,6 @@
 import type { Adapters, BackgroundTaskHandlers } from '@/adapters/types';
 
+import { createAccountService } from './account/createAccountService';
 import { createActivityService } from './activity/createActivityService';
 import { createAlertsService } from './alerts/createAlertsService';
 import { createCheckInsService } from './checkIns/createCheckInsService';
@@ -37,6 +38,7 @@ export function createServices(adapters: Adapters, options: ServiceOptions) {
     adapters,
     apiUrl: context.apiUrl,
     dispose,
+    account: createAccountService(context, session),
     activity: createActivityService(context),
     alerts,
     checkIns,

@@ -50,6 +50,6 @@ export type ServiceContext = {
   queue: OfflineQueue;
   /** Scoped to the account, and deleted when it leaves the phone. */
   storage: Storage;
-  /** Resolves after the launch's `restore`. Do not await it in a `restore` listener. */
+  /** Awaits the launch's `restore`, and repeats a failed one. A `restore` listener must not call it. */
   waitUntilRestored(): Promise<void>;
 };

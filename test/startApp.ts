@@ -106,8 +106,10 @@ export async function startApp(options: AppOptions = {}) {
 
     /** Kills the app and launches it again. Storage and the server keep their state. */
     restart: (whileKilled?: () => void): Promise<void> =>
-      settle(() => {
+      settle(async () => {
         killActiveProcess();
+        // The killed run shares the stores, so its remaining promises run before they are reset.
+        await new Promise(setImmediate);
         whileKilled?.();
         app.services = launch();
       }),
