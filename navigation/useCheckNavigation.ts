@@ -25,7 +25,7 @@ export function useCheckNavigation(): void {
     const openedKeys = new Set<string>();
 
     function showDueScreen() {
-      const currentName = navigationRef.getCurrentRoute()?.name;
+      const currentName = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name;
       if (!currentName || HIGHER_PRIORITY_ROUTE_NAMES.includes(currentName)) return;
 
       const due = getDueScreen();

@@ -5,6 +5,7 @@ import { getErrorMessage } from '@/api/errorMessage';
 import type { LocationCheck } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { usePermissionsStore } from '@/store/permissionsStore';
@@ -44,7 +45,7 @@ export function AnswerButtons({ checks }: { checks: LocationCheck[] }) {
             label="Open Settings"
             variant="plain"
             size="inline"
-            onPress={services.permissions.openSettings}
+            onPress={() => runUserAction(services.permissions.openSettings)}
           />
         </View>
       )}

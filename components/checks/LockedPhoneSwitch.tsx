@@ -1,7 +1,6 @@
-import { getErrorMessage } from '@/api/errorMessage';
 import { requestConfirmation } from '@/components/ui/ConfirmDialog';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/hooks/useServices';
 import { useTimeoutShareCapability } from '@/hooks/useTimeoutShareCapability';
 import { useChecksStore } from '@/store/checksStore';
@@ -31,23 +30,19 @@ export function LockedPhoneSwitch() {
   }
 
   async function changeOptIn(shouldEnable: boolean) {
-    try {
-      await checks.setLockedPhoneShareEnabled(shouldEnable);
-      if (!shouldEnable || usePermissionsStore.getState().location?.permission === 'always') return;
+    await checks.setLockedPhoneShareEnabled(shouldEnable);
+    if (!shouldEnable || usePermissionsStore.getState().location?.permission === 'always') return;
 
-      const shouldOpenSettings = await requestConfirmation({
-        icon: 'lock-closed',
-        title: 'Allow location “Always”',
-        message:
-          'A locked phone can read its location only with this setting. Porchlight uses it for one location when a check times out, and never to track you.',
-        confirmLabel: 'Open Settings',
-        cancelLabel: 'Not now',
-      });
-      if (shouldOpenSettings) await permissions.openSettings();
-      else await checks.setLockedPhoneShareEnabled(false);
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
-    }
+    const shouldOpenSettings = await requestConfirmation({
+      icon: 'lock-closed',
+      title: 'Allow location “Always”',
+      message:
+        'A locked phone can read its location only with this setting. Porchlight uses it for one location when a check times out, and never to track you.',
+      confirmLabel: 'Open Settings',
+      cancelLabel: 'Not now',
+    });
+    if (shouldOpenSettings) await permissions.openSettings();
+    else await checks.setLockedPhoneShareEnabled(false);
   }
 
   return (
@@ -58,7 +53,7 @@ export function LockedPhoneSwitch() {
       subtitle={getSubtitle()}
       value={isEnabled}
       isDisabled={!hasRelay && !isEnabled}
-      onValueChange={changeOptIn}
+      onValueChange={(shouldEnable) => runUserAction(() => changeOptIn(shouldEnable))}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { formatAccuracy } from '@/components/member/historyEntry';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { formatAccuracy } from '@/utils/accuracy';
 
 import type { MemberEntry } from './memberEntries';
 import { MemberStatusChip, STATUS_CHIPS } from './MemberStatusChip';
@@ -33,7 +33,9 @@ export const MemberRow = memo(function MemberRow({
   const { fontScale } = useWindowDimensions();
   const { userId, lastLocation } = member;
   const opensDetails = isSelected || !lastLocation;
-  const accuracy = lastLocation?.accuracyM ? `Pin ${formatAccuracy(lastLocation.accuracyM)}` : '';
+  const accuracy = lastLocation?.accuracyM
+    ? `Pin within ${formatAccuracy(lastLocation.accuracyM)}`
+    : '';
   const spokenParts = [name, STATUS_CHIPS[status].label, ...summary.split('\n'), accuracy];
 
   return (

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useServerNow } from '@/hooks/useServerNow';
 
-import { formatAccuracy, formatEventTime, type LocatedCheckIn } from './historyEntry';
+import { describeFix, type LocatedCheckIn } from './historyEntry';
 
 const TITLES_BY_SOURCE: Record<LocationSource, string> = {
   check_in: 'Last shared in a check-in',
@@ -44,7 +44,6 @@ export function MemberLocationCard({
   const [pin] = pins;
   if (!pin) return null;
 
-  const time = formatEventTime(pin.at, nowMs);
   return (
     <View className="overflow-hidden rounded-card border border-border bg-surface">
       <View className="h-44">
@@ -53,7 +52,7 @@ export function MemberLocationCard({
       <View className="px-4">
         <ListRow
           title={selection?.title ?? TITLES_BY_SOURCE[member.lastLocation?.source ?? 'check_in']}
-          subtitle={pin.accuracyM === null ? time : `${time} · ${formatAccuracy(pin.accuracyM)}`}
+          subtitle={describeFix(pin.at, pin.accuracyM, nowMs)}
           trailing={
             selection && (
               <Button

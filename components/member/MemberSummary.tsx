@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
 import type { Group, Member } from '@/api/generated';
-import { MemberStatusChip } from '@/components/group/MemberStatusChip';
+import { STATUS_CHIPS } from '@/components/group/MemberStatusChip';
 import { Avatar } from '@/components/ui/Avatar';
+import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useStatusContext } from '@/hooks/useStatusContext';
 import { getMemberStatus } from '@/utils/memberStatus';
@@ -12,6 +13,10 @@ type MemberSummaryProps = { group: Group; member: Member; isSelf: boolean };
 
 export function MemberSummary({ group, member, isSelf }: MemberSummaryProps) {
   const statusContext = useStatusContext();
+  const chip = STATUS_CHIPS[getMemberStatus(group, member, statusContext)];
+  const checkInAge = member.lastCheckInAt
+    ? ` · checked in ${formatTimeAgo(member.lastCheckInAt, statusContext.nowMs)}`
+    : '';
 
   return (
     <View className="items-center gap-2 pb-2">
@@ -19,14 +24,7 @@ export function MemberSummary({ group, member, isSelf }: MemberSummaryProps) {
       <Text role="heading" aria-level={2} variant="heading" className="max-w-full text-center">
         {isSelf ? `${member.displayName} (you)` : member.displayName}
       </Text>
-      <View className="flex-row flex-wrap items-center justify-center gap-2">
-        <MemberStatusChip status={getMemberStatus(group, member, statusContext)} />
-        {member.lastCheckInAt && (
-          <Text variant="detail" color="muted">
-            Checked in {formatTimeAgo(member.lastCheckInAt, statusContext.nowMs)}
-          </Text>
-        )}
-      </View>
+      <Chip {...chip} label={chip.label + checkInAge} />
     </View>
   );
 }

@@ -1,12 +1,7 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-
 import type { CheckIn, Group } from '@/api/generated';
+import { formatAccuracy } from '@/utils/accuracy';
 import { findMember } from '@/utils/members';
-import { convertToMs, formatClockTime, formatTimeAgo, HOUR_MS } from '@/utils/time';
-
-const DAYS_PER_WEEK = 7;
-const METRES_PER_KILOMETRE = 1000;
+import { convertToMs, formatClockTime, formatDay, formatTimeAgo, HOUR_MS } from '@/utils/time';
 
 export type LocatedCheckIn = CheckIn & { lat: number; lng: number };
 
@@ -14,19 +9,16 @@ export function isLocated(checkIn: CheckIn): checkIn is LocatedCheckIn {
   return checkIn.lat !== null && checkIn.lng !== null;
 }
 
-/** Returns "40 min ago" within the hour, then "Today 7:15 AM", "Yesterday …", "Friday …" or "3 Jan …". */
-export function formatEventTime(at: string, nowMs: number): string {
+/** Returns "40 min ago" within the hour, and else "Yesterday 23:40". */
+function formatEventTime(at: string, nowMs: number): string {
   if (nowMs - convertToMs(at) < HOUR_MS) return formatTimeAgo(at, nowMs);
-  const dayCount = differenceInCalendarDays(nowMs, at);
-  const day =
-    ['Today', 'Yesterday'][dayCount] ?? format(at, dayCount < DAYS_PER_WEEK ? 'EEEE' : 'd MMM');
-  return `${day} ${formatClockTime(at)}`;
+  return `${formatDay(at, nowMs)} ${formatClockTime(at)}`;
 }
 
-export function formatAccuracy(accuracyM: number): string {
-  return accuracyM < METRES_PER_KILOMETRE
-    ? `within ${Math.max(1, Math.round(accuracyM))} m`
-    : `within ${Number((accuracyM / METRES_PER_KILOMETRE).toFixed(1))} km`;
+/** Returns "40 min ago · within 12 m". */
+export function describeFix(at: string, accuracyM: number | null, nowMs: number): string {
+  const time = formatEventTime(at, nowMs);
+  return accuracyM === null ? time : `${time} · within ${formatAccuracy(accuracyM)}`;
 }
 
 export function getEntryTitle(
@@ -43,7 +35,7 @@ export function getEntryTitle(
 }
 
 export function getEntrySubtitle(checkIn: CheckIn, nowMs: number): string {
-  const time = formatEventTime(checkIn.createdAt, nowMs);
-  if (!isLocated(checkIn)) return `${time} · no location`;
-  return checkIn.accuracyM === null ? time : `${time} · ${formatAccuracy(checkIn.accuracyM)}`;
+  return isLocated(checkIn)
+    ? describeFix(checkIn.createdAt, checkIn.accuracyM, nowMs)
+    : `${formatEventTime(checkIn.createdAt, nowMs)} · no location`;
 }

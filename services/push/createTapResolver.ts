@@ -3,7 +3,7 @@ import { getLocationCheck, type Group } from '@/api/generated';
 import type { RootStackParamList } from '@/constants/routes';
 import type { ServiceContext } from '@/services/serviceContext';
 import { useChecksStore } from '@/store/checksStore';
-import { useGroupsStore } from '@/store/groupsStore';
+import { findGroup, useGroupsStore } from '@/store/groupsStore';
 import { UserFacingError } from '@/utils/errors';
 
 export type TapDestination = {
@@ -24,7 +24,8 @@ export function createTapResolver({ client, groupCache }: ServiceContext) {
 
   async function readCheck(checkId: string) {
     const { data: check } = await getLocationCheck({ client, path: { id: checkId } });
-    groupCache.applyLocationCheck(check);
+    if (findGroup(check.groupId)) groupCache.applyLocationCheck(check);
+    else await groupCache.refetchGroup(check.groupId);
     return check;
   }
 

@@ -1,18 +1,23 @@
 import { Mutex } from 'async-mutex';
 
 import type { PushToken } from '@/adapters/types';
+import { isRefusal } from '@/api/apiError';
 import { type PushRegistration, registerPush, unregisterPush } from '@/api/generated';
 import { readTimeoutShareCapability } from '@/services/checks/timeoutSharePolicy';
 import type { ServiceContext } from '@/services/serviceContext';
 import { useChecksStore } from '@/store/checksStore';
 import { usePermissionsStore } from '@/store/permissionsStore';
 import { isSignedIn, useSessionStore } from '@/store/sessionStore';
-import { runDetached } from '@/utils/errors';
+import { logError, runDetached } from '@/utils/errors';
+import { SECOND_MS } from '@/utils/time';
+
+const RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /** Keeps the server's copy of this phone's push token and timeout-share capability current. */
 export function maintainPushRegistration({ adapters, client, lifecycle }: ServiceContext) {
   const mutex = new Mutex();
   let pushToken: PushToken | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   /** Identifies the session and registration that the server last acknowledged in this process. */
   let acknowledgedKey: string | null = null;
 
@@ -39,9 +44,14 @@ export function maintainPushRegistration({ adapters, client, lifecycle }: Servic
     acknowledgedKey = key;
   }
 
-  /** A failure is retried at the next refetch. */
+  /** The server words each check's notification from the registration, so a failure is retried. */
   function syncRegistration() {
-    runDetached('Registering for push', mutex.runExclusive(sendRegistration));
+    clearTimeout(retryTimer);
+    mutex.runExclusive(sendRegistration).catch((error: unknown) => {
+      logError('Registering for push', error);
+      clearTimeout(retryTimer);
+      if (!isRefusal(error)) retryTimer = setTimeout(syncRegistration, RETRY_DELAY_MS);
+    });
   }
 
   function setPushToken(token: PushToken) {
@@ -68,5 +78,8 @@ export function maintainPushRegistration({ adapters, client, lifecycle }: Servic
         syncRegistration();
     }),
   ];
-  lifecycle.on('dispose', () => unsubscribers.forEach((unsubscribe) => unsubscribe()));
+  lifecycle.on('dispose', () => {
+    clearTimeout(retryTimer);
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  });
 }
