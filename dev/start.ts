@@ -7,7 +7,7 @@ import { EXPO_ENVIRONMENT, runMain, startProcess, waitForUrl } from './stack/pro
 
 const {
   DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/porchlight_dev?sslmode=disable',
-  REDIS_URL = 'redis://127.0.0.1:6379/1',
+  REDIS_URL = 'redis://127.0.0.1:6379',
   EXPO_PUBLIC_API_URL: lanApiUrl,
 } = process.env;
 
@@ -34,6 +34,7 @@ runMain(async () => {
   await startServer(DEV_PORTS, {
     DATABASE_URL,
     REDIS_URL,
+    JOB_QUEUE_NAME: 'porchlight-dev',
     // The server is reachable from the network only when a phone has been given its address.
     ...(lanApiUrl && { LISTEN_ADDRESS: `:${DEV_PORTS.api}` }),
   });

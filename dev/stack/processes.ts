@@ -1,7 +1,10 @@
-import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
+
+type Command = [string, ...string[]];
+type Environment = Record<string, string>;
 
 const START_TIMEOUT_MS = 10 * 60_000;
 const POLL_INTERVAL_MS = 200;
@@ -31,7 +34,7 @@ export async function stopAll(exitCode: number): Promise<never> {
 process.on('SIGINT', () => stopAll(0));
 process.on('SIGTERM', () => stopAll(0));
 
-function spawnWithPrefix(name: string, [command, ...args]: Command, env: SpawnOptions['env']) {
+function spawnWithPrefix(name: string, [command, ...args]: Command, env: Environment) {
   const child = spawn(command, args, {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -43,9 +46,6 @@ function spawnWithPrefix(name: string, [command, ...args]: Command, env: SpawnOp
   child.on('exit', () => runningProcesses.delete(child));
   return child;
 }
-
-type Command = [string, ...string[]];
-type Environment = Record<string, string>;
 
 /** Starts a long-running process. If it exits, everything else is stopped too. */
 export function startProcess(name: string, command: Command, env: Environment = {}): void {

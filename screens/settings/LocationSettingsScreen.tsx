@@ -39,10 +39,13 @@ export function LocationSettingsScreen() {
               <LockedPhoneSwitch />
             </ListCard>
             <SectionLabel>Share once with</SectionLabel>
+            <Footnote>
+              Only you see these switches. A group that is off sees “No location available”.
+            </Footnote>
           </>
         }
         renderGroup={(group) => <GroupTimeoutShareSwitch group={group} title={group.name} />}
-        emptyState={<Footnote>Each group that you join gets a private switch here.</Footnote>}
+        emptyState={<Footnote>Each group that you join appears here.</Footnote>}
       />
     </Screen>
   );

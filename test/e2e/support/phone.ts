@@ -43,6 +43,7 @@ export async function createPhone(
 
   const phone = {
     page,
+    signIn: (accountToUse: Account) => signIn(page, accountToUse),
     getState: () => page.evaluate(() => window.simulatedPhone.store.getState()),
     setState: (state: Partial<PhoneState>) =>
       page.evaluate((changes) => window.simulatedPhone.store.setState(changes), state),

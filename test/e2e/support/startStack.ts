@@ -12,6 +12,8 @@ import {
   TEST_PORTS,
 } from './addresses';
 
+const SERVER_SETTINGS = { DATABASE_URL, REDIS_URL, JOB_QUEUE_NAME: 'porchlight-browser-test' };
+
 runMain(async () => {
   requireGo();
   await requireRedis(REDIS_URL);
@@ -22,10 +24,10 @@ runMain(async () => {
     runProcess('preview', ['expo', 'export', '--platform=web', './dev'], EXPO_ENVIRONMENT),
   ]);
 
-  await startServer(TEST_PORTS, { DATABASE_URL, REDIS_URL });
+  await startServer(TEST_PORTS, SERVER_SETTINGS);
   await startServer(
     { ...TEST_PORTS, api: SHORT_TIMEOUT_API_PORT },
-    { DATABASE_URL, REDIS_URL, LOCATION_CHECK_TIMEOUT: `${SHORT_CHECK_TIMEOUT_SECONDS}s` },
+    { ...SERVER_SETTINGS, LOCATION_CHECK_TIMEOUT: `${SHORT_CHECK_TIMEOUT_SECONDS}s` },
   );
   // Playwright waits for this port, so it opens last.
   startProcess(

@@ -1,0 +1,30 @@
+import { buildSuccess } from '@/test/fakeHttpServer';
+import { pressButton } from '@/test/pressButton';
+import { renderScreen } from '@/test/renderScreen';
+import { startApp } from '@/test/startApp';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+
+async function openConfirmation() {
+  const app = await startApp();
+  app.server.respond('DELETE /me', buildSuccess());
+  await renderScreen(app, 'DeleteAccount', DeleteAccountScreen);
+  await pressButton('Delete my account');
+  return app;
+}
+
+test('deletes nothing when the confirmation is cancelled', async () => {
+  const app = await openConfirmation();
+
+  await pressButton('Cancel');
+
+  expect(app.server.listRequests('DELETE /me')).toEqual([]);
+});
+
+test('leaves nothing of the account on the phone', async () => {
+  const app = await openConfirmation();
+
+  await pressButton('Delete everything');
+
+  expect(app.adapters.storage.dumpContents()).not.toMatch(/sam|Flat 4/i);
+  expect(app.adapters.secureStorage.items.size).toBe(0);
+});
