@@ -10,7 +10,6 @@ import (
 	"context"
 	"maps"
 	"net/http/httptest"
-	"net/url"
 	"os"
 	"strings"
 	"sync"
@@ -18,8 +17,6 @@ import (
 	"time"
 
 	"github.com/jonboulle/clockwork"
-	"github.com/peterldowns/pgtestdb"
-	"github.com/peterldowns/pgtestdb/migrators/goosemigrator"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
@@ -31,7 +28,6 @@ import (
 	"porchlight/server/internal/logging"
 	"porchlight/server/internal/push"
 	"porchlight/server/internal/tile"
-	"porchlight/server/migrations"
 )
 
 // WaitTimeout bounds every wait for a condition. It is generous, for a loaded machine.
@@ -146,7 +142,7 @@ func (s *Server) wireApp() {
 		Config:     s.Config,
 		DB:         s.DB,
 		Clock:      s.Clock,
-		Logger:     logging.NewLogger(s.Logs),
+		Logger:     logging.NewLogger(s.Logs, s.Config.LogLevel),
 		Metrics:    s.Metrics,
 		Mail:       s.Mail,
 		Push:       s.Push,
@@ -200,22 +196,4 @@ func (s *Server) WaitUntil(description string, isMet func() bool) {
 	for deadline := time.Now().Add(WaitTimeout); !isMet(); <-ticker.C {
 		require.True(s.T, time.Now().Before(deadline), "timed out waiting until %s", description)
 	}
-}
-
-// CreateDatabase returns the URL of a new, migrated database on the server at TEST_DATABASE_URL.
-func CreateDatabase(t testing.TB) string {
-	t.Helper()
-	serverURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), "postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable"))
-	require.NoError(t, err, "TEST_DATABASE_URL")
-	password, _ := serverURL.User.Password()
-	return pgtestdb.Custom(t, pgtestdb.Config{
-		DriverName:                "pgx",
-		Host:                      serverURL.Hostname(),
-		Port:                      cmp.Or(serverURL.Port(), "5432"),
-		User:                      serverURL.User.Username(),
-		Password:                  password,
-		Database:                  strings.TrimPrefix(serverURL.Path, "/"),
-		Options:                   serverURL.RawQuery,
-		ForceTerminateConnections: true,
-	}, goosemigrator.New(".", goosemigrator.WithFS(migrations.Files))).URL()
 }

@@ -72,3 +72,16 @@ func (u *User) ListMail() []mail.Message {
 	u.Server.DeliverOutbox()
 	return slices.DeleteFunc(u.Server.Mail.ListSent(u.Email), func(message mail.Message) bool { return message.Code != "" })
 }
+
+// GetAccount reads /me.
+func (u *User) GetAccount() api.User {
+	u.Server.T.Helper()
+	return Decode[api.User](u.Get("/me"), http.StatusOK)
+}
+
+// RegisterPush registers token for the phone.
+func (u *User) RegisterPush(platform api.PushPlatform, token string) {
+	u.Server.T.Helper()
+	registration := api.PushRegistration{Platform: platform, Token: token, TimeoutShareCapability: api.TimeoutShareCapabilityForeground}
+	u.Put("/me/push-registration", registration).RequireStatus(http.StatusNoContent)
+}

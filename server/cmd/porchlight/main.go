@@ -33,7 +33,7 @@ func main() {
 		os.Exit(2)
 	}
 
-	logger := logging.NewLogger(os.Stdout)
+	logger := logging.NewLogger(os.Stdout, settings.LogLevel)
 	slog.SetDefault(logger)
 	if err := run(settings, logger); err != nil {
 		fmt.Fprintf(os.Stderr, "porchlight: %v\n", err)

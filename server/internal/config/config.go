@@ -4,6 +4,7 @@ package config
 import (
 	"errors"
 	"fmt"
+	"log/slog"
 	"reflect"
 	"time"
 
@@ -20,25 +21,26 @@ const (
 // Config holds every setting. docs/deployment.md describes them.
 type Config struct {
 	DatabaseURL              string        `env:"DATABASE_URL,notEmpty"`
-	DatabasePoolSize         int           `env:"DATABASE_POOL_SIZE"             envDefault:"16"`
+	DatabasePoolSize         int           `env:"DATABASE_POOL_SIZE" envDefault:"16"`
 	RedisURL                 string        `env:"REDIS_URL,notEmpty"`
-	JobQueueName             string        `env:"JOB_QUEUE_NAME"                 envDefault:"porchlight"`
+	JobQueueName             string        `env:"JOB_QUEUE_NAME" envDefault:"porchlight"`
 	JWTSecret                string        `env:"JWT_SECRET,notEmpty"`
-	ListenAddress            string        `env:"LISTEN_ADDRESS"                 envDefault:":8080"`
+	ListenAddress            string        `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	MetricsAddress           string        `env:"METRICS_ADDRESS"`
+	LogLevel                 slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
 	SMTPHost                 string        `env:"SMTP_HOST,notEmpty"`
 	SMTPPort                 uint16        `env:"SMTP_PORT"`
-	SMTPTLS                  string        `env:"SMTP_TLS"                       envDefault:"starttls"`
+	SMTPTLS                  string        `env:"SMTP_TLS" envDefault:"starttls"`
 	SMTPUsername             string        `env:"SMTP_USERNAME"`
 	SMTPPassword             string        `env:"SMTP_PASSWORD"`
 	MailFrom                 string        `env:"MAIL_FROM,notEmpty"`
 	PushRelayURL             string        `env:"PUSH_RELAY_URL"`
-	PushIOSBundleID          string        `env:"PUSH_IOS_BUNDLE_ID"             envDefault:"app.porchlight"`
+	PushIOSBundleID          string        `env:"PUSH_IOS_BUNDLE_ID" envDefault:"app.porchlight"`
 	MapArchivePath           string        `env:"MAP_ARCHIVE_PATH"`
 	TrustedProxies           []string      `env:"TRUSTED_PROXIES"`
 	AllowedOrigins           []string      `env:"ALLOWED_ORIGINS"`
-	AuthRequestsPerIPPerHour int           `env:"AUTH_REQUESTS_PER_IP_PER_HOUR"  envDefault:"300"`
-	LocationCheckTimeout     time.Duration `env:"LOCATION_CHECK_TIMEOUT"         envDefault:"5m"`
+	AuthRequestsPerIPPerHour int           `env:"AUTH_REQUESTS_PER_IP_PER_HOUR" envDefault:"300"`
+	LocationCheckTimeout     time.Duration `env:"LOCATION_CHECK_TIMEOUT" envDefault:"5m"`
 }
 
 // Parse reads environment. Its error has one line for each bad setting, and repeats no value.
@@ -67,10 +69,14 @@ func describeParseError(err error) (setting, problem string) {
 	}
 	if parseErr, isMalformed := errors.AsType[env.ParseError](err); isMalformed {
 		field, _ := reflect.TypeFor[Config]().FieldByName(parseErr.Name)
-		if field.Type == reflect.TypeFor[time.Duration]() {
+		switch field.Type {
+		case reflect.TypeFor[time.Duration]():
 			return field.Tag.Get("env"), "must be a duration, such as 5m"
+		case reflect.TypeFor[slog.Level]():
+			return field.Tag.Get("env"), "must be debug, info, warn or error"
+		default:
+			return field.Tag.Get("env"), "must be an integer in range"
 		}
-		return field.Tag.Get("env"), "must be an integer in range"
 	}
 	return "environment", err.Error()
 }

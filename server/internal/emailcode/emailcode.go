@@ -7,6 +7,7 @@ import (
 	"crypto/rand"
 	"crypto/sha256"
 	"encoding/hex"
+	"errors"
 	"fmt"
 	"log/slog"
 	"math/big"
@@ -80,14 +81,18 @@ func (s *Service) Send(ctx context.Context, email string, purpose Purpose) error
 	if err != nil {
 		return err
 	}
-	if err := s.sender.Send(ctx, email, buildMessage(purpose, code)); err != nil {
-		s.logger.ErrorContext(ctx, "send verification code", "error", err)
-		if err := resendLimit.Refund(db, resendSubject); err != nil {
-			return err
-		}
-		return apierror.New(api.ErrorCodeServiceUnavailable, "the mail server did not accept the message")
+	sendErr := s.sender.Send(ctx, email, buildMessage(purpose, code))
+	if sendErr == nil {
+		return nil
 	}
-	return nil
+	if errors.Is(sendErr, mail.ErrUnknownRecipient) {
+		return apierror.NewInvalid("email", "is unknown to its mail server")
+	}
+	s.logger.ErrorContext(ctx, "send verification code", "error", sendErr)
+	if err := resendLimit.Refund(db, resendSubject); err != nil {
+		return err
+	}
+	return apierror.New(api.ErrorCodeServiceUnavailable, "the mail server did not accept the message")
 }
 
 func (s *Service) storeNewCode(db *gorm.DB, emailDigest string, purpose Purpose) (string, error) {

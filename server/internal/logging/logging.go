@@ -16,8 +16,9 @@ const redactedText = "[redacted]"
 var valueQuotingMarkers = []string{"unable to encode", "converting driver.Value", "sql: converting argument"}
 
 // NewLogger returns a JSON logger that redacts the values quoted by any attribute of type error.
-func NewLogger(output io.Writer) *slog.Logger {
+func NewLogger(output io.Writer, level slog.Level) *slog.Logger {
 	return slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{
+		Level: level,
 		ReplaceAttr: func(_ []string, attribute slog.Attr) slog.Attr {
 			if attribute.Value.Kind() != slog.KindAny {
 				return attribute

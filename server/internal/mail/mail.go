@@ -1,7 +1,13 @@
 // Package mail renders e-mail and sends it over SMTP.
 package mail
 
-import "context"
+import (
+	"context"
+	"errors"
+)
+
+// ErrUnknownRecipient reports that the mail server says the address does not exist.
+var ErrUnknownRecipient = errors.New("unknown recipient")
 
 // Sender delivers e-mail.
 type Sender interface {

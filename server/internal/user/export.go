@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"porchlight/server/api"
+	"porchlight/server/internal/query"
 )
 
 const exportFormatVersion = 1
@@ -41,22 +42,17 @@ var exportQueriesByKind = map[string]string{
 // Export returns every record of userID's from one snapshot, with no secret and with no other
 // member's coordinates or address.
 func (s *Service) Export(ctx context.Context, userID uuid.UUID) (api.AccountExport, error) {
-	export := api.AccountExport{
-		FormatVersion: exportFormatVersion,
-		ExportedAt:    s.db.NowFunc(),
-		Records:       map[string][]map[string]any{},
-	}
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return query.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (api.AccountExport, error) {
+		recordsByKind := make(map[string][]map[string]any, len(exportQueriesByKind))
 		for kind, statement := range exportQueriesByKind {
 			records, err := readRecords(tx, statement, userID)
 			if err != nil {
-				return fmt.Errorf("export %s of user %s: %w", kind, userID, err)
+				return api.AccountExport{}, fmt.Errorf("export %s of user %s: %w", kind, userID, err)
 			}
-			export.Records[kind] = records
+			recordsByKind[kind] = records
 		}
-		return nil
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	return export, err
+		return api.AccountExport{FormatVersion: exportFormatVersion, ExportedAt: tx.NowFunc(), Records: recordsByKind}, nil
+	})
 }
 
 func readRecords(tx *gorm.DB, statement string, userID uuid.UUID) ([]map[string]any, error) {
