@@ -47,9 +47,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (!serverTimeMs) throw createRetryableError(`HTTP ${status} has no ${SERVER_TIME_HEADER}`);
     options.onServerTime(serverTimeMs);
 
-    // Keeps a late response from changing the state of the next session or account.
     const token = config.headers.Authorization?.toString().replace('Bearer ', '');
-    if (token && !options.isCurrentToken(token)) {
+    const hasSessionEnded = token !== undefined && !options.isCurrentToken(token);
+    if (status === 401 && isErrorResponse(data)) {
+      if (!hasSessionEnded) options.onUnauthorized();
+      throw new ApiError('unauthorized', data);
+    }
+    // A late body must not reach the stores. A 204 passes, since a sign-out ends its own session.
+    if (hasSessionEnded && status !== 204) {
       throw createRetryableError('The session ended during the request');
     }
 
@@ -61,10 +66,6 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       return response;
     }
     if (!isErrorResponse(data)) throw createRetryableError(`HTTP ${status} has no error code`);
-    if (status === 401) {
-      options.onUnauthorized();
-      throw new ApiError('unauthorized', data);
-    }
     throw new ApiError(status >= 500 ? 'retryable' : 'refused', data);
   }
 

@@ -75,11 +75,11 @@ export function createServiceContext(adapters: Adapters, options: ServiceOptions
   let restoration = restoreFromStorage();
   void restoration.then(() => lifecycle.emit('launch', undefined));
 
-  async function waitUntilRestored() {
+  function waitUntilRestored() {
     restoration = restoration.then(
       (isRestored) => isRestored || getUserId() !== undefined || restoreFromStorage(),
     );
-    await restoration;
+    return restoration;
   }
 
   const unsubscribeFromVisibility = adapters.appState.subscribeToVisibility(async (isOnScreen) => {

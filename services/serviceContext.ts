@@ -50,6 +50,9 @@ export type ServiceContext = {
   queue: OfflineQueue;
   /** Scoped to the account, and deleted when it leaves the phone. */
   storage: Storage;
-  /** Awaits the launch's `restore`, and repeats a failed one. A `restore` listener must not call it. */
-  waitUntilRestored(): Promise<void>;
+  /**
+   * Awaits the launch's `restore`, and repeats a failed one. Resolves to false if storage is still
+   * unreadable. A `restore` listener must not call it.
+   */
+  waitUntilRestored(): Promise<boolean>;
 };

@@ -88,6 +88,7 @@ export function createSessionManager({
 
   function expireSession() {
     if (!isSignedIn()) return;
+    sessionTokens.clear();
     useSessionStore.setState({ status: 'expired', token: null });
     void updateRecord({ isExpired: true });
     void lifecycle.emit('expire', undefined);
