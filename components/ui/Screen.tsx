@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBanners } from '@/components/banners/StatusBanners';
 import { sizes } from '@/styles/theme';
@@ -8,6 +8,8 @@ import { StackHeader, TabHeader } from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
 
 const CONTENT_GAP = 12;
+// Room that is kept between a focused field and the keyboard or the footer.
+const FIELD_ERROR_HEIGHT = 44;
 
 /** Returns the `contentContainerStyle` for the list of a `Screen` that is not scrollable itself. */
 export function useScreenContentStyle(variant: ScreenVariant) {
@@ -45,6 +47,7 @@ export function Screen({
   const { top: topInset } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const contentStyle = useScreenContentStyle(variant);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <View role="main" className="flex-1 bg-background" style={{ paddingTop: topInset }}>
@@ -52,29 +55,32 @@ export function Screen({
       {variant === 'stack' && <StackHeader title={title} trailing={headerTrailing} />}
       {variant === 'bare' && <View className="h-2" />}
       <StatusBanners isTabScreen={variant === 'tab'} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The keyboard covers the bottom inset, so the footer does not need it then.
-        keyboardVerticalOffset={CONTENT_GAP - bottomInset}
-        style={{ flex: 1 }}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          tabIndex={0}
+          bottomOffset={footerHeight + FIELD_ERROR_HEIGHT}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[contentStyle, footer ? { paddingBottom: CONTENT_GAP } : null]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {/* The keyboard covers the bottom inset, so the footer does not need it then. */}
+      <KeyboardStickyView
+        offset={{ opened: bottomInset - CONTENT_GAP }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
-        {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[contentStyle, footer ? { paddingBottom: CONTENT_GAP } : null]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View className="flex-1">{children}</View>
-        )}
         {footer ? (
-          <View className="gap-2.5 px-gutter pt-2" style={{ paddingBottom: bottomInset }}>
+          <View
+            className="gap-2.5 bg-background px-gutter pt-2"
+            style={{ paddingBottom: bottomInset }}
+          >
             {footer}
           </View>
         ) : null}
-      </KeyboardAvoidingView>
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -8,14 +8,23 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Pressable, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 1, overshootClamping: true };
+
+/** A sibling of the navigator, so that VoiceOver ignores the screen behind the sheet. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
+  );
+}
 
 function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
   const { close } = useBottomSheet();
@@ -54,7 +63,7 @@ export function Sheet({ isOpen, onClose, title, isTitleCentered, children }: She
   const isVisible = useIsFocused() && isOpen;
   const { top: topInset } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!isVisible) return;
@@ -85,6 +94,7 @@ export function Sheet({ isOpen, onClose, title, isTitleCentered, children }: She
       accessibilityLabel={null}
       topInset={topInset}
       animationConfigs={SPRING_CONFIG}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

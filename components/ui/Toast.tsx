@@ -6,6 +6,7 @@ import { shadows, sizes } from '@/styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TOAST_TYPES = {
   success: { icon: 'checkmark-circle', durationMs: 3000 },
@@ -28,7 +29,7 @@ function renderToast(type: ToastType, { text1, isVisible }: ToastConfigParams<un
     <View
       role="status"
       className="max-w-[90%] flex-row items-center gap-2.5 rounded-field bg-slate px-4 py-3"
-      style={shadows.floating}
+      style={[shadows.floating, { pointerEvents: 'none' }]}
     >
       <Icon name={TOAST_TYPES[type].icon} color="white" />
       <Text variant="calloutStrong" color="white" className="shrink">
@@ -71,12 +72,17 @@ function subscribeToRaisedToasts(): () => void {
 
 /** Mounted once, at the root. Toasts clear the tab bar and never intercept a touch. */
 export function ToastHost() {
-  const bottomOffset = useBottomInset() + sizes.bar + GAP_ABOVE_BAR;
+  const bottomOffset = Math.max(useBottomInset(), useKeyboardHeight()) + sizes.bar + GAP_ABOVE_BAR;
   useEffect(() => subscribeToRaisedToasts(), []);
 
   return (
     <View className="absolute inset-0" style={{ pointerEvents: 'none' }}>
-      <ToastMessage position="bottom" bottomOffset={bottomOffset} config={TOAST_CONFIG} />
+      <ToastMessage
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={bottomOffset}
+        config={TOAST_CONFIG}
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,7 +16,9 @@ export function UiProviders({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <View className="flex-1">
+            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          </View>
           <ConfirmDialog />
           <ToastHost />
         </KeyboardProvider>
