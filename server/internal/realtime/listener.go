@@ -19,6 +19,8 @@ const (
 	listenerPingInterval = 5 * time.Second
 	listenerTimeout      = 10 * time.Second
 	listenerRetryDelay   = 500 * time.Millisecond
+	// listenerApplicationName identifies the connection in pg_stat_activity.
+	listenerApplicationName = "porchlight-listener"
 )
 
 // Listener owns the instance's LISTEN connection, which is separate from the database pool.
@@ -64,9 +66,14 @@ func (l *Listener) Run(ctx context.Context) {
 
 // listen runs one connection, and returns the error that ended it.
 func (l *Listener) listen(ctx context.Context) error {
+	connectionConfig, err := pgx.ParseConfig(l.databaseURL)
+	if err != nil {
+		return fmt.Errorf("parse database URL: %w", err)
+	}
+	connectionConfig.RuntimeParams["application_name"] = listenerApplicationName
 	connectCtx, cancel := context.WithTimeout(ctx, listenerTimeout)
 	defer cancel()
-	connection, err := pgx.Connect(connectCtx, l.databaseURL)
+	connection, err := pgx.ConnectConfig(connectCtx, connectionConfig)
 	if err != nil {
 		return fmt.Errorf("connect: %w", err)
 	}

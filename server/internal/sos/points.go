@@ -82,6 +82,5 @@ func isPointInRange(point api.SOSPointRequest) bool {
 		point.Lat >= -90 && point.Lat <= 90 && point.Lng >= -180 && point.Lng <= 180 &&
 		(point.Lat != 0 || point.Lng != 0) &&
 		(point.AccuracyM == nil || *point.AccuracyM >= 0) &&
-		(point.BatteryPercent == nil || (*point.BatteryPercent >= 0 && *point.BatteryPercent <= 100)) &&
-		(point.LastServerTime == nil || point.LastServerTime.Unix() >= 0)
+		(point.BatteryPercent == nil || (*point.BatteryPercent >= 0 && *point.BatteryPercent <= 100))
 }

@@ -99,8 +99,8 @@ func readTrail(tx *gorm.DB, sosID uuid.UUID) ([]api.SOSPoint, error) {
 		SELECT sequence_number, lat, lng, accuracy_m, battery_percent, at
 		FROM sos_points
 		WHERE sos_id = @sosID AND sequence_number = ANY (ARRAY(
-			SELECT numbers[1 + step * (cardinality(numbers) - 1)::bigint / @lastStep]
-			FROM trail, generate_series(0, @lastStep) AS step
+			SELECT numbers[1 + step * (cardinality(numbers) - 1) / (@lastStep)]
+			FROM trail, generate_series(0::bigint, @lastStep) AS step
 		))
 		ORDER BY sequence_number`,
 		sql.Named("sosID", sosID), sql.Named("lastStep", MaxTrailPoints-1)).Find(&trail).Error

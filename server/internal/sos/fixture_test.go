@@ -1,0 +1,78 @@
+package sos_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"porchlight/server/api"
+	"porchlight/server/test"
+)
+
+// fixture is a server on which sender shares flat with flatmate, and family with sister.
+type fixture struct {
+	*test.Server
+	sender, flatmate, sister *test.User
+	flat, family             api.Group
+}
+
+func newFixture(t testing.TB) fixture {
+	if parallel, isTest := t.(*testing.T); isTest {
+		parallel.Parallel()
+	}
+	server := test.NewServer(t)
+	f := fixture{Server: server, sender: server.SignIn("Ana"), flatmate: server.SignIn("Ben"), sister: server.SignIn("Cleo")}
+	f.flat = f.sender.CreateGroup("Flat 4", f.flatmate)
+	f.family = f.sender.CreateGroup("Family", f.sister)
+	return f
+}
+
+func (f fixture) countRows(table string) int {
+	var rowCount int64
+	require.NoError(f.T, f.DB.Table(table).Count(&rowCount).Error)
+	return int(rowCount)
+}
+
+// insertTrail stores the points 0 to pointCount-1.
+func (f fixture) insertTrail(sosID uuid.UUID, pointCount int) {
+	require.NoError(f.T, f.DB.Exec(`
+		INSERT INTO sos_points (sos_id, sequence_number, lat, lng, at)
+		SELECT ?, number, 51.5, number * 0.0001, ? FROM generate_series(0, ? - 1) AS number`,
+		sosID, f.Now(), pointCount).Error)
+}
+
+// waitForLockWaiter returns once a statement on this test's database is waiting for a row lock.
+func (f fixture) waitForLockWaiter() {
+	f.WaitUntil("a statement waits for a lock", func() bool {
+		result := f.DB.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")
+		require.NoError(f.T, result.Error)
+		return result.RowsAffected > 0
+	})
+}
+
+func postResume(user *test.User, sosID, holdID uuid.UUID) *test.Response {
+	return user.Post("/sos/"+sosID.String()+"/resume", api.SOSResumeRequest{ID: holdID})
+}
+
+// resume returns the next sequence number.
+func resume(user *test.User, sosID, holdID uuid.UUID) int64 {
+	return test.Decode[api.SOSResumeResult](postResume(user, sosID, holdID), http.StatusOK).NextSequenceNumber
+}
+
+func listActiveAlerts(user *test.User) []api.SOSAlert {
+	return test.Decode[api.SOSAlertList](user.Get("/sos"), http.StatusOK).Alerts
+}
+
+func listShares(user *test.User) []api.LocationShare {
+	return test.Decode[api.LocationSharePage](user.Get("/me/location-shares"), http.StatusOK).Shares
+}
+
+func listSequenceNumbers(alert api.SOSAlert) []int64 {
+	sequenceNumbers := []int64{}
+	for _, point := range alert.Points {
+		sequenceNumbers = append(sequenceNumbers, point.SequenceNumber)
+	}
+	return sequenceNumbers
+}
