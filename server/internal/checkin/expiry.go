@@ -14,7 +14,8 @@ import (
 )
 
 const (
-	expiryJobName = "location_checks:expire"
+	// ExpiryJobName is the name of ExpiryJob.
+	ExpiryJobName = "location_checks:expire"
 	// expiryScanInterval bounds the delay of an expiry whose trigger Redis lost.
 	expiryScanInterval = 2 * time.Second
 	// expiryBatchSize bounds how long a run holds the users' locks, which an SOS start needs too.
@@ -24,7 +25,7 @@ const (
 // ExpiryJob returns the job that announces the timeouts of location checks, and the outcome of
 // those that received no timeout share.
 func (s *Service) ExpiryJob() job.Job {
-	return job.Job{Name: expiryJobName, Interval: expiryScanInterval, Run: s.expireDueChecks}
+	return job.Job{Name: ExpiryJobName, Interval: expiryScanInterval, Run: s.expireDueChecks}
 }
 
 func (s *Service) expireDueChecks(ctx context.Context) error {

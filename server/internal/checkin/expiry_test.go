@@ -54,7 +54,7 @@ func TestRequestSchedulesTheJobAtBothDeadlines(t *testing.T) {
 	f := newPendingCheckFixture(t)
 
 	expected := []time.Time{f.check.ExpiresAt, f.check.ExpiresAt.Add(timeoutShareWindow)}
-	require.Equal(t, expected, f.Scheduler.ListRunTimes("location_checks:expire"))
+	require.Equal(t, expected, f.Scheduler.ListRunTimes(checkin.ExpiryJobName))
 }
 
 func TestJobDoesNothingBeforeTheDeadline(t *testing.T) {
@@ -202,7 +202,7 @@ func TestCheckExpiresAfterRedisLostItsData(t *testing.T) {
 	socket := f.Ben.ConnectSocket()
 	queue := test.NewRedisQueue(t)
 	runner := f.StartJobRunner(queue)
-	runner.Schedule("location_checks:expire", time.Now().Add(checkTimeout))
+	runner.Schedule(checkin.ExpiryJobName, time.Now().Add(checkTimeout))
 	f.WaitUntil("the trigger is in Redis", func() bool { return queue.CountScheduledTasks() == 1 })
 
 	queue.Flush()

@@ -57,8 +57,8 @@ func (s *Service) RequestCheck(ctx context.Context, requesterID uuid.UUID, reque
 		return api.LocationCheck{}, err
 	}
 	if check.IsPending() {
-		s.scheduler.Schedule(expiryJobName, check.ExpiresAt)
-		s.scheduler.Schedule(expiryJobName, check.ExpiresAt.Add(model.TimeoutShareWindow))
+		s.scheduler.Schedule(ExpiryJobName, check.ExpiresAt)
+		s.scheduler.Schedule(ExpiryJobName, check.ExpiresAt.Add(model.TimeoutShareWindow))
 	}
 	return check.ToAPI(), nil
 }
