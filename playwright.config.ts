@@ -29,6 +29,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'test/e2e/acceptance' },
     { name: 'flows', testDir: 'test/e2e', testIgnore: '**/acceptance/**' },
+    { name: 'benchmark', testDir: 'benchmark', fullyParallel: false },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {

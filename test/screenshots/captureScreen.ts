@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { PHONE_SIZES, type Phone } from '@/test/e2e/support/phone';
+import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_DURATION_MS = 500;
@@ -25,25 +26,6 @@ async function expectNoAccessibilityViolation(page: Page, name: string) {
   expect.soft(descriptions, `axe violations on ${name}`).toEqual([]);
 }
 
-/** Imitates the system's font scale, which react-native-web does not have. Icons keep their size. */
-function setTextScale(page: Page, scale: 1 | 2) {
-  return page.evaluate((factor) => {
-    const elements = [
-      ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input'),
-    ].filter((element) => getComputedStyle(element).fontFamily.includes('Inter'));
-    const scaledStyles = elements.map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return `;font-size:${parseFloat(fontSize) * factor}px;line-height:${parseFloat(lineHeight) * factor}px`;
-    });
-    elements.forEach((element, index) => {
-      element.dataset.unscaledStyle ??= element.style.cssText;
-      element.style.cssText =
-        element.dataset.unscaledStyle + (factor === 1 ? '' : scaledStyles[index]);
-      if (factor === 1) delete element.dataset.unscaledStyle;
-    });
-  }, scale);
-}
-
 /**
  * Saves the current screen in light and dark at both phone sizes, and once with text at 200%.
  * Fails the test if axe finds a violation in either colour scheme.
@@ -59,7 +41,7 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
         await expectNoAccessibilityViolation(page, `${name} (${colorScheme})`);
     }
   }
-  await setTextScale(page, 2);
+  await page.evaluate(scaleText, 2);
   await saveScreenshot(page, `${name}.390.large-text`);
-  await setTextScale(page, 1);
+  await page.evaluate(scaleText, 1);
 }

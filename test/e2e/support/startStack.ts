@@ -2,7 +2,7 @@
 // inbox, the push relay's stand-in, and a production build of the preview.
 import { buildServer, startMailAndPush, startServer } from '@/dev/stack/backend';
 import { createDatabase } from '@/dev/stack/database';
-import { requireGo, requireRedis } from '@/dev/stack/prerequisites';
+import { requireFreePorts, requireGo, requireRedis } from '@/dev/stack/prerequisites';
 import { EXPO_ENVIRONMENT, runMain, runProcess, startProcess } from '@/dev/stack/processes';
 import {
   DATABASE_URL,
@@ -17,6 +17,7 @@ const SERVER_SETTINGS = { DATABASE_URL, REDIS_URL, JOB_QUEUE_NAME: 'porchlight-b
 runMain(async () => {
   requireGo();
   await requireRedis(REDIS_URL);
+  await requireFreePorts([...Object.values(TEST_PORTS), SHORT_TIMEOUT_API_PORT]);
   await createDatabase(DATABASE_URL, { shouldDropExisting: true });
   await Promise.all([
     buildServer(),
