@@ -1,16 +1,16 @@
 import { getErrorMessage } from '@/api/errorMessage';
-import type { SosRequest } from '@/api/generated';
 import { useGroupsStore } from '@/store/groupsStore';
 import { useQueueStore } from '@/store/queueStore';
 import { useSessionStore } from '@/store/sessionStore';
-import { buildFix, buildGroup, buildSosAlert, buildUser, GROUP_ID, SAM } from '@/test/builders';
+import { buildFix, buildGroup, buildUser, GROUP_ID, SAM } from '@/test/builders';
 import {
   buildFailure,
   buildSuccess,
   CAPTIVE_PORTAL,
   createHeldResponse,
 } from '@/test/fakeHttpServer';
-import { advanceTime, settle, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, settle, type TestApp } from '@/test/startApp';
+import { buildUserWithPin, startSosApp } from '@/test/startSosApp';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
 
 const OTHER_USER = buildUser({
@@ -22,24 +22,10 @@ const OTHER_USER = buildUser({
 const getSession = () => useSessionStore.getState();
 const listQueuedTypes = () => useQueueStore.getState().entries.map(({ type }) => type);
 
-async function expireSession(app: TestApp) {
-  app.server.respondOnce('GET /me', buildFailure(401, 'unauthorized'));
-  await app.emitEvent('account', {});
-}
-
 function checkIn(app: TestApp) {
   return settle(() =>
     app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: true }),
   );
-}
-
-async function startSos(app: TestApp) {
-  app.server.respond<SosRequest>('POST /sos', ({ body }) => {
-    app.server.data.alerts = [buildSosAlert({ ...SAM, id: body.id })];
-    return buildSuccess(app.server.data.alerts[0]);
-  });
-  app.server.respond('POST /sos/:id/points', buildSuccess());
-  await settle(() => app.services.sos.startSos());
 }
 
 function signInAsOtherUser(app: TestApp) {
@@ -56,7 +42,7 @@ function expectNoAccountData({ adapters }: TestApp) {
 
 describe('sign-in', () => {
   test('sends a pasted address and code in their clean form', async () => {
-    const app = await startApp({ isSignedIn: false });
+    const app = await startSosApp({ isSignedIn: false });
 
     await app.services.session.requestCode(' Sam@Example.COM ');
     await settle(() => app.services.session.verifyCode('sam@example.com', '١٢٣ - 456'));
@@ -68,14 +54,14 @@ describe('sign-in', () => {
   });
 
   test('keeps the token in secure storage only', async () => {
-    const { adapters } = await startApp();
+    const { adapters } = await startSosApp();
 
     expect(adapters.secureStorage.dumpContents()).toContain('token-1');
     expect(adapters.storage.dumpContents()).not.toContain('token-1');
   });
 
   test('reports a wrong code with the attempts that remain', async () => {
-    const app = await startApp({ isSignedIn: false });
+    const app = await startSosApp({ isSignedIn: false });
     app.server.respond(
       'POST /auth/verify',
       buildFailure(403, 'verification_code_incorrect', { attemptsRemaining: 4 }),
@@ -90,7 +76,7 @@ describe('sign-in', () => {
   });
 
   test('opens no socket and reads no groups until the display name is set', async () => {
-    const app = await startApp({ user: buildUser({ displayName: null }) });
+    const app = await startSosApp({ user: buildUser({ displayName: null }) });
     expect(app.server.listRequests('GET /groups')).toEqual([]);
     app.server.data.user = buildUser();
     app.server.respond('PATCH /me', buildSuccess(buildUser()));
@@ -102,7 +88,7 @@ describe('sign-in', () => {
   });
 
   test('keeps a new display name when an older read of the account arrives after it', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     const heldRead = createHeldResponse();
     app.server.respondOnce('GET /me', heldRead.responder);
     app.server.respond('PATCH /me', buildSuccess(buildUser({ displayName: 'Samira' })));
@@ -117,7 +103,7 @@ describe('sign-in', () => {
 
 describe('launch', () => {
   test('restores the session and the onboarding state without a network', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     await app.setOnline(false);
 
     await app.restart();
@@ -130,7 +116,7 @@ describe('launch', () => {
   });
 
   test('deletes a token that outlived an uninstall', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
 
     await app.restart(() => app.adapters.storage.items.clear());
 
@@ -139,7 +125,7 @@ describe('launch', () => {
   });
 
   test('asks for sign-in, and keeps the queue, if the token is gone', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     await app.setOnline(false);
     await checkIn(app);
 
@@ -150,7 +136,7 @@ describe('launch', () => {
   });
 
   test('restores the session on foreground after storage was unreadable at launch', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     await app.restart(() => (app.adapters.storage.error = new Error('Device is locked')));
     app.adapters.storage.error = null;
 
@@ -160,8 +146,8 @@ describe('launch', () => {
   });
 
   test('neither signs out nor loses a point while secure storage throws during an SOS', async () => {
-    const app = await startApp();
-    await startSos(app);
+    const app = await startSosApp();
+    await app.holdSos();
     await app.restart(() => (app.adapters.secureStorage.error = new Error('Keychain is locked')));
 
     await settle(() => app.services.handleLocationFixes([buildFix()]));
@@ -177,7 +163,7 @@ describe('launch', () => {
 
 describe('renewal', () => {
   test('renews a token that is a day old, and uses the new one after a restart', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
 
     await app.restart(() => jest.setSystemTime(Date.now() + DAY_MS));
     await app.restart();
@@ -186,7 +172,7 @@ describe('renewal', () => {
   });
 
   test('does not renew a fresh token', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
 
     await app.restart();
 
@@ -196,9 +182,9 @@ describe('renewal', () => {
 
 describe('a 401', () => {
   test('keeps the queue and a running SOS, also across a restart', async () => {
-    const app = await startApp();
-    await startSos(app);
-    await expireSession(app);
+    const app = await startSosApp();
+    await app.holdSos();
+    await app.expireSession();
 
     await app.restart();
     await settle(() => app.services.handleLocationFixes([buildFix()]));
@@ -209,9 +195,9 @@ describe('a 401', () => {
   });
 
   test('closes the socket and deletes the cached groups', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
 
-    await expireSession(app);
+    await app.expireSession();
 
     expect(app.socket.getToken()).toBeNull();
     expect(useGroupsStore.getState().groups).toEqual([]);
@@ -219,7 +205,7 @@ describe('a 401', () => {
   });
 
   test('from a proxy does not end the session', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     app.server.respondOnce('GET /me', { ...CAPTIVE_PORTAL, status: 401 });
 
     await app.emitEvent('account', {});
@@ -228,11 +214,11 @@ describe('a 401', () => {
   });
 
   test('for the previous session does not end the new one', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     const heldRead = createHeldResponse();
     app.server.respondOnce('GET /groups/:id', heldRead.responder);
     await app.emitEvent('group', { groupId: GROUP_ID });
-    await expireSession(app);
+    await app.expireSession();
     await app.signIn();
 
     await settle(() => heldRead.release(buildFailure(401, 'unauthorized')));
@@ -243,9 +229,9 @@ describe('a 401', () => {
 
 describe('another account’s sign-in', () => {
   test('stops location updates and gets none of the previous queue or storage', async () => {
-    const app = await startApp();
-    await startSos(app);
-    await expireSession(app);
+    const app = await startSosApp();
+    await app.holdSos();
+    await app.expireSession();
     await checkIn(app);
 
     await signInAsOtherUser(app);
@@ -260,7 +246,7 @@ describe('another account’s sign-in', () => {
   });
 
   test('gets nothing from a response to the previous account', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     const heldRead = createHeldResponse();
     app.server.respondOnce('GET /groups/:id', heldRead.responder);
     await app.emitEvent('group', { groupId: GROUP_ID });
@@ -276,9 +262,9 @@ describe('another account’s sign-in', () => {
   });
 
   test('is refused while an SOS with a PIN runs', async () => {
-    const app = await startApp({ user: buildUser({ pinSalt: 'salt-salt' }) });
-    await startSos(app);
-    await expireSession(app);
+    const app = await startSosApp({ user: buildUserWithPin() });
+    await app.holdSos();
+    await app.expireSession();
 
     await expect(app.services.session.verifyCode(OTHER_USER.email, '123456')).rejects.toThrow(
       'An SOS is active',
@@ -288,9 +274,9 @@ describe('another account’s sign-in', () => {
   });
 
   test('is not assumed for the same address while an SOS with a PIN runs', async () => {
-    const app = await startApp({ user: buildUser({ pinSalt: 'salt-salt' }) });
-    await startSos(app);
-    await expireSession(app);
+    const app = await startSosApp({ user: buildUserWithPin() });
+    await app.holdSos();
+    await app.expireSession();
 
     await settle(() => app.services.session.verifyCode(' SAM@example.com', '123456'));
 
@@ -303,7 +289,7 @@ describe.each([
   ['deleteAccount', 'DELETE /me'],
 ] as const)('%s', (method, route) => {
   test('removes the account from the stores and both storages', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     app.server.respond(route, buildSuccess());
     await checkIn(app);
 
@@ -313,7 +299,7 @@ describe.each([
   });
 
   test('completes when the revocation reaches the socket before the response', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     const heldResponse = createHeldResponse();
     app.server.respond(route, heldResponse.responder);
     app.server.respond('GET /groups', buildFailure(401, 'unauthorized'));
@@ -328,7 +314,7 @@ describe.each([
   });
 
   test('fails without a network and changes nothing', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     await app.setOnline(false);
 
     await expect(app.services.session[method]()).rejects.toMatchObject({ kind: 'retryable' });
@@ -337,16 +323,16 @@ describe.each([
   });
 
   test('is refused during an unsent SOS', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     await app.setOnline(false);
-    await startSos(app);
+    await app.holdSos();
 
     await expect(app.services.session[method]()).rejects.toThrow('SOS is active');
   });
 });
 
 test('signOut succeeds if the session is already revoked', async () => {
-  const app = await startApp();
+  const app = await startSosApp();
   app.server.respond('POST /auth/sign-out', buildFailure(401, 'unauthorized'));
 
   await settle(() => app.services.session.signOut());
@@ -356,7 +342,7 @@ test('signOut succeeds if the session is already revoked', async () => {
 
 describe('an invite link', () => {
   test('survives an app kill and sign-in, and joins nothing by itself', async () => {
-    const app = await startApp({ isSignedIn: false });
+    const app = await startSosApp({ isSignedIn: false });
     await settle(() => app.adapters.links.openUrl('porchlight://join/k7m2qx'));
 
     await app.restart();
@@ -367,7 +353,7 @@ describe('an invite link', () => {
   });
 
   test('does not return after it has been shown', async () => {
-    const app = await startApp();
+    const app = await startSosApp();
     await settle(() => app.adapters.links.openUrl('porchlight://join/K7M2QX'));
 
     await settle(app.services.session.clearPendingInvite);
