@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { CheckParties } from '@/hooks/useCheckParties';
 
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 const MAX_AVATAR_COUNT = 3;
 
@@ -16,7 +16,7 @@ type CheckHeaderProps = { title: string; parties: CheckParties[] };
 /** The top of the prompt and of the missed-check screen: every requester and group, and SOS. */
 export function CheckHeader({ title, parties }: CheckHeaderProps) {
   useAnnouncement(title);
-  const isShortWindow = useIsShortWindow();
+  const isCompact = useIsCompactLayout(parties);
   const requesters = [
     ...new Map(parties.map(({ requester }) => [requester.userId, requester])).values(),
   ];
@@ -27,13 +27,13 @@ export function CheckHeader({ title, parties }: CheckHeaderProps) {
 
   return (
     <View className="items-center gap-3">
-      <View aria-hidden className={`flex-row pl-4 ${isShortWindow ? 'pt-1' : 'pt-4'}`}>
+      <View aria-hidden className={`flex-row pl-4 ${isCompact ? 'pt-1' : 'pt-4'}`}>
         {requesters.slice(0, MAX_AVATAR_COUNT).map((requester) => (
           <View
             key={requester.userId}
             className="-ml-4 rounded-full border-[3px] border-background"
           >
-            <Avatar person={requester} size={hasOneRequester && !isShortWindow ? 64 : 52} />
+            <Avatar person={requester} size={hasOneRequester && !isCompact ? 64 : 52} />
           </View>
         ))}
       </View>
@@ -42,8 +42,8 @@ export function CheckHeader({ title, parties }: CheckHeaderProps) {
       </View>
       <Text
         role="heading"
-        variant={isShortWindow ? 'heading' : 'title'}
-        className="max-w-[290px] text-center"
+        variant={isCompact ? 'heading' : 'title'}
+        className={`text-center ${isCompact ? 'max-w-full px-4' : 'max-w-[256px]'}`}
       >
         {title}
       </Text>

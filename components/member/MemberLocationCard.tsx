@@ -45,7 +45,7 @@ export function MemberLocationCard({
   if (!pin) return null;
 
   return (
-    <View className="overflow-hidden rounded-card border border-border bg-surface">
+    <View className="mt-2 overflow-hidden rounded-card border border-border bg-surface">
       <View className="h-44">
         <MemberMap pins={pins} isInteractive={false} />
       </View>

@@ -13,9 +13,11 @@ type MemberSummaryProps = { group: Group; member: Member; isSelf: boolean };
 
 export function MemberSummary({ group, member, isSelf }: MemberSummaryProps) {
   const statusContext = useStatusContext();
-  const chip = STATUS_CHIPS[getMemberStatus(group, member, statusContext)];
+  const status = getMemberStatus(group, member, statusContext);
+  const chip = STATUS_CHIPS[status];
+  const agePrefix = status === 'ok' || status === 'okStale' ? 'checked in' : 'last check-in';
   const checkInAge = member.lastCheckInAt
-    ? ` · checked in ${formatTimeAgo(member.lastCheckInAt, statusContext.nowMs)}`
+    ? ` · ${agePrefix} ${formatTimeAgo(member.lastCheckInAt, statusContext.nowMs)}`
     : '';
 
   return (

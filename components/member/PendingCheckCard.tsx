@@ -79,7 +79,7 @@ export function PendingCheckCard({
     <CheckStatusCard
       leading={<CountdownRing check={check} />}
       title={`Waiting for ${targetName}`}
-      message="With no answer, their location is shared once. A locked phone may not be able to share."
+      message="Without an answer, their location may be shared once. A locked phone may not be able to share."
     >
       <CancelCheckButton checkId={check.id} />
     </CheckStatusCard>
