@@ -85,6 +85,10 @@ func (c Client) SendRequest(request *http.Request) *Response {
 	body, err := io.ReadAll(httpResponse.Body)
 	assert.NoError(t, err)
 
+	if httpResponse.Uncompressed {
+		// net/http removes the header of a body that it has decompressed.
+		httpResponse.Header.Set("Content-Encoding", "gzip")
+	}
 	response := &Response{t: t, Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body}
 	assert.NoError(t, validateResponse(request, response), "response to %s %s", request.Method, request.URL.Path)
 	return response

@@ -35,18 +35,17 @@ func main() {
 
 	logger := logging.NewLogger(os.Stdout, settings.LogLevel)
 	slog.SetDefault(logger)
-	if err := run(settings, logger); err != nil {
+	ctx, stopCatchingSignals := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// A second signal ends the process at once.
+	context.AfterFunc(ctx, stopCatchingSignals)
+
+	if err := run(ctx, settings, logger); err != nil {
 		fmt.Fprintf(os.Stderr, "porchlight: %v\n", err)
 		os.Exit(1)
 	}
 }
 
-func run(settings config.Config, logger *slog.Logger) error {
-	ctx, stopCatchingSignals := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	defer stopCatchingSignals()
-	// A second signal ends the process at once.
-	context.AfterFunc(ctx, stopCatchingSignals)
-
+func run(ctx context.Context, settings config.Config, logger *slog.Logger) error {
 	clock := clockwork.NewRealClock()
 	db, err := database.Open(settings.DatabaseURL, settings.DatabasePoolSize, clock)
 	if err != nil {
@@ -60,7 +59,12 @@ func run(settings config.Config, logger *slog.Logger) error {
 	if err := database.Migrate(ctx, pool); err != nil {
 		return err
 	}
-	prometheus.MustRegister(collectors.NewDBStatsCollector(pool, "porchlight"))
+	metrics := prometheus.NewRegistry()
+	metrics.MustRegister(
+		collectors.NewGoCollector(),
+		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
+		collectors.NewDBStatsCollector(pool, "porchlight"),
+	)
 
 	var tiles *tile.Archive
 	if settings.MapArchivePath != "" {
@@ -79,7 +83,7 @@ func run(settings config.Config, logger *slog.Logger) error {
 		DB:         db,
 		Clock:      clock,
 		Logger:     logger,
-		Metrics:    prometheus.DefaultRegisterer,
+		Metrics:    metrics,
 		Mail:       mail.NewSMTPSender(settings),
 		Push:       newPushGateway(settings, db, logger),
 		Scheduler:  jobRunner,
@@ -89,7 +93,7 @@ func run(settings config.Config, logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-	return serveInstance(ctx, settings, logger, instance, jobRunner)
+	return serveInstance(ctx, settings, logger, instance, jobRunner, metrics)
 }
 
 func newPushGateway(settings config.Config, db *gorm.DB, logger *slog.Logger) push.Gateway {

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 
@@ -27,7 +28,7 @@ const (
 
 // serveInstance runs every part of instance until ctx is done or one of them fails. It then
 // finishes the requests and deliveries in progress, and closes the sockets.
-func serveInstance(ctx context.Context, settings config.Config, logger *slog.Logger, instance *app.App, jobRunner *job.Runner) error {
+func serveInstance(ctx context.Context, settings config.Config, logger *slog.Logger, instance *app.App, jobRunner *job.Runner, metrics prometheus.Gatherer) error {
 	parts, ctx := errgroup.WithContext(ctx)
 
 	// The listener outlives the sockets, so that they close as "going away" and not as a fault.
@@ -48,9 +49,9 @@ func serveInstance(ctx context.Context, settings config.Config, logger *slog.Log
 	})
 	parts.Go(func() error { return jobRunner.Run(ctx, instance.Jobs...) })
 	if settings.MetricsAddress != "" {
-		metrics := http.NewServeMux()
-		metrics.Handle("GET /metrics", promhttp.Handler())
-		parts.Go(func() error { return serveHTTP(ctx, logger, "METRICS_ADDRESS", settings.MetricsAddress, metrics) })
+		routes := http.NewServeMux()
+		routes.Handle("GET /metrics", promhttp.HandlerFor(metrics, promhttp.HandlerOpts{}))
+		parts.Go(func() error { return serveHTTP(ctx, logger, "METRICS_ADDRESS", settings.MetricsAddress, routes) })
 	}
 
 	if err := parts.Wait(); err != nil {
@@ -85,6 +86,7 @@ func serveHTTP(ctx context.Context, logger *slog.Logger, setting, address string
 		return fmt.Errorf("serve on %s: %w", setting, err)
 	case <-ctx.Done():
 	}
+	logger.Info("shutting down", "setting", setting)
 	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
 	if err := server.Shutdown(shutdownCtx); err != nil {

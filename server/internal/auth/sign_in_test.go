@@ -5,7 +5,6 @@ import (
 	"errors"
 	"net/http"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -48,11 +47,10 @@ func postWrongCodes(server *test.Server, code string, attemptCount int) {
 // countErrorCodes posts code 50 times at once. A success counts under "".
 func countErrorCodes(server *test.Server, code string) map[api.ErrorCode]int {
 	responses := make([]*test.Response, 50)
-	var requests sync.WaitGroup
-	for index := range responses {
-		requests.Go(func() { responses[index] = postCode(server, code) })
-	}
-	requests.Wait()
+	test.SendConcurrently(len(responses), func(index int) *test.Response {
+		responses[index] = postCode(server, code)
+		return responses[index]
+	})
 
 	countsByCode := map[api.ErrorCode]int{}
 	for _, response := range responses {

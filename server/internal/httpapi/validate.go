@@ -1,9 +1,12 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
+	"io"
 	"net"
 	"net/http"
 	"strings"
@@ -34,6 +37,22 @@ var (
 	}
 	uploadValidationOptions = &openapi3filter.Options{ExcludeRequestBody: true, SchemaValidationOptions: schemaOptions}
 )
+
+func init() {
+	openapi3filter.RegisterBodyDecoder("application/json", decodeWholeJSON)
+}
+
+// decodeWholeJSON refuses text after the first value, which the library's decoder ignores.
+func decodeWholeJSON(body io.Reader, header http.Header, schema *openapi3.SchemaRef, encoding openapi3filter.EncodingFn) (any, error) {
+	content, err := io.ReadAll(body)
+	if err != nil {
+		return nil, err
+	}
+	if !json.Valid(content) {
+		return nil, errors.New("body is not one JSON value")
+	}
+	return openapi3filter.JSONBodyDecoder(bytes.NewReader(content), header, schema, encoding)
+}
 
 func validateTimestamp(value string) error {
 	return new(time.Time).UnmarshalText([]byte(value))

@@ -2,14 +2,11 @@ package outbox
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
-	"fmt"
 	"log/slog"
 	"sync"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/promauto"
@@ -24,31 +21,16 @@ const (
 	pollInterval = 2 * time.Second
 	// batchTimeout bounds the claim, the deliveries and the updates of one batch.
 	batchTimeout = 15 * time.Second
-	// claimDuration is how long a message stays with an instance that may have crashed.
-	claimDuration = batchTimeout + 5*time.Second
-
-	firstRetryDelay     = 2 * time.Second
-	maxRetryDelay       = 5 * time.Minute
-	maxUrgentRetryDelay = 10 * time.Second
 
 	pushBatchSize = 50
 	mailBatchSize = 5
 )
 
-type outboxMessage struct {
-	ID           int64
-	UserID       uuid.UUID
-	Email        string
-	Content      []byte
-	IsUrgent     bool
-	AttemptCount int
-}
-
 // worker delivers one channel, so that a hanging SMTP server delays no push.
 type worker struct {
 	channel   string
 	batchSize int
-	deliver   func(ctx context.Context, message outboxMessage) error
+	deliver   deliverFunc
 	wakeUp    chan struct{}
 }
 
@@ -64,27 +46,13 @@ type Sender struct {
 
 // NewSender returns a Sender that delivers through gateway and mailSender.
 func NewSender(db *gorm.DB, clock clockwork.Clock, logger *slog.Logger, registry prometheus.Registerer, gateway push.Gateway, mailSender mail.Sender) *Sender {
-	deliverPush := func(ctx context.Context, stored outboxMessage) error {
-		var message push.Message
-		if err := json.Unmarshal(stored.Content, &message); err != nil {
-			return fmt.Errorf("decode push: %w", err)
-		}
-		return gateway.Send(ctx, stored.UserID, message)
-	}
-	deliverMail := func(ctx context.Context, stored outboxMessage) error {
-		var message mail.Message
-		if err := json.Unmarshal(stored.Content, &message); err != nil {
-			return fmt.Errorf("decode mail: %w", err)
-		}
-		return mailSender.Send(ctx, stored.Email, message)
-	}
 	return &Sender{
 		db:     db,
 		clock:  clock,
 		logger: logger,
 		workers: []worker{
-			{channel: channelPush, batchSize: pushBatchSize, deliver: deliverPush, wakeUp: make(chan struct{}, 1)},
-			{channel: channelMail, batchSize: mailBatchSize, deliver: deliverMail, wakeUp: make(chan struct{}, 1)},
+			{channel: channelPush, batchSize: pushBatchSize, deliver: newPushDelivery(gateway), wakeUp: make(chan struct{}, 1)},
+			{channel: channelMail, batchSize: mailBatchSize, deliver: newMailDelivery(mailSender), wakeUp: make(chan struct{}, 1)},
 		},
 		deliveries: promauto.With(registry).NewCounterVec(prometheus.CounterOpts{
 			Name: "porchlight_outbox_deliveries_total",
@@ -170,53 +138,19 @@ func (s *Sender) deliverBatch(ctx context.Context, w worker) (messageCount int, 
 	return len(messages), errors.Join(errs...)
 }
 
-// claimMessages postpones the messages that it returns, so no transaction stays open during delivery.
-func claimMessages(db *gorm.DB, channel string, maxCount int) ([]outboxMessage, error) {
-	now := db.NowFunc()
-	var messages []outboxMessage
-	err := db.Raw(`
-		WITH due AS MATERIALIZED (
-			SELECT id FROM outbox_messages
-			WHERE channel = ? AND next_attempt_at <= ? AND expires_at > ?
-			ORDER BY is_urgent DESC, id LIMIT ? FOR UPDATE SKIP LOCKED
-		)
-		UPDATE outbox_messages AS message SET next_attempt_at = ?, attempt_count = attempt_count + 1
-		FROM due, users WHERE message.id = due.id AND users.id = message.user_id
-		RETURNING message.id, message.user_id, users.email, message.content, message.is_urgent, message.attempt_count`,
-		channel, now, now, maxCount, now.Add(claimDuration)).Scan(&messages).Error
-	if err != nil {
-		return nil, fmt.Errorf("claim %s messages: %w", channel, err)
-	}
-	return messages, nil
-}
-
 // deliverMessage returns an error only if it could not store the outcome.
 func (s *Sender) deliverMessage(ctx context.Context, w worker, message outboxMessage) error {
-	deliveryErr := w.deliver(ctx, message)
-
-	row := s.db.WithContext(ctx).Model(&outboxMessage{}).Where("id = ?", message.ID)
-	if deliveryErr == nil {
+	db := s.db.WithContext(ctx)
+	err := w.deliver(ctx, &message)
+	if err == nil {
 		s.deliveries.WithLabelValues(w.channel, "success").Inc()
-		row = row.Delete(&outboxMessage{})
-	} else {
-		s.deliveries.WithLabelValues(w.channel, "failure").Inc()
-		s.logger.Warn("deliver outbox message", "channel", w.channel, "attemptCount", message.AttemptCount, "error", deliveryErr)
-		row = row.Update("next_attempt_at", s.db.NowFunc().Add(getRetryDelay(message)))
+		return deleteMessage(db, message)
 	}
-	if row.Error != nil {
-		return fmt.Errorf("store outcome of outbox message %d: %w", message.ID, row.Error)
-	}
-	return nil
-}
 
-func getRetryDelay(message outboxMessage) time.Duration {
-	maxDelay := maxRetryDelay
-	if message.IsUrgent {
-		maxDelay = maxUrgentRetryDelay
+	s.deliveries.WithLabelValues(w.channel, "failure").Inc()
+	s.logger.Warn("deliver outbox message", "channel", w.channel, "attemptCount", message.AttemptCount, "error", err)
+	if errors.Is(err, mail.ErrUnknownRecipient) {
+		return deleteMessage(db, message)
 	}
-	delay := firstRetryDelay
-	for attempt := 1; attempt < message.AttemptCount && delay < maxDelay; attempt++ {
-		delay *= 2
-	}
-	return min(delay, maxDelay)
+	return scheduleRetry(db, message)
 }

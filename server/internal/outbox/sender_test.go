@@ -211,3 +211,29 @@ func TestHangingMailDoesNotDelayAPush(t *testing.T) {
 
 	waitForPushes(ana, 1)
 }
+
+func TestRetrySkipsThePhonesThatWereReached(t *testing.T) {
+	server := test.NewServer(t)
+	ana := server.SignIn("Ana")
+	enqueuePushes(ana, api.PushTypeSOSStart, 1)
+	reachedSessionIDs := []uuid.UUID{ana.SessionID}
+	server.Push.Intercept(func(context.Context) error {
+		return &push.PartialDeliveryError{DeliveredSessionIDs: reachedSessionIDs, Err: errDeliveryFailed}
+	})
+	server.DeliverOutbox()
+	server.Push.Intercept(nil)
+
+	server.Clock.Advance(2 * time.Second)
+
+	require.Equal(t, reachedSessionIDs, ana.ListPushes(api.PushTypeSOSStart)[0].DeliveredSessionIDs)
+}
+
+func TestMailToAnUnknownRecipientIsNotRetried(t *testing.T) {
+	server := test.NewServer(t)
+	enqueueMail(server.SignIn("Ana"))
+	server.Mail.Intercept(func(context.Context) error { return mail.ErrUnknownRecipient })
+
+	server.DeliverOutbox()
+
+	require.Empty(t, server.DumpTables()["outbox_messages"])
+}

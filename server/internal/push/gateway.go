@@ -32,7 +32,19 @@ type Message struct {
 	SessionID *uuid.UUID `json:"sessionId,omitempty"`
 	// ExcludedSessionID, if set, skips that phone.
 	ExcludedSessionID *uuid.UUID `json:"excludedSessionId,omitempty"`
+	// DeliveredSessionIDs are the phones that an earlier attempt reached, which a retry skips.
+	DeliveredSessionIDs []uuid.UUID `json:"deliveredSessionIds,omitempty"`
 }
+
+// PartialDeliveryError is the error of a Send that reached only some of the user's phones.
+type PartialDeliveryError struct {
+	DeliveredSessionIDs []uuid.UUID
+	Err                 error
+}
+
+func (e *PartialDeliveryError) Error() string { return e.Err.Error() }
+
+func (e *PartialDeliveryError) Unwrap() error { return e.Err }
 
 // IsSOS reports whether the message is delivered as an alarm, ahead of all others.
 func (m Message) IsSOS() bool {

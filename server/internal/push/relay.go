@@ -62,8 +62,7 @@ func NewRelayGateway(tokens *TokenStore, relayURL, iosBundleID string) *RelayGat
 	}
 }
 
-// Send implements Gateway, and removes the tokens that the relay reports as dead. If one phone
-// fails, Send fails; the repeat replaces the notification on the phones that already have it.
+// Send implements Gateway, and removes the tokens that the relay reports as dead.
 func (g *RelayGateway) Send(ctx context.Context, userID uuid.UUID, message Message) error {
 	sessions, err := g.ListRecipients(ctx, userID, message)
 	if err != nil {
@@ -75,7 +74,18 @@ func (g *RelayGateway) Send(ctx context.Context, userID uuid.UUID, message Messa
 		requests.Go(func() { errs[index] = g.sendToSession(ctx, session, message) })
 	}
 	requests.Wait()
-	return errors.Join(errs...)
+
+	var deliveredSessionIDs []uuid.UUID
+	for index, session := range sessions {
+		if errs[index] == nil {
+			deliveredSessionIDs = append(deliveredSessionIDs, session.ID)
+		}
+	}
+	err = errors.Join(errs...)
+	if err != nil && len(deliveredSessionIDs) > 0 {
+		return &PartialDeliveryError{DeliveredSessionIDs: deliveredSessionIDs, Err: err}
+	}
+	return err
 }
 
 func (g *RelayGateway) sendToSession(ctx context.Context, session model.Session, message Message) error {

@@ -5,6 +5,7 @@ import (
 	"io"
 	"net/http"
 	"net/http/httptest"
+	"strings"
 	"testing"
 	"time"
 
@@ -19,6 +20,7 @@ import (
 
 const (
 	deviceToken      = "device-token"
+	failingToken     = "failing-token"
 	acceptedResponse = `{"success":"ok","counts":1,"logs":[]}`
 )
 
@@ -31,7 +33,8 @@ type relayFixture struct {
 	entries chan string
 }
 
-// newRelayFixture registers one phone, and starts a relay that always answers with responseBody.
+// newRelayFixture registers one phone, and starts a relay that answers with responseBody,
+// except for failingToken.
 func newRelayFixture(t *testing.T, platform api.PushPlatform, responseBody string) relayFixture {
 	entries := make(chan string, 10)
 	routes := http.NewServeMux()
@@ -40,6 +43,9 @@ func newRelayFixture(t *testing.T, platform api.PushPlatform, responseBody strin
 		assert.NoError(t, json.NewDecoder(request.Body).Decode(&body))
 		for _, entry := range body.Notifications {
 			entries <- string(entry)
+			if strings.Contains(string(entry), failingToken) {
+				writer.WriteHeader(http.StatusBadGateway)
+			}
 		}
 		_, _ = io.WriteString(writer, responseBody)
 	})
@@ -108,6 +114,18 @@ func TestSendSelectsThePhonesOfTheMessage(t *testing.T) {
 	require.Contains(t, <-f.entries, "second-token")
 	require.NoError(t, f.sendMessage(sosMessage))
 	require.Len(t, f.entries, 2)
+}
+
+func TestSendReportsTheReachedPhonesSoThatARetrySkipsThem(t *testing.T) {
+	f := newRelayFixture(t, api.PushPlatformIos, acceptedResponse)
+	f.phone.SignInAgain().RegisterPush(api.PushPlatformIos, failingToken)
+	var partialErr *push.PartialDeliveryError
+	require.ErrorAs(t, f.sendMessage(sosMessage), &partialErr)
+	require.Equal(t, []uuid.UUID{f.phone.SessionID}, partialErr.DeliveredSessionIDs)
+
+	require.Error(t, f.sendMessage(push.Message{DeliveredSessionIDs: partialErr.DeliveredSessionIDs}))
+
+	require.Len(t, f.entries, 3)
 }
 
 func TestSendRemovesADeadToken(t *testing.T) {

@@ -61,6 +61,9 @@ func (s *TokenStore) ListRecipients(ctx context.Context, userID uuid.UUID, messa
 	if message.ExcludedSessionID != nil {
 		selection = selection.Where("id <> ?", *message.ExcludedSessionID)
 	}
+	if len(message.DeliveredSessionIDs) > 0 {
+		selection = selection.Where("id NOT IN ?", message.DeliveredSessionIDs)
+	}
 	var sessions []model.Session
 	if err := selection.Order("created_at").Find(&sessions).Error; err != nil {
 		return nil, fmt.Errorf("list push tokens of user %s: %w", userID, err)
