@@ -9,10 +9,10 @@ import { OfflineBanner } from './OfflineBanner';
 import { UnsentWritesBanner } from './UnsentWritesBanner';
 
 // Above this share of the window the banners scroll, so the screen below them stays usable.
-const MAX_WINDOW_HEIGHT_RATIO = 0.36;
+const MAX_WINDOW_HEIGHT_RATIO = 0.4;
 
 /**
- * The banners of every screen, most urgent first. `Screen` includes them; a screen with a map
+ * The banners of every screen, location sharing first. `Screen` includes them; a screen with a map
  * places them under its header. They take no space while there are none.
  */
 export function StatusBanners({ isTabScreen = false }: { isTabScreen?: boolean }) {
@@ -29,8 +29,8 @@ export function StatusBanners({ isTabScreen = false }: { isTabScreen?: boolean }
       style={{ maxHeight, flexGrow: 0, flexShrink: 0 }}
       contentContainerClassName="gap-2 px-gutter"
     >
-      {!isOnboarding && <SosBanners />}
       <CheckInSharingBanner />
+      {!isOnboarding && <SosBanners />}
       <CheckBanners />
       {stage === 'signIn' && <UnsentWritesBanner />}
       {stage === 'main' && isOffline && <OfflineBanner />}

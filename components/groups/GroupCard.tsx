@@ -28,9 +28,7 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
     >
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="cardTitle" numberOfLines={2}>
-            {group.name}
-          </Text>
+          <Text variant="cardTitle">{group.name}</Text>
           <Text variant="detail" color="muted">
             {formatCount(group.members.length, 'member')}
           </Text>

@@ -7,15 +7,18 @@ import { Card } from '@/components/ui/Card';
 import { CodeCells } from '@/components/ui/CodeCells';
 import { runUserAction } from '@/components/ui/runUserAction';
 import { showToast } from '@/components/ui/Toast';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useServices } from '@/hooks/useServices';
 import { colorsByScheme } from '@/styles/theme';
 import { buildInviteLink, INVITE_CODE_LENGTH } from '@/utils/codes';
 
 const QR_SIZE = 184;
+const COMPACT_QR_SIZE = 132;
 const QR_QUIET_ZONE = 16;
 
 export function InviteCard({ inviteCode }: { inviteCode: string }) {
   const { adapters, apiUrl } = useServices();
+  const qrSize = useIsShortWindow() ? COMPACT_QR_SIZE : QR_SIZE;
   const qrRef = useRef<Svg>(null);
 
   async function copyCode() {
@@ -44,7 +47,7 @@ export function InviteCard({ inviteCode }: { inviteCode: string }) {
         {/* Scanners expect dark on light, so the code does not follow the colour scheme. */}
         <QRCode
           value={buildInviteLink(apiUrl, inviteCode)}
-          size={QR_SIZE}
+          size={qrSize}
           quietZone={QR_QUIET_ZONE}
           color={colorsByScheme.light.foreground}
           backgroundColor={colorsByScheme.light.surface}

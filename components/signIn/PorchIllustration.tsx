@@ -4,11 +4,11 @@ import Svg, { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-na
 const WIDTH = 390;
 const HEIGHT = 250;
 const STARS = [
-  { cx: 48, cy: 40, r: 1.5 },
-  { cx: 100, cy: 14, r: 1 },
-  { cx: 320, cy: 28, r: 1.6 },
-  { cx: 356, cy: 80, r: 1 },
-  { cx: 272, cy: 8, r: 1 },
+  { cx: 48, cy: 52, r: 1.5 },
+  { cx: 104, cy: 66, r: 1 },
+  { cx: 322, cy: 54, r: 1.6 },
+  { cx: 360, cy: 96, r: 1 },
+  { cx: 278, cy: 74, r: 1 },
   { cx: 24, cy: 104, r: 1 },
 ];
 

@@ -3,7 +3,7 @@ import { Avatar, type AvatarPerson } from './Avatar';
 import { Text } from './Text';
 
 const AVATAR_SIZE = 30;
-const RING_CLASS_NAME = '-ml-2.5 rounded-full border-2 border-surface';
+const RING_CLASS_NAME = '-ml-2 rounded-full border-2 border-surface';
 
 type AvatarStackProps = { people: readonly AvatarPerson[]; maxCount?: number };
 
@@ -13,7 +13,7 @@ export function AvatarStack({ people, maxCount = 4 }: AvatarStackProps) {
   const hiddenCount = people.length - visiblePeople.length;
 
   return (
-    <View aria-hidden className="flex-row pl-2.5">
+    <View aria-hidden className="flex-row pl-2">
       {visiblePeople.map((person) => (
         <View key={person.userId} className={RING_CLASS_NAME}>
           <Avatar person={person} size={AVATAR_SIZE} />

@@ -40,21 +40,24 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
-      <View className="flex-1">
-        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="detail" color="muted">
-            {subtitle}
+      {/* The value moves below a title that leaves it no room, as with large text. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className={subtitle ? 'min-w-[60%] flex-1' : 'max-w-full'}>
+          <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="callout" color="muted" className="max-w-full">
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="callout" color="muted" className="max-w-[40%] text-right">
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
     </>

@@ -3,9 +3,12 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { Tone } from '@/styles/theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { Text } from './Text';
 
 const THUMB_TRAVEL = 20;
 const THUMB_DURATION_MS = 160;
+// A longer subtitle takes the row's full width, below the title and the switch.
+const MAX_INLINE_SUBTITLE_LENGTH = 60;
 
 type SwitchRowProps = {
   title: string;
@@ -33,18 +36,34 @@ function SwitchIndicator({ isOn }: { isOn: boolean }) {
 }
 
 /** The whole row is the switch. Place it in a `ListCard`. */
-export function SwitchRow({ value, onValueChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  onValueChange,
+  isDisabled,
+  subtitle = '',
+  ...rowProps
+}: SwitchRowProps) {
+  const isSubtitleInline = subtitle.length <= MAX_INLINE_SUBTITLE_LENGTH;
   return (
     <Pressable
       role="switch"
       aria-label={rowProps.title}
-      accessibilityHint={rowProps.subtitle}
+      accessibilityHint={subtitle}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onValueChange(!value)}
       className={`active:opacity-70 ${isDisabled ? 'opacity-60' : ''}`}
     >
-      <ListRow {...rowProps} trailing={<SwitchIndicator isOn={value} />} />
+      <ListRow
+        {...rowProps}
+        subtitle={isSubtitleInline ? subtitle : undefined}
+        trailing={<SwitchIndicator isOn={value} />}
+      />
+      {!isSubtitleInline && (
+        <Text variant="detail" color="muted" className="-mt-1 pb-4">
+          {subtitle}
+        </Text>
+      )}
     </Pressable>
   );
 }

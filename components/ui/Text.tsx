@@ -42,7 +42,12 @@ export function Text({
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{ color: colors[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
+      style={[
+        // A sentence that starts with a right-to-left name is still an English sentence.
+        { color: colors[color], writingDirection: 'ltr' },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -18,7 +18,7 @@ type TextFieldProps<Values extends FieldValues, Output> = TextInputProps & {
 
 export function getFieldBorderClassName(hasError: boolean, isFocused: boolean): string {
   if (hasError) return 'border-danger';
-  return isFocused ? 'border-primary' : 'border-handle';
+  return isFocused ? 'border-accent' : 'border-handle';
 }
 
 export function TextField<Values extends FieldValues, Output>({

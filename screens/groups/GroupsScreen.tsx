@@ -61,7 +61,7 @@ export function GroupsScreen() {
         {loadStatus === 'failed' && (
           <ErrorState
             title="Can’t load your groups"
-            message="Check your connection. An SOS is sent as soon as you’re back online."
+            message="Check your connection and try again. If you hold SOS now, it’s sent once you’re back online."
             isRetrying={isRefreshing}
             onRetry={refreshGroups}
           />

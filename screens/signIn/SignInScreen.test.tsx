@@ -4,7 +4,8 @@ import { buildFailure } from '@/test/fakeHttpServer';
 import { enterText } from '@/test/enterText';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
-import { settle, startApp } from '@/test/startApp';
+import { settle, startApp, type AppOptions } from '@/test/startApp';
+import { buildUserWithPin, startSosApp } from '@/test/startSosApp';
 import { SignInScreen } from './SignInScreen';
 
 async function renderSignedOut() {
@@ -87,5 +88,29 @@ describe('after a 401', () => {
     await renderExpiredWithCheckIn();
 
     expect(screen.getByText('1 check-in not sent yet')).toBeOnTheScreen();
+  });
+});
+
+describe('after a 401 during an SOS', () => {
+  async function renderExpiredWithSos(options?: AppOptions) {
+    const app = await startSosApp(options);
+    await app.holdSos();
+    await app.expireSession();
+    await renderScreen(app, 'SignIn', SignInScreen);
+  }
+
+  test('shows the sharing banner and "Stop sharing"', async () => {
+    await renderExpiredWithSos();
+
+    expect(screen.getByText(/Your SOS is still on/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Stop sharing' })).toBeOnTheScreen();
+  });
+
+  test('refuses another account while the SOS has a PIN', async () => {
+    await renderExpiredWithSos({ user: buildUserWithPin() });
+
+    await submitEmail('someone.else@example.com');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Sign in to the account that sent it/);
   });
 });

@@ -18,6 +18,7 @@ import { useBottomInset } from '@/components/ui/useBottomInset';
 import type { ScreenProps } from '@/constants/routes';
 import { VERIFICATION_CODE_INTERVAL_SECONDS } from '@/constants/signIn';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useServices } from '@/hooks/useServices';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSosStore } from '@/store/sosStore';
@@ -48,6 +49,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const previousEmail = useSessionStore((state) => state.user?.email ?? '');
   const hasInvite = useSessionStore((state) => state.pendingInviteCode !== null);
   const isSosRunning = useSosStore((state) => state.localSos !== null);
+  const isShortWindow = useIsShortWindow();
+  // The hero gives way when the banners, the form and the SOS actions need its space.
+  const hasHero = !isSosRunning && !(isSessionExpired && isShortWindow);
   const isFocused = useIsFocused();
   const { top: topInset } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -77,8 +81,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
         >
-          {/* During an SOS the form and its ways to get help take the hero's space. */}
-          {!isSosRunning && <SignInHero />}
+          {hasHero && <SignInHero />}
           <View className="bg-night">
             <View
               className="gap-3 rounded-t-sheet bg-surface px-gutter pt-6"

@@ -2,6 +2,7 @@ import { signOut } from '@/api/generated';
 import { createAccount, createEmail, createGroup } from '@/test/e2e/support/accounts';
 import { test } from '@/test/e2e/support/fixtures';
 import { requestCodeOnScreen } from '@/test/e2e/support/signIn';
+import { holdSos } from '@/test/e2e/support/sos';
 import { captureScreen } from './captureScreen';
 
 test('sign-in and onboarding', async ({ openPhone }) => {
@@ -48,4 +49,19 @@ test('sign-in after a 401, with a check-in waiting', async ({ openPhone }) => {
 
   await phone.page.getByText('Sign in again', { exact: true }).waitFor();
   await captureScreen(phone, 'sign-in-expired');
+});
+
+test('sign-in after a 401, with an SOS running', async ({ openPhone }) => {
+  const [maya, leo] = await Promise.all([createAccount('Maya'), createAccount('Leo')]);
+  await createGroup('Flat 4', [maya, leo]);
+  const phone = await openPhone(maya);
+  await phone.page.getByText('Flat 4').waitFor();
+  await phone.setState({ isOffline: true });
+  await holdSos(phone.page);
+
+  await signOut({ client: maya.client });
+  await phone.setState({ isOffline: false });
+
+  await phone.page.getByRole('button', { name: 'Stop sharing' }).waitFor();
+  await captureScreen(phone, 'sign-in-expired-sos');
 });
