@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
@@ -7,7 +7,10 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { formatClockTime } from '@/utils/time';
 
-import type { ActivityRow } from './activityRow';
+import { joinDetails, type ActivityRow } from './activityRow';
+
+/** On a narrower screen, or with larger text, the time moves into the subtitle. */
+const TIME_COLUMN_MIN_WIDTH = 360;
 
 type DayRowProps = {
   row: ActivityRow;
@@ -18,6 +21,9 @@ type DayRowProps = {
 
 /** One slice of a day's card, so that a day with many rows is still virtualized. */
 export const DayRow = memo(function DayRow({ row, dayLabel, isLastOfDay }: DayRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTimeColumn = width / fontScale >= TIME_COLUMN_MIN_WIDTH;
+  const time = formatClockTime(row.at);
   const topClassName = dayLabel ? 'mt-3 rounded-t-card border-t' : '';
   const bottomClassName = isLastOfDay ? 'mb-3 rounded-b-card border-b' : '';
 
@@ -28,14 +34,17 @@ export const DayRow = memo(function DayRow({ row, dayLabel, isLastOfDay }: DayRo
         {dayLabel ? null : <Divider />}
         <ListRow
           title={row.title}
-          subtitle={row.subtitle}
+          subtitle={joinDetails(!hasTimeColumn && time, row.subtitle)}
+          hasChevron={false}
           icon={row.icon}
           tone={row.tone}
           onPress={row.onPress}
           trailing={
-            <Text variant="detail" color="muted" isTabular>
-              {formatClockTime(row.at)}
-            </Text>
+            hasTimeColumn && (
+              <Text variant="detail" color="muted" isTabular>
+                {time}
+              </Text>
+            )
           }
         />
       </View>

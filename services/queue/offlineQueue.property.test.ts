@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { CheckInRequest, SosPointsRequest, SosRequest } from '@/api/generated';
 import { useQueueStore } from '@/store/queueStore';
