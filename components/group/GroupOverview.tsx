@@ -28,14 +28,15 @@ export function GroupOverview({ group, onSwitchGroup }: GroupOverviewProps) {
     ? tappedUserId
     : null;
 
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const [containerHeight, setContainerHeight] = useState(windowHeight);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
   const memberCount = group.members.length;
   const sheetLayout = useMemo(
-    () => getMemberSheetLayout({ containerHeight, headerHeight, memberCount, fontScale }),
-    [containerHeight, headerHeight, memberCount, fontScale],
+    () =>
+      getMemberSheetLayout({ containerHeight, headerHeight, memberCount, fontScale, windowWidth }),
+    [containerHeight, headerHeight, memberCount, fontScale, windowWidth],
   );
 
   // The map ends behind the collapsed sheet's rounded corners.

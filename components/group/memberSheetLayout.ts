@@ -6,6 +6,11 @@ const MAX_RESTING_HEIGHT_RATIO = 0.41;
 const MIN_ROW_COUNT = 2;
 /** Leaves room for rows that have a second line. */
 const RESTING_SLACK = 16;
+/** The resting sheet shrinks to leave this much map under the banners. */
+const MIN_MAP_HEIGHT = 150;
+/** Below this width a status chip often moves under the name, which makes its row taller. */
+const NARROW_WINDOW_WIDTH = 360;
+const NARROW_ROW_SCALE = 1.3;
 
 export const SNAP_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
 
@@ -20,6 +25,7 @@ type LayoutInput = {
   headerHeight: number;
   memberCount: number;
   fontScale: number;
+  windowWidth: number;
 };
 
 /** The sheet never covers the header, so that its banners are always visible. */
@@ -28,8 +34,10 @@ export function getMemberSheetLayout({
   headerHeight,
   memberCount,
   fontScale,
+  windowWidth,
 }: LayoutInput): MemberSheetLayout {
-  const rowHeight = MEMBER_ROW_HEIGHT * fontScale;
+  const rowHeight =
+    MEMBER_ROW_HEIGHT * fontScale * (windowWidth < NARROW_WINDOW_WIDTH ? NARROW_ROW_SCALE : 1);
   const collapsedHeight = HANDLE_HEIGHT + MEMBER_ROW_HEIGHT;
   const contentHeight =
     HANDLE_HEIGHT + Math.max(MIN_ROW_COUNT, memberCount) * rowHeight + RESTING_SLACK;
@@ -38,7 +46,7 @@ export function getMemberSheetLayout({
   const preferredHeight = Math.min(
     contentHeight,
     containerHeight * MAX_RESTING_HEIGHT_RATIO,
-    expandedHeight - 1,
+    expandedHeight - MIN_MAP_HEIGHT,
   );
   const restingHeight = Math.max(collapsedHeight + 1, Math.floor(preferredHeight));
 

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -12,7 +12,7 @@ import type { MapSourceUrls } from '@/services/map/createMapService';
 import { useConnectionStore } from '@/store/connectionStore';
 import { useUserId } from '@/store/sessionStore';
 import { mapPalettes } from '@/styles/mapPalette';
-import { useThemeColors } from '@/styles/useThemeColors';
+import { useSchemeName, useThemeColors } from '@/styles/useThemeColors';
 import { SECOND_MS } from '@/utils/time';
 
 import type { Viewport } from './cameraFraming';
@@ -25,6 +25,7 @@ import { useEasedPlacements } from './useEasedPlacements';
 import { useFollowingCamera } from './useFollowingCamera';
 
 const MOVE_DURATION_MS = 500;
+const CREDIT_HEIGHT = 18;
 const NO_TRAIL: readonly Coordinates[] = [];
 
 type MapCanvasProps = Omit<MemberMapProps, 'insets'> & { urls: MapSourceUrls; viewport: Viewport };
@@ -41,14 +42,18 @@ export function MapCanvas({
 }: MapCanvasProps) {
   const { MapView } = useServices().adapters.map;
   const colors = useThemeColors();
-  const palette = mapPalettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const palette = mapPalettes[useSchemeName()];
   const coverage = useConnectionStore(useShallow((state) => state.config?.streetTiles ?? null));
   const mapStyle = useMemo(
     () => createMapStyle(palette, urls, coverage),
     [palette, urls, coverage],
   );
 
-  const view = useFollowingCamera({ pins, trail, selectedUserId, viewport, coverage });
+  const frame = useMemo(
+    () => ({ ...viewport, bottom: viewport.bottom + CREDIT_HEIGHT }),
+    [viewport],
+  );
+  const view = useFollowingCamera({ pins, trail, selectedUserId, viewport: frame, coverage });
   const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const placements = useMemo(
     () => layOutPins(pins, view.zoom, selectedUserId),
@@ -67,6 +72,9 @@ export function MapCanvas({
   );
 
   const hasStreets = coverage !== null && view.zoom >= coverage.minZoom;
+
+  // While every pin is framed the button has nothing to do, and could cover one of them.
+  const canRecenter = pins.length > 0 && (!view.isFollowing || selectedUserId !== null);
 
   function handleRecenter() {
     view.recenter();
@@ -88,14 +96,20 @@ export function MapCanvas({
         onPress={() => onSelectMember?.(null)}
       />
       <View
-        className="pointer-events-none absolute left-2.5"
-        style={{ bottom: viewport.bottom + 6 }}
+        className="pointer-events-none absolute left-2.5 px-1.5"
+        style={{ bottom: viewport.bottom + 4 }}
       >
-        <Text variant="detail" color="muted" allowFontScaling={false} style={{ fontSize: 10 }}>
+        <View className="absolute inset-0 rounded-full bg-surface opacity-80" />
+        <Text
+          variant="detail"
+          color="muted"
+          allowFontScaling={false}
+          style={{ fontSize: 10, lineHeight: 15 }}
+        >
           {hasStreets ? '© OpenStreetMap contributors' : 'Natural Earth · GeoNames'}
         </Text>
       </View>
-      {isInteractive && pins.length > 0 && (
+      {canRecenter && (
         <View className="absolute right-4" style={{ bottom: viewport.bottom + 14 }}>
           <IconButton
             variant="floating"

@@ -26,6 +26,6 @@ export type MemberMapProps = {
   onShowAllMembers?: () => void;
   /** The heights of whatever covers the map. Pins, the button and the credit stay clear of them. */
   insets?: MapInsets;
-  /** False gives a still picture for a card: no gestures and no recentre button. */
+  /** False gives a still picture for a card: it takes no gestures. */
   isInteractive?: boolean;
 };

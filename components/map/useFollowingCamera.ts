@@ -50,6 +50,7 @@ export function useFollowingCamera({
   return {
     camera,
     zoom: (manualView ?? camera).zoom,
+    isFollowing: manualView === null,
     handleUserMove: () => setManualView((view) => view ?? { camera, zoom: camera.zoom }),
     handleMoveEnd: (zoom: number) => setManualView((view) => view && { ...view, zoom }),
     /** Offline, the streets may not be cached. The wide frame avoids a blank view. */

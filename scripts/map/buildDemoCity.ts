@@ -1,5 +1,5 @@
 // Builds the street tiles that the development server serves, from OpenStreetMap data.
-import { writeArchive } from './archive.js';
+import { writeArchive } from './archive';
 import {
   buildBuildings,
   buildInlandWater,
@@ -7,9 +7,9 @@ import {
   buildParkLabels,
   buildPlaces,
   buildRoads,
-} from './demoCity/layers.js';
-import { buildOutlinedAreas } from './demoCity/outlines.js';
-import { GRID_HEIGHT, GRID_WIDTH, readSource, unprojectFromGrid } from './demoCity/source.js';
+} from './demoCity/layers';
+import { buildOutlinedAreas } from './demoCity/outlines';
+import { GRID_HEIGHT, GRID_WIDTH, readSource, unprojectFromGrid } from './demoCity/source';
 
 const source = readSource();
 const { earth, sea, landuse } = buildOutlinedAreas(source);

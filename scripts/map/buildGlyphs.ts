@@ -3,7 +3,7 @@
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { openSync } from 'fontkit';
+import { openSync, type Font, type Path } from 'fontkit';
 import { PbfWriter } from 'pbf';
 
 const require = createRequire(import.meta.url);
@@ -33,7 +33,11 @@ const ROOT_FIELDS = { fontStack: 1 };
 const FONT_STACK_FIELDS = { name: 1, range: 2, glyph: 3 };
 const GLYPH_FIELDS = { id: 1, bitmap: 2, width: 3, height: 4, left: 5, top: 6, advance: 7 };
 
-function sampleQuadraticCurve(start, control, end) {
+type Point = number[];
+type Segment = number[];
+type GlyphBox = { left: number; top: number; width: number; height: number };
+
+function sampleQuadraticCurve(start: Point, control: Point, end: Point): Point[] {
   return Array.from({ length: SEGMENTS_PER_CURVE }, (_, index) => {
     const t = (index + 1) / SEGMENTS_PER_CURVE;
     return [0, 1].map(
@@ -43,15 +47,17 @@ function sampleQuadraticCurve(start, control, end) {
 }
 
 /** Converts path commands to line segments, each `[x0, y0, x1, y1]`. */
-function flattenPath(commands) {
-  const contours = [];
+function flattenPath({ commands }: Path): Segment[] {
+  const contours: Point[][] = [];
   for (const { command, args } of commands) {
-    const contour = contours.at(-1);
+    const contour = contours[contours.length - 1];
     if (command === 'moveTo') contours.push([args]);
     else if (command === 'lineTo') contour.push(args);
     else if (command === 'closePath') contour.push(contour[0]);
     else if (command === 'quadraticCurveTo') {
-      contour.push(...sampleQuadraticCurve(contour.at(-1), args.slice(0, 2), args.slice(2)));
+      contour.push(
+        ...sampleQuadraticCurve(contour[contour.length - 1], args.slice(0, 2), args.slice(2)),
+      );
     } else throw new Error(`Unsupported path command "${command}".`);
   }
   return contours.flatMap((points) =>
@@ -60,7 +66,7 @@ function flattenPath(commands) {
 }
 
 /** Returns the distance from (x, y) to the outline, negative inside it. */
-function getSignedDistance(segments, x, y) {
+function getSignedDistance(segments: Segment[], x: number, y: number): number {
   let distance = Infinity;
   let windingNumber = 0;
   for (const [x0, y0, x1, y1] of segments) {
@@ -76,15 +82,15 @@ function getSignedDistance(segments, x, y) {
   return windingNumber === 0 ? distance : -distance;
 }
 
-function measurePath({ bbox, commands }) {
+function measurePath({ bbox, commands }: Path): GlyphBox {
   if (commands.length === 0) return { left: 0, top: 0, width: 0, height: 0 };
   const left = Math.floor(bbox.minX);
   const top = Math.ceil(bbox.maxY);
   return { left, top, width: Math.ceil(bbox.maxX) - left, height: top - Math.floor(bbox.minY) };
 }
 
-function renderDistanceField(path, { left, top, width, height }) {
-  const segments = flattenPath(path.commands);
+function renderDistanceField(path: Path, { left, top, width, height }: GlyphBox) {
+  const segments = flattenPath(path);
   const columnCount = width + 2 * BITMAP_PADDING;
   const rowCount = height + 2 * BITMAP_PADDING;
   const bitmap = Uint8ClampedArray.from({ length: columnCount * rowCount }, (_, index) => {
@@ -95,7 +101,7 @@ function renderDistanceField(path, { left, top, width, height }) {
   return new Uint8Array(bitmap.buffer);
 }
 
-function writeGlyph({ font, codePoint }, pbf) {
+function writeGlyph({ font, codePoint }: { font: Font; codePoint: number }, pbf: PbfWriter) {
   const glyph = font.glyphForCodePoint(codePoint);
   const scale = FONT_SIZE / font.unitsPerEm;
   const path = glyph.path.scale(scale);
@@ -110,7 +116,7 @@ function writeGlyph({ font, codePoint }, pbf) {
   pbf.writeVarintField(GLYPH_FIELDS.advance, Math.round(glyph.advanceWidth * scale));
 }
 
-function writeFontStack({ name, font }, pbf) {
+function writeFontStack({ name, font }: { name: string; font: Font }, pbf: PbfWriter) {
   pbf.writeStringField(FONT_STACK_FIELDS.name, name);
   pbf.writeStringField(FONT_STACK_FIELDS.range, '0-65535');
   for (const codePoint of font.characterSet) {
@@ -123,6 +129,7 @@ function writeFontStack({ name, font }, pbf) {
 for (const [name, fontPath] of Object.entries(FONT_PATHS)) {
   const pbf = new PbfWriter();
   const font = openSync(require.resolve(fontPath));
+  if ('fonts' in font) throw new Error(`${fontPath} is a font collection, expected one font.`);
   pbf.writeMessage(ROOT_FIELDS.fontStack, writeFontStack, { name, font });
 
   const outputUrl = new URL(`../../assets/map/${name}.pbf`, import.meta.url);

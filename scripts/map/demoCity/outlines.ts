@@ -1,9 +1,17 @@
 // The source has no relations and no coastline, only their untagged member ways. Those ways and
 // the grid's border divide the area into faces, which are classified by a point inside each.
+import type { Position } from 'geojson';
 import Polygonizer from 'jsts/org/locationtech/jts/operation/polygonize/Polygonizer.js';
 
-import { createGridFeature, GRID_HEIGHT, GRID_WIDTH, projectToGrid } from './source.js';
-import { combineLines, convertToGeoJson, convertToJts } from './topology.js';
+import {
+  createGridFeature,
+  GRID_HEIGHT,
+  GRID_WIDTH,
+  projectToGrid,
+  type Source,
+  type Tags,
+} from './source';
+import { combineLines, convertToGeoJson, convertToJts, type JtsGeometry } from './topology';
 
 const SEA_POINTS = [
   [-56.1, -34.94],
@@ -34,7 +42,7 @@ const BORDER = [
 ];
 const METADATA_TAG_PATTERN = /^(@|source|note|created_by|fixme)/i;
 
-function isOutline({ tags }) {
+function isOutline({ tags }: { tags: Tags }) {
   if (tags.highway || tags.waterway) return false;
   return (
     tags.barrier ||
@@ -43,14 +51,14 @@ function isOutline({ tags }) {
   );
 }
 
-function listFaces(lines) {
+function listFaces(lines: Source['lines']): JtsGeometry[] {
   const border = convertToJts({ type: 'LineString', coordinates: BORDER });
   const polygonizer = new Polygonizer();
   polygonizer.add(combineLines(lines.filter(isOutline)).union(border));
   return polygonizer.getPolygons().toArray();
 }
 
-function findFace(faces, lngLat) {
+function findFace(faces: JtsGeometry[], lngLat: Position): JtsGeometry {
   const point = convertToJts({ type: 'Point', coordinates: projectToGrid(lngLat) });
   const face = faces.find((candidate) => candidate.contains(point));
   if (!face) throw new Error(`No face contains the point [${lngLat}].`);
@@ -58,7 +66,7 @@ function findFace(faces, lngLat) {
 }
 
 /** Returns the land, the sea, and the parks and beaches that exist only as outlines. */
-export function buildOutlinedAreas({ lines, areas }) {
+export function buildOutlinedAreas({ lines, areas }: Source) {
   const faces = listFaces(lines);
   const openWater = SEA_POINTS.map((point) => findFace(faces, point)).reduce((a, b) => a.union(b));
   const sea = areas
