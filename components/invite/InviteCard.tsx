@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { CodeCells } from '@/components/ui/CodeCells';
 import { runUserAction } from '@/components/ui/runUserAction';
 import { showToast } from '@/components/ui/Toast';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
 import { colorsByScheme } from '@/styles/theme';
 import { buildInviteLink, INVITE_CODE_LENGTH } from '@/utils/codes';
@@ -18,7 +18,7 @@ const QR_QUIET_ZONE = 16;
 
 export function InviteCard({ inviteCode }: { inviteCode: string }) {
   const { adapters, apiUrl } = useServices();
-  const qrSize = useIsShortWindow() ? COMPACT_QR_SIZE : QR_SIZE;
+  const qrSize = useIsCompact() ? COMPACT_QR_SIZE : QR_SIZE;
   const qrRef = useRef<Svg>(null);
 
   async function copyCode() {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Tone } from '@/styles/theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -10,10 +10,10 @@ type PageIntroProps = { title: string; icon?: IconName; tone?: Tone; children?: 
 
 /** The headline that opens a form or an explanation. `children` is the text below it. */
 export function PageIntro({ title, icon, tone, children }: PageIntroProps) {
-  const isShortWindow = useIsShortWindow();
+  const isCompact = useIsCompact();
   return (
     <View className="gap-2.5 pb-2 pt-3">
-      {icon && !isShortWindow && (
+      {icon && !isCompact && (
         <View className="pb-2.5">
           <IconTile icon={icon} tone={tone} size="large" />
         </View>

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import type { ScreenProps } from '@/constants/routes';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
 import { useUserAction } from '@/hooks/useUserAction';
@@ -65,7 +65,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
   const { adapters, apiUrl } = useServices();
   const group = useGroup(groupId);
   const nowMs = useServerNow();
-  const isShortWindow = useIsShortWindow();
+  const isCompact = useIsCompact();
 
   if (!group) return <GroupUnavailable />;
 
@@ -94,7 +94,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
       }
     >
       <View className="gap-2 pb-1">
-        {isNewGroup && !isShortWindow && (
+        {isNewGroup && !isCompact && (
           <View className="mb-1 mt-2 h-14 w-14 items-center justify-center self-center rounded-full bg-success-tint">
             <Icon name="checkmark" size={30} color="success" />
           </View>

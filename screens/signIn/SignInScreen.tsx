@@ -18,7 +18,7 @@ import { useBottomInset } from '@/components/ui/useBottomInset';
 import type { ScreenProps } from '@/constants/routes';
 import { VERIFICATION_CODE_INTERVAL_SECONDS } from '@/constants/signIn';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSosStore } from '@/store/sosStore';
@@ -49,9 +49,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const previousEmail = useSessionStore((state) => state.user?.email ?? '');
   const hasInvite = useSessionStore((state) => state.pendingInviteCode !== null);
   const isSosRunning = useSosStore((state) => state.localSos !== null);
-  const isShortWindow = useIsShortWindow();
+  const isCompact = useIsCompact();
   // The hero gives way when the banners, the form and the SOS actions need its space.
-  const hasHero = !isSosRunning && !(isSessionExpired && isShortWindow);
+  const hasHero = !isSosRunning && !(isSessionExpired && isCompact);
   const isFocused = useIsFocused();
   const { top: topInset } = useSafeAreaInsets();
   const bottomInset = useBottomInset();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { getPin } from '@/test/e2e/support/groupScreen';
 import { signUpOnScreen } from '@/test/e2e/support/signIn';
 
 /** Creates "Flat 4" from the empty Groups screen, and resolves to the invite code on screen. */
@@ -28,8 +29,8 @@ test('1. creating a group shows an invite code and lists one member', async ({ o
 });
 
 test('2. after a join, both users see two members and no pin', async ({ openPhone }) => {
-  const { page: anaPage } = await openPhone(null);
-  const { page: leoPage } = await openPhone(null);
+  const [anaPhone, leoPhone] = await Promise.all([openPhone(null), openPhone(null)]);
+  const [anaPage, leoPage] = [anaPhone.page, leoPhone.page];
   await Promise.all([signUpOnScreen(anaPage, 'Ana'), signUpOnScreen(leoPage, 'Leo')]);
   const inviteCode = await createFlatOnScreen(anaPage);
   await anaPage.getByRole('button', { name: 'Go to group' }).click();
@@ -40,8 +41,8 @@ test('2. after a join, both users see two members and no pin', async ({ openPhon
 
   await expect(locateMemberRows(anaPage)).toHaveText([/Leo/, /You/]);
   await expect(locateMemberRows(leoPage)).toHaveText([/Ana/, /You/]);
-  for (const page of [anaPage, leoPage]) {
-    await expect(page.locator('[data-map-state="idle"]')).toBeVisible();
-    await expect(page.getByLabel(/^(Ana|Leo|You), just now$/)).toHaveCount(0);
+  for (const phone of [anaPhone, leoPhone]) {
+    await expect(phone.page.locator('[data-map-state="idle"]')).toBeVisible();
+    await expect(getPin(phone, '(Ana|Leo|You)')).toHaveCount(0);
   }
 });
