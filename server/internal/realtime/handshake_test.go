@@ -154,3 +154,15 @@ func TestDisconnectPacketRemovesTheSocket(t *testing.T) {
 
 	f.WaitUntil("the socket is removed", func() bool { return hub.SocketCount() == 0 })
 }
+
+func TestPacketThatIsAlreadyBufferedIsHandled(t *testing.T) {
+	f := newFixture(t)
+	hub, client := f.connectWithHeartbeat(time.Hour, time.Hour)
+	// Two text frames with a zero mask, in one TCP segment: an event, then DISCONNECT.
+	const frameHeader = "\x81\x82\x00\x00\x00\x00"
+
+	_, err := client.NetConn().Write([]byte(frameHeader + "42" + frameHeader + "41"))
+
+	require.NoError(t, err)
+	f.WaitUntil("the socket is removed", func() bool { return hub.SocketCount() == 0 })
+}

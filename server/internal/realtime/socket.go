@@ -1,6 +1,7 @@
 package realtime
 
 import (
+	"bufio"
 	"sync"
 	"time"
 
@@ -14,10 +15,12 @@ const (
 	maxQueuedBytes = 1 << 20
 )
 
-// socket is one WebSocket connection. To keep an idle socket small, its only permanent goroutine
-// is the read loop: a writer goroutine exists only while the queue has packets.
+// socket is one WebSocket connection. To keep an idle socket small, a writer goroutine exists only
+// while the queue has packets.
 type socket struct {
 	connection *websocket.Conn
+	// reader is the buffer that connection reads from.
+	reader *bufio.Reader
 	// terminated is closed once the TCP connection is.
 	terminated chan struct{}
 
@@ -36,11 +39,6 @@ type socket struct {
 	isClosing   bool
 	closeCode   int
 	pingTimer   *time.Timer
-}
-
-func newSocket(connection *websocket.Conn) *socket {
-	connection.SetReadLimit(maxClientPacketBytes)
-	return &socket{connection: connection, terminated: make(chan struct{})}
 }
 
 // send queues packet without blocking. The caller must not modify packet afterwards.
@@ -70,7 +68,7 @@ func (s *socket) close(closeCode int) {
 	s.startWriterLocked()
 }
 
-// terminate closes the TCP connection at once, which ends the read loop and the writer.
+// terminate closes the TCP connection at once, which ends its reader and writer.
 func (s *socket) terminate() {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
@@ -149,11 +147,8 @@ func (s *socket) writeMessage(messageType int, data []byte) error {
 	return s.connection.WriteMessage(messageType, data)
 }
 
-// readPacket blocks until the next packet arrives, and fails after deadline.
-func (s *socket) readPacket(deadline time.Time) (clientPacket, error) {
-	if err := s.connection.SetReadDeadline(deadline); err != nil {
-		return clientPacket{}, err
-	}
+// readPacket blocks until the next packet arrives or the connection's read deadline passes.
+func (s *socket) readPacket() (clientPacket, error) {
 	messageType, message, err := s.connection.ReadMessage()
 	if err != nil {
 		return clientPacket{}, err

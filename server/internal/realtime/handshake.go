@@ -6,10 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
-	"net/url"
-	"slices"
-	"strings"
-	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -24,8 +20,6 @@ const (
 	// maxConcurrentSessionReads leaves the rest of the database pool to HTTP requests when all
 	// clients reconnect at once.
 	maxConcurrentSessionReads = 2
-	// readBufferBytes is held for the life of a socket. It does not limit the size of a packet.
-	readBufferBytes = 256
 )
 
 var (
@@ -33,34 +27,16 @@ var (
 	errSocketClosed   = errors.New("socket closed while connecting")
 )
 
-func newUpgrader(allowedOrigins []string) websocket.Upgrader {
-	return websocket.Upgrader{
-		HandshakeTimeout: writeTimeout,
-		ReadBufferSize:   readBufferBytes,
-		WriteBufferPool:  &sync.Pool{},
-		CheckOrigin: func(request *http.Request) bool {
-			origin := request.Header.Get("Origin")
-			if origin == "" || slices.Contains(allowedOrigins, origin) {
-				return true
-			}
-			// React Native sends the server's own URL as the origin.
-			originURL, err := url.Parse(origin)
-			return err == nil && strings.EqualFold(originURL.Host, request.Host)
-		},
-	}
-}
-
 // ServeHTTP upgrades the request and runs the Socket.IO handshake.
 func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	if parameters := request.URL.Query(); parameters.Get("EIO") != "4" || parameters.Get("transport") != "websocket" {
 		http.Error(writer, "the query must have EIO=4 and transport=websocket", http.StatusBadRequest)
 		return
 	}
-	connection, err := h.upgrader.Upgrade(writer, request, nil)
+	connecting, err := h.upgradeRequest(writer, request)
 	if err != nil {
-		return // Upgrade has written the error response.
+		return
 	}
-	connecting := newSocket(connection)
 	if !h.addSocket(connecting) {
 		connecting.close(websocket.CloseTryAgainLater)
 		<-connecting.terminated
@@ -74,17 +50,16 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 		return
 	}
 	// Returning frees the request's buffers and the stack that the handshake grew.
-	go func() {
-		h.runHeartbeat(connecting)
-		connecting.terminate()
-		h.removeSocket(connecting)
-	}()
+	h.startHeartbeat(connecting)
 }
 
 func (h *Hub) runHandshake(ctx context.Context, connecting *socket) error {
 	socketID := rand.Text()
 	connecting.send(encodeOpenPacket(socketID, h.options.PingInterval, h.options.PingTimeout))
-	packet, err := connecting.readPacket(time.Now().Add(connectTimeout))
+	if connecting.connection.SetReadDeadline(time.Now().Add(connectTimeout)) != nil {
+		return errSocketClosed
+	}
+	packet, err := connecting.readPacket()
 	if err != nil || packet.packetType != packetTypeConnect {
 		return errSocketClosed
 	}
@@ -149,24 +124,4 @@ func (h *Hub) readSessionGroupIDs(ctx context.Context, userID, sessionID uuid.UU
 		}
 	}
 	return groupIDs, nil
-}
-
-// runHeartbeat returns when the client disconnects, misses a pong or sends a malformed packet.
-func (h *Hub) runHeartbeat(connected *socket) {
-	for {
-		connected.schedulePing(h.options.PingInterval)
-		if !waitForPong(connected, time.Now().Add(h.options.PingInterval+h.options.PingTimeout)) {
-			return
-		}
-	}
-}
-
-// waitForPong discards the client's events, since writes use HTTP.
-func waitForPong(connected *socket, deadline time.Time) bool {
-	for {
-		packet, err := connected.readPacket(deadline)
-		if err != nil || packet.packetType != packetTypeEvent {
-			return packet.packetType == packetTypePong
-		}
-	}
 }
