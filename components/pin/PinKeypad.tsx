@@ -2,11 +2,11 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 
 const DIGIT_ROWS = ['123', '456', '789'];
-const KEY_CLASS_NAME = 'h-14 flex-1 items-center justify-center rounded-card active:opacity-60';
 
 type PinKeypadProps = {
   isDisabled: boolean;
@@ -20,6 +20,7 @@ type PinKeypadProps = {
 export function PinKeypad(props: PinKeypadProps) {
   const { isDisabled, canSubmit, isSubmitting, onDigit, onDelete, onSubmit } = props;
   const colors = useThemeColors();
+  const keyClassName = `${useIsCompact() ? 'h-touch' : 'h-14'} flex-1 items-center justify-center rounded-card active:opacity-60`;
 
   const renderDigitKey = (digit: string) => (
     <Pressable
@@ -27,7 +28,7 @@ export function PinKeypad(props: PinKeypadProps) {
       role="button"
       disabled={isDisabled}
       onPress={() => onDigit(digit)}
-      className={`${KEY_CLASS_NAME} bg-neutral-tint`}
+      className={`${keyClassName} bg-neutral-tint`}
     >
       <Text
         variant="heading"
@@ -52,7 +53,7 @@ export function PinKeypad(props: PinKeypadProps) {
           aria-label="Delete digit"
           disabled={isDisabled}
           onPress={onDelete}
-          className={KEY_CLASS_NAME}
+          className={keyClassName}
         >
           <Icon name="backspace-outline" size={26} color={isDisabled ? 'outline' : 'foreground'} />
         </Pressable>
@@ -63,7 +64,7 @@ export function PinKeypad(props: PinKeypadProps) {
           aria-busy={isSubmitting}
           disabled={isDisabled || !canSubmit}
           onPress={onSubmit}
-          className={`${KEY_CLASS_NAME} ${canSubmit ? 'bg-primary' : 'bg-accent-tint'}`}
+          className={`${keyClassName} ${canSubmit ? 'bg-primary' : 'bg-accent-tint'}`}
         >
           {isSubmitting ? (
             <ActivityIndicator aria-hidden color={colors.white} />

@@ -5,6 +5,7 @@ import type { SosPoint } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/Toast';
 import { useEmergencyCall } from '@/hooks/useEmergencyCall';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
 import { formatCoordinates } from '@/services/sos/helpMessage';
 import { selectNewestPoint, useAlertsStore, type AlertSummary } from '@/store/alertsStore';
@@ -30,6 +31,7 @@ function usePointAction(
 export function AlertActions({ alert }: { alert: AlertSummary }) {
   const { launcher } = useServices().adapters;
   const { callEmergencyServices } = useEmergencyCall();
+  const isCompact = useIsCompact();
   const mapsAction = usePointAction(
     alert.id,
     ({ lat, lng }) => launcher.openMaps({ lat, lng, label: alert.displayName }),
@@ -37,19 +39,19 @@ export function AlertActions({ alert }: { alert: AlertSummary }) {
   );
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label="Open in Maps"
-        icon="navigate"
+        icon={isCompact ? undefined : 'navigate'}
         variant="tinted"
-        className="flex-1"
+        className="grow"
         {...mapsAction}
       />
       <Button
         label="Emergency call"
-        icon="call"
+        icon={isCompact ? undefined : 'call'}
         variant="destructiveTinted"
-        className="flex-1"
+        className="grow"
         onPress={callEmergencyServices}
       />
     </View>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
 import { useSosHold } from './useSosHold';
@@ -10,10 +9,9 @@ export function AlertAgainButton() {
   const { gesture, accessibilityProps } = useSosHold();
   return (
     <GestureDetector gesture={gesture}>
-      <View {...accessibilityProps} collapsable={false} className="self-center">
-        <View className="mt-1 min-h-touch flex-row items-center gap-2 rounded-full bg-danger-tint px-4 py-1">
-          <Icon name="notifications" size={16} color="danger" />
-          <Text variant="calloutStrong" color="danger" selectable={false} className="shrink">
+      <View {...accessibilityProps} collapsable={false} className="max-w-full">
+        <View className="min-h-touch items-center justify-center rounded-full bg-danger-tint px-3.5 py-1">
+          <Text variant="label" color="danger" selectable={false}>
             Alert again from this phone
           </Text>
           <Text variant="detail" color="danger" selectable={false}>

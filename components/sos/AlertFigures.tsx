@@ -4,8 +4,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { useServerNow } from '@/hooks/useServerNow';
 import { getContactStatus } from '@/services/alerts/contactStatus';
-import { formatAccuracy } from '@/services/sos/helpMessage';
 import { selectNewestPoint, useAlertsStore } from '@/store/alertsStore';
+import { formatAccuracy } from '@/utils/accuracy';
 import { convertToMs, formatDuration, SECOND_MS } from '@/utils/time';
 
 const LOW_BATTERY_PERCENT = 15;
@@ -23,7 +23,7 @@ function Figure({
   return (
     <View
       accessible
-      className="min-w-[30%] grow rounded-field border border-border bg-field px-3 py-2.5"
+      className="min-w-[26%] grow rounded-field border border-border bg-field px-2.5 py-2.5"
     >
       <Text variant="detail" color="muted">
         {label}
@@ -53,7 +53,7 @@ export function AlertFigures({ sosId }: { sosId: string }) {
         />
       )}
       {point && (
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-1.5">
           <Figure label="Updated" value={`${age} ago`} isWarning={status !== 'live'} />
           <Figure
             label="Accurate to"

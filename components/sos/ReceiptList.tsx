@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { Person, SosReceipt } from '@/api/generated';
@@ -68,10 +68,11 @@ function UnseenRow({ people }: { people: Person[] }) {
 type ReceiptListProps = {
   /** Undefined until the server has the alert. */
   alert: AlertSummary | undefined;
-  footer: ReactElement | null;
+  headerAction: ReactNode;
+  footer: ReactNode;
 };
 
-export function ReceiptList({ alert, footer }: ReceiptListProps) {
+export function ReceiptList({ alert, headerAction, footer }: ReceiptListProps) {
   const viewers = alert ? listViewers(alert) : [];
   const unseenPeople = alert?.recipients.filter(({ userId }) => !findReceipt(alert, userId)) ?? [];
   const title = alert ? `Seen by ${viewers.length} of ${alert.recipients.length}` : 'Not seen yet';
@@ -86,9 +87,12 @@ export function ReceiptList({ alert, footer }: ReceiptListProps) {
       className="grow-0"
       contentContainerClassName="px-gutter"
       ListHeaderComponent={
-        <Text role="heading" aria-level={2} variant="cardTitle" className="pb-1 pt-1">
-          {title}
-        </Text>
+        <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text role="heading" aria-level={2} variant="cardTitle">
+            {title}
+          </Text>
+          {headerAction}
+        </View>
       }
       ListFooterComponent={
         <>

@@ -55,7 +55,7 @@ function getCircleFrame({ x, y }: Hold, size: number) {
 function HoldProgress({ hold }: { hold: Hold }) {
   const colors = useThemeColors();
   const { width, height } = useWindowDimensions();
-  const { groupCount, onlyGroupName } = useSosAudience();
+  const audience = useSosAudience();
   const reveal = useSharedValue(0);
   const progress = useSharedValue(0);
   useBuildingHaptics();
@@ -78,7 +78,6 @@ function HoldProgress({ hold }: { hold: Hold }) {
   }));
 
   const ringSize = Math.min(MAX_RING_SIZE, height * 0.36);
-  const audience = onlyGroupName ?? (groupCount > 1 ? `your ${groupCount} groups` : 'your groups');
   const textProps = { color: 'white', maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT } as const;
 
   return (
@@ -99,7 +98,7 @@ function HoldProgress({ hold }: { hold: Hold }) {
               Keep holding
             </Text>
             <Text className="text-center" {...textProps}>
-              Everyone in {audience} will be alerted and see where you are, live.
+              Everyone in {audience.label} will be alerted and see where you are, live.
             </Text>
           </View>
           <ProgressRing progress={progress} size={ringSize} color="white">

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,15 +10,8 @@ import { useBottomInset } from '@/components/ui/useBottomInset';
 import { radii } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 
-const COMPACT_MAX_HEIGHT = 700;
-
 /** The header and the panel overlap the map by their corner radius. */
 export const SOS_MAP_INSETS = { top: radii.sheet, bottom: radii.sheet };
-
-/** Whether the display is too short for a stack of full-width buttons. */
-export function useIsCompact(): boolean {
-  return useWindowDimensions().height < COMPACT_MAX_HEIGHT;
-}
 
 type SosLayoutProps = {
   isEnded?: boolean;
@@ -29,7 +22,7 @@ type SosLayoutProps = {
   /** Must scroll: it gets the height that the header, the map and `actions` leave. */
   children: ReactNode;
   /** Always in view. */
-  actions: ReactNode;
+  actions?: ReactNode;
 };
 
 /** The frame of both SOS screens: a red header, the map, and a panel. */
@@ -67,11 +60,11 @@ export function SosLayout({ isEnded, headline, banners, map, children, actions }
       </View>
       <View className="-my-6 min-h-[28%] flex-1">{map}</View>
       <View
-        className="max-h-[52%] shrink rounded-t-sheet bg-surface pt-4"
+        className="max-h-[54%] shrink rounded-t-sheet bg-surface pt-4"
         style={{ paddingBottom: bottomInset }}
       >
         {children}
-        <View className="gap-2.5 px-gutter pt-2.5">{actions}</View>
+        {actions ? <View className="gap-2.5 px-gutter pt-2.5">{actions}</View> : null}
       </View>
     </View>
   );

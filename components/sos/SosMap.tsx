@@ -40,10 +40,8 @@ export function SosMap(props: SosMapProps) {
     const point = trail.at(-1);
     if (!point) return [];
     const { lat, lng, accuracyM } = point;
-    const at =
-      'at' in point
-        ? point.at
-        : (sentTrail.at(-1)?.at ?? new Date(point.capturedAtMs).toISOString());
+    // An unsent point is only as live as the last one that the groups received.
+    const at = sentTrail.at(-1)?.at ?? new Date().toISOString();
     return [{ person, lat, lng, accuracyM, at, isSos: isActive, statusLabel }];
   }, [isActive, person, sentTrail, statusLabel, trail]);
 

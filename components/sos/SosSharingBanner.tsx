@@ -27,19 +27,18 @@ type SosSharingBannerProps = { onPress?: () => void };
 /** The amber banner of an SOS: what the groups are getting from this phone, or why they are not. */
 export function SosSharingBanner({ onPress }: SosSharingBannerProps) {
   const { permissions, sos } = useServices();
-  const { groupCount, onlyGroupName } = useSosAudience();
+  const audience = useSosAudience();
   const facts = useSharingFacts();
   const status = getSharingStatus(facts);
 
   if (status === 'live') {
-    const audience = onlyGroupName ?? (groupCount > 1 ? `all ${groupCount} groups` : 'your groups');
     const age = formatDuration(facts.nowMs - (facts.uploadedPointAtMs ?? facts.nowMs));
     return (
       <Banner
         tone="sharing"
         icon="bulb"
         title="Sharing your location live"
-        message={`with ${audience} · sent ${age} ago`}
+        message={`with ${audience.label} · sent ${age} ago`}
         onPress={onPress}
       />
     );

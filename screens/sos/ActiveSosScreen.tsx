@@ -9,12 +9,13 @@ import { OwnSosMap } from '@/components/sos/OwnSosMap';
 import { ReceiptList } from '@/components/sos/ReceiptList';
 import { ReceivedAlertBanners } from '@/components/sos/ReceivedAlertBanners';
 import { SosEndedSummary } from '@/components/sos/SosEndedSummary';
-import { SosLayout, useIsCompact } from '@/components/sos/SosLayout';
+import { SosLayout } from '@/components/sos/SosLayout';
 import { SosSharingBanner } from '@/components/sos/SosSharingBanner';
 import { TextLocationButton } from '@/components/sos/TextLocationButton';
 import { useWatchedAlert } from '@/components/sos/useWatchedAlert';
 import { Button } from '@/components/ui/Button';
 import { useEmergencyCall } from '@/hooks/useEmergencyCall';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSessionStore } from '@/store/sessionStore';
 import { selectOwnSosId, useSosStore } from '@/store/sosStore';
 
@@ -40,27 +41,27 @@ function ActiveSos({ sosId }: { sosId: string }) {
         map={user && <OwnSosMap sosId={alert?.id ?? sosId} user={user} />}
         actions={
           <>
-            <EmergencyNote />
-            <View className={isCompact ? 'flex-row gap-2' : 'gap-2.5'}>
-              <Button
-                label="Call emergency services"
-                icon="call"
-                variant="destructive"
-                className={isCompact ? 'flex-1' : ''}
-                onPress={callEmergencyServices}
-              />
-              <Button
-                label="Cancel SOS"
-                icon={user?.pinSalt && !isCompact ? 'lock-closed' : undefined}
-                variant="outline"
-                className={isCompact ? 'max-w-[40%]' : ''}
-                onPress={() => setIsCancelOpen(true)}
-              />
-            </View>
+            {!isCompact && <EmergencyNote />}
+            <Button
+              label="Call emergency services"
+              icon="call"
+              variant="destructive"
+              onPress={callEmergencyServices}
+            />
+            <Button
+              label="Cancel SOS"
+              icon={user?.pinSalt ? 'lock-closed' : undefined}
+              variant="outline"
+              onPress={() => setIsCancelOpen(true)}
+            />
           </>
         }
       >
-        <ReceiptList alert={alert} footer={isSending ? null : <AlertAgainButton />} />
+        <ReceiptList
+          alert={alert}
+          headerAction={!isSending && <AlertAgainButton />}
+          footer={isCompact && <EmergencyNote />}
+        />
       </SosLayout>
       <CancelSosSheet isOpen={isCancelOpen} onClose={() => setIsCancelOpen(false)} />
     </>

@@ -12,7 +12,7 @@ import { AlertFigures } from '@/components/sos/AlertFigures';
 import { AlertHeadline } from '@/components/sos/AlertHeadline';
 import { OnMyWayButton, ReceiptStatus } from '@/components/sos/AlertReply';
 import { EmergencyNote } from '@/components/sos/EmergencyNote';
-import { SosLayout, useIsCompact } from '@/components/sos/SosLayout';
+import { SosLayout } from '@/components/sos/SosLayout';
 import { SosMap } from '@/components/sos/SosMap';
 import { useWatchedAlert } from '@/components/sos/useWatchedAlert';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -44,34 +44,24 @@ function useReceipt({ id, alertedAt }: AlertSummary): void {
 }
 
 function ActiveAlert({ alert }: { alert: AlertSummary }) {
-  const isCompact = useIsCompact();
   useReceipt(alert);
-
-  const links = (
-    <View className="-my-1.5 flex-row flex-wrap justify-evenly gap-x-3">
-      <CopyCoordinatesButton sosId={alert.id} />
-      <GoToGroupButton alert={alert} />
-    </View>
-  );
 
   return (
     <SosLayout
       headline={<AlertHeadline alert={alert} />}
       banners={<StatusBanners />}
       map={<SosMap sosId={alert.id} person={alert} isActive emptyMessage="No location available" />}
-      actions={
-        <>
-          <OnMyWayButton alert={alert} />
-          <AlertActions alert={alert} />
-          {!isCompact && links}
-          <EmergencyNote />
-        </>
-      }
     >
       <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-2.5 px-gutter">
         <AlertFigures sosId={alert.id} />
         <ReceiptStatus alert={alert} />
-        {isCompact && links}
+        <OnMyWayButton alert={alert} />
+        <AlertActions alert={alert} />
+        <View className="-my-1.5 flex-row flex-wrap justify-evenly gap-x-3">
+          <CopyCoordinatesButton sosId={alert.id} />
+          <GoToGroupButton alert={alert} />
+        </View>
+        <EmergencyNote />
       </ScrollView>
     </SosLayout>
   );

@@ -5,7 +5,7 @@ import type { RequestOptions } from '@/services/queue/queueTypes';
 import type { ServiceContext } from '@/services/serviceContext';
 import { findReceipt, useAlertsStore } from '@/store/alertsStore';
 import { getUserId, isSignedIn } from '@/store/sessionStore';
-import { runDetached } from '@/utils/errors';
+import { runDetached, runLogged } from '@/utils/errors';
 
 import { SOS_RECEIPT_KIND, type QueuedReceipt } from './alertFormats';
 import { addReceipt, markCancelled, putAlert } from './alertUpdates';
@@ -80,7 +80,7 @@ export function createAlertsService(context: ServiceContext) {
     async handlePush({ type, id }: NotificationPayload): Promise<void> {
       await context.waitUntilRestored();
       if (isSignedIn() && (type === 'sos:start' || type === 'sos:cancel')) {
-        await cache.refreshAlert(id);
+        await runLogged('Reading a pushed alert', cache.refreshAlert(id));
       }
     },
 

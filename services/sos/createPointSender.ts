@@ -45,7 +45,7 @@ type Dependencies = { alerts: AlertsService; repository: TrackingRepository };
 
 /** Turns fixes into queued points, and uploads them to the alert of this phone's SOS. */
 export function createPointSender(context: ServiceContext, { alerts, repository }: Dependencies) {
-  const { adapters, clock, queue } = context;
+  const { clock, queue } = context;
 
   function convertToServerTime(point: SosPoint): SosPoint {
     const ageMs = Math.max(0, Date.now() - convertToMs(point.at));

@@ -51,8 +51,13 @@ export function createSosService(context: ServiceContext, dependencies: Dependen
     await Promise.all(writes);
   }
 
+  /** Resolves to false while storage is unreadable, which must not be taken for "no SOS". */
+  async function restoreTracking(): Promise<boolean> {
+    return (await context.waitUntilRestored()) && repository.retryFailedRestore();
+  }
+
   async function recoverTracking(): Promise<void> {
-    await repository.retryFailedRestore();
+    if (!(await restoreTracking())) return;
     followOwnAlert();
     reconcileInBackground();
     await startSender.enqueueUndeliveredHold();
@@ -67,9 +72,14 @@ export function createSosService(context: ServiceContext, dependencies: Dependen
     const ownAlertId = ownAlert?.id ?? null;
     if (ownAlertId !== useSosStore.getState().ownAlertId) useSosStore.setState({ ownAlertId });
 
-    // An undelivered hold is a newer call for help, so an earlier alert's end does not silence it.
     const localSos = getLocalSos();
-    if (localSos?.deliveredAtMs && alertsState.cancelledSosIds.includes(localSos.sosId)) {
+    if (!localSos) return;
+    if (localSos.deliveredAtMs === null) {
+      // This hold is a newer call for help, so the end of an earlier alert does not silence it.
+      if (localSos.holdId === ownAlertId) {
+        runDetached('Confirming the SOS', startSender.confirmDelivery(ownAlertId));
+      }
+    } else if (alertsState.cancelledSosIds.includes(localSos.sosId)) {
       runDetached('Ending the SOS', endTracking());
     }
   }
@@ -132,8 +142,7 @@ export function createSosService(context: ServiceContext, dependencies: Dependen
 
     /** The body of the background task. The runtime may be destroyed as soon as it resolves. */
     async handleLocationFixes(fixes: LocationFix[]): Promise<void> {
-      await context.waitUntilRestored();
-      await repository.retryFailedRestore();
+      if (!(await restoreTracking())) return;
       if (!getLocalSos()) return reconcileLocationUpdates(adapters);
 
       // A location error arrives as an empty list, and usually means that access was withdrawn.

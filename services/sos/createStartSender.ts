@@ -17,7 +17,7 @@ export function createStartSender(context: ServiceContext, { alerts, repository 
 
   async function markDelivered(holdId: string, sosId: string, sequenceOffset: number) {
     const localSos = getLocalSos();
-    if (localSos?.holdId !== holdId) return;
+    if (localSos?.holdId !== holdId || localSos.deliveredAtMs !== null) return;
     adapters.haptics.playEffect('success');
     await repository.update({
       localSos: { ...localSos, sosId, sequenceOffset, deliveredAtMs: Date.now() },
@@ -68,6 +68,12 @@ export function createStartSender(context: ServiceContext, { alerts, repository 
         holdId: localSos.holdId,
         capturedAt: new Date(localSos.heldAtMs).toISOString(),
       });
+    },
+
+    /** The server lists an alert with the hold's id, so only the start's response was lost. */
+    async confirmDelivery(holdId: string): Promise<void> {
+      await markDelivered(holdId, holdId, 0);
+      await startQueue.remove((start) => start.holdId === holdId);
     },
 
     removeQueued: () => startQueue.remove(() => true),

@@ -33,16 +33,17 @@ export function createTrackingRepository({ storage }: ServiceContext) {
       if (tracking && !getTracking()) useSosStore.setState(tracking);
     } catch (error) {
       hasReadFailed = true;
-      throw error;
+      logError('Reading the SOS', error);
     }
   }
 
   return {
     restore,
 
-    /** Rejects while storage is unreadable, which must not be taken for "no SOS". */
-    async retryFailedRestore(): Promise<void> {
-      if (hasReadFailed && !getTracking()) await restore();
+    /** Resolves to whether it is known if this phone has an SOS. */
+    async retryFailedRestore(): Promise<boolean> {
+      if (hasReadFailed) await restore();
+      return !hasReadFailed;
     },
 
     update(changes: Partial<Tracking>): Promise<void> {

@@ -1,14 +1,10 @@
 import type { LocationFix } from '@/adapters/types';
+import { formatAccuracy } from '@/utils/accuracy';
 import { formatClockTime } from '@/utils/time';
 
 /** Five decimals resolve about a metre, and every maps app accepts this form. */
 export function formatCoordinates({ lat, lng }: { lat: number; lng: number }): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}
-
-export function formatAccuracy(accuracyM: number): string {
-  const roundedM = Math.ceil(accuracyM);
-  return roundedM < 1_000 ? `${roundedM} m` : `${(roundedM / 1_000).toFixed(1)} km`;
 }
 
 /** The text for "Text my location". */

@@ -1,0 +1,175 @@
+import type { Page } from '@playwright/test';
+import { cancelSos, createSosReceipt } from '@/api/generated';
+import { PLACES } from '@/dev/demo/places';
+import { offsetPosition } from '@/dev/phone/movement';
+import { createAccount, createGroup, type Account } from '@/test/e2e/support/accounts';
+import { expect, test } from '@/test/e2e/support/fixtures';
+import {
+  cancelAsSafe,
+  createFlatmates,
+  enterPin,
+  getSosButton,
+  holdSos,
+  raiseSos,
+  readActiveAlert,
+  setPin,
+} from '@/test/e2e/support/sos';
+import { captureScreen } from './captureScreen';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
+
+function markSeen({ client }: Account, id: string, replyType?: 'on_my_way') {
+  return createSosReceipt({ client, path: { id }, body: { replyType } });
+}
+
+function waitForHeading(page: Page, name: string | RegExp) {
+  return expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+test('the hold', async ({ openPhone }) => {
+  const { ana } = await createFlatmates();
+  const phone = await openPhone(ana);
+  await expect(phone.page.getByText('Flat 4')).toBeVisible();
+  // Pausing the page's clock keeps the hold from completing while it is captured.
+  await phone.page.clock.install();
+  await getSosButton(phone.page).hover();
+  await phone.page.clock.pauseAt(Date.now() + 5_000);
+  await phone.page.mouse.down();
+  await phone.page.clock.runFor(1_300);
+  await phone.page.screenshot({ path: 'build/screenshots/sos-hold.390.light.png' });
+});
+
+test('the sender, with receipts and a PIN', async ({ openPhone }) => {
+  const [maya, leo, mum] = await Promise.all([
+    createAccount('Maya'),
+    createAccount('Leo'),
+    createAccount('Mum'),
+  ]);
+  const others = await Promise.all(['Priya', 'Sam', 'Dad', 'Ana'].map(createAccount));
+  await createGroup('Flat 4', [maya, leo, ...others]);
+  await createGroup('Family', [maya, mum]);
+  await setPin(maya, '4821');
+  const phone = await openPhone(maya);
+  const { page } = phone;
+  await holdSos(page);
+  for (const [northM, eastM] of [
+    [0, 0],
+    [90, 80],
+    [70, 190],
+    [170, 270],
+    [280, 250],
+  ] as const) {
+    const position = offsetPosition(PLACES.park, northM, eastM);
+    await phone.setState({ position });
+    await expect
+      .poll(async () => (await readActiveAlert(leo))?.points.at(-1)?.lat)
+      .toBeCloseTo(position.lat, 5);
+  }
+  const { id = '' } = (await readActiveAlert(leo)) ?? {};
+  await markSeen(leo, id, 'on_my_way');
+  await markSeen(mum, id);
+  await waitForHeading(page, 'Seen by 2 of 6');
+  await captureScreen(phone, 'sos-active');
+
+  await page.getByRole('button', { name: 'Cancel SOS' }).click();
+  await captureScreen(phone, 'sos-cancel-reason');
+  await page.getByRole('button', { name: 'I’m safe' }).click();
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) await enterPin(page, '0000');
+  await expect(page.getByText(/Too many wrong tries/)).toBeVisible();
+  await captureScreen(phone, 'sos-cancel-locked');
+  await page.getByRole('button', { name: 'Can’t cancel?' }).click();
+  await captureScreen(phone, 'sos-cancel-help');
+});
+
+test('the sender, when it is not getting out', async ({ openPhone }) => {
+  const { ana } = await createFlatmates();
+  const phone = await openPhone(ana);
+  const { page } = phone;
+  await expect(page.getByText('Flat 4')).toBeVisible();
+  await phone.setState({ isOffline: true, speedMps: 12 });
+  await holdSos(page);
+  await page.getByRole('button', { name: 'Text my location' }).waitFor({ timeout: 30_000 });
+  await phone.setState({ speedMps: 0 });
+  await captureScreen(phone, 'sos-sending');
+
+  await cancelAsSafe(page);
+  await waitForHeading(page, 'Sharing has stopped');
+  await captureScreen(phone, 'sos-ended-offline');
+  await phone.setState({ isOffline: false });
+  await waitForHeading(page, 'Your SOS has ended');
+  await captureScreen(phone, 'sos-ended');
+});
+
+test('the sender, without location permission', async ({ openPhone }) => {
+  const { ana } = await createFlatmates();
+  const phone = await openPhone(ana, { locationPermission: 'denied' });
+  await holdSos(phone.page);
+  await waitForHeading(phone.page, 'SOS is on');
+  await captureScreen(phone, 'sos-permission-denied');
+});
+
+test('the SOS button, with nobody to alert', async ({ openPhone }) => {
+  const phone = await openPhone(await createAccount('Ana'));
+  await phone.page.getByRole('button', { name: 'SOS, nobody would be alerted' }).click();
+  await captureScreen(phone, 'sos-nobody');
+});
+
+test('the receiver', async ({ openPhone }) => {
+  const [ana, leo, maya] = await Promise.all([
+    createAccount('Ana'),
+    createAccount('Leo'),
+    createAccount('Maya'),
+  ]);
+  await createGroup('Sunday hikers', [ana, leo, maya]);
+  const phone = await openPhone(maya);
+  const id = await raiseSos(ana);
+  await markSeen(leo, id, 'on_my_way');
+  await expect(phone.page.getByText('Marked as seen. Leo is on the way.')).toBeVisible();
+  await captureScreen(phone, 'sos-alert');
+
+  await cancelSos({ client: ana.client, path: { id }, body: { cancelReason: 'safe' } });
+  await waitForHeading(phone.page, 'Ana’s SOS has ended');
+  await captureScreen(phone, 'sos-alert-ended');
+});
+
+test('the receiver, with several alerts and no news', async ({ openPhone }) => {
+  const [sender, leo, maya] = await Promise.all([
+    createAccount(LONG_NAME),
+    createAccount('ليلى 🌙'),
+    createAccount('Maya'),
+  ]);
+  await createGroup('Sunday hikers', [sender, leo, maya]);
+  await raiseSos(leo, { pointCount: 0 });
+  await raiseSos(sender, { ageSeconds: 200 });
+  const phone = await openPhone(maya);
+  const { page } = phone;
+  await page.getByRole('button', { name: 'I’m on my way' }).click();
+  await expect(page.getByText('You said you’re on your way')).toBeVisible();
+  await captureScreen(phone, 'sos-alert-stale');
+
+  await page.getByRole('button', { name: /ليلى 🌙 needs help/ }).click();
+  await expect(page.getByText('Marked as seen.')).toBeVisible();
+  await phone.setState({ isOffline: true });
+  await captureScreen(phone, 'sos-alert-no-location');
+});
+
+test('the PIN and the test alert', async ({ openPhone }) => {
+  const phone = await openPhone(await createAccount('Ana'));
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /PIN/ }).click();
+  await captureScreen(phone, 'pin-off');
+  await page.getByRole('button', { name: 'Set a PIN' }).click();
+  await enterPin(page, '4821');
+  for (const name of '4821') await page.getByRole('button', { name, exact: true }).click();
+  await captureScreen(phone, 'pin-keypad');
+  await page.getByRole('button', { name: 'Confirm PIN' }).click();
+  await waitForHeading(page, 'Your PIN is on');
+  await captureScreen(phone, 'pin-on');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /Test my alert/ }).click();
+  await page.getByRole('button', { name: 'Send a test alert' }).click();
+  await expect(page.getByText('Test alert sent')).toBeVisible();
+  await captureScreen(phone, 'test-alert');
+});
