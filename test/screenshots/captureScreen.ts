@@ -8,6 +8,10 @@ const ANIMATION_DURATION_MS = 500;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function saveScreenshot(page: Page, fileName: string) {
+  // A resize or a new colour scheme reaches React with the next frame.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await expect(page.locator('[data-map-state]:not([data-map-state="idle"]):visible')).toHaveCount(
     0,
