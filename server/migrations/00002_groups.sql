@@ -68,7 +68,7 @@ CREATE TABLE location_checks (
     expires_at           timestamptz NOT NULL,
     resolved_at          timestamptz,
     resolved_check_in_id uuid REFERENCES check_ins ON DELETE SET NULL,
-    -- Set when either user leaves the group. The row is no longer listed, but counts for the pair's limit.
+    -- Set when either user leaves the group: the check is no longer listed, but can be read by its id.
     is_archived          boolean NOT NULL DEFAULT false
 );
 CREATE UNIQUE INDEX ON location_checks (requester_id, target_id) WHERE state = 'pending';
@@ -85,7 +85,7 @@ CREATE TABLE nudges (
     from_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     to_id       uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     created_at  timestamptz NOT NULL,
-    -- As in location_checks.
+    -- Set when either user leaves the group: the nudge is no longer listed, but counts for the pair's limit.
     is_archived boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON nudges (group_id, created_at DESC, id DESC);

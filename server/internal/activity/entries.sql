@@ -2,40 +2,52 @@ WITH viewer_groups AS (
     SELECT group_id FROM memberships WHERE user_id = @viewerID AND status = 'active'
 ),
 
--- Only the newest rowLimit rows of each source in each group can be on the page, so the cost does
--- not grow with the history. This reads their keys; the details are read for the page alone.
+-- A group with more check-ins than the page holds shows how far back the page can reach at most.
+page_start AS MATERIALIZED (
+    SELECT COALESCE(max(created_at), '-infinity') AS at
+    FROM viewer_groups, LATERAL (
+        SELECT created_at FROM check_ins
+        WHERE group_id = viewer_groups.group_id AND (created_at, request_id) < (@beforeAt, @beforeID)
+        ORDER BY created_at DESC OFFSET @rowLimit LIMIT 1
+    ) first_beyond_page
+),
+
+-- The keys of the rows that can be on the page: at most rowLimit of each frequent kind in each
+-- group, so the cost does not grow with the history. Details are read for the page alone.
 candidates AS (
     SELECT recent.type, recent.at, recent.id, recent.actor_id, viewer_groups.group_id
-    FROM viewer_groups, LATERAL (
+    FROM page_start, viewer_groups, LATERAL (
         (
             SELECT 'check_in' AS type, created_at AS at, request_id AS id, user_id AS actor_id
             FROM check_ins
-            WHERE group_id = viewer_groups.group_id AND (created_at, request_id) < (@beforeAt, @beforeID)
+            WHERE group_id = viewer_groups.group_id
+                AND created_at >= page_start.at AND (created_at, request_id) < (@beforeAt, @beforeID)
             ORDER BY created_at DESC, request_id DESC LIMIT @rowLimit
         ) UNION ALL (
             SELECT 'location_check', created_at, id, requester_id
             FROM location_checks
-            WHERE group_id = viewer_groups.group_id AND (created_at, id) < (@beforeAt, @beforeID) AND NOT is_archived
+            WHERE group_id = viewer_groups.group_id AND NOT is_archived
+                AND created_at >= page_start.at AND (created_at, id) < (@beforeAt, @beforeID)
             ORDER BY created_at DESC, id DESC LIMIT @rowLimit
         ) UNION ALL (
             SELECT 'nudge', created_at, id, from_id
             FROM nudges
-            WHERE group_id = viewer_groups.group_id AND (created_at, id) < (@beforeAt, @beforeID) AND NOT is_archived
+            WHERE group_id = viewer_groups.group_id AND NOT is_archived
+                AND created_at >= page_start.at AND (created_at, id) < (@beforeAt, @beforeID)
             ORDER BY created_at DESC, id DESC LIMIT @rowLimit
         )
-        ORDER BY at DESC, id DESC LIMIT @rowLimit
     ) recent
 
     UNION ALL
     -- A membership has no id, so one is derived from its key.
     SELECT 'join', joined_at, md5(uuid_send(group_id) || uuid_send(user_id))::uuid, user_id, group_id
     FROM viewer_groups JOIN memberships USING (group_id)
-    WHERE status = 'active'
+    WHERE status = 'active' AND joined_at >= (SELECT at FROM page_start)
 
     UNION ALL
     SELECT 'sos', started_at, sos_alerts.id, user_id, group_id
     FROM viewer_groups JOIN memberships USING (group_id) JOIN sos_alerts USING (user_id)
-    WHERE group_id = ANY (group_ids)
+    WHERE group_id = ANY (group_ids) AND started_at >= (SELECT at FROM page_start)
 
     UNION ALL
     SELECT 'sign_in', created_at, id, user_id, NULL FROM sign_ins WHERE user_id = @viewerID

@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm"
 
 	"porchlight/server/api"
+	"porchlight/server/internal/checkin"
 	"porchlight/server/internal/model"
 	"porchlight/server/internal/push"
 	"porchlight/server/test"

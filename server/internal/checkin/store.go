@@ -39,7 +39,7 @@ func storeCheckIns(tx *gorm.DB, checkIns []model.CheckIn) error {
 }
 
 // updateLastCheckIn copies the stored check-ins of checkIn's request to the memberships that hold
-// no newer one. A timeout share is not a sign of life, so it is skipped.
+// no newer one. A timeout share is skipped, because the member did not make it.
 func updateLastCheckIn(tx *gorm.DB, checkIn model.CheckIn) error {
 	if checkIn.Kind == api.CheckInKindTimeoutShare {
 		return nil

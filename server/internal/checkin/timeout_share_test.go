@@ -28,7 +28,7 @@ func TestTimeoutShareResolvesTheCheckWithItsLocation(t *testing.T) {
 	require.Equal(t, []string{"Ana didn't answer: Their location was shared after timeout."}, f.listOutcomeTexts())
 }
 
-func TestTimeoutShareMovesThePinButIsNoSignOfLife(t *testing.T) {
+func TestTimeoutShareMovesThePinButNotTheLastCheckIn(t *testing.T) {
 	t.Parallel()
 	f := newTimedOutCheckFixture(t)
 
@@ -62,15 +62,15 @@ func TestOnlyOneOfConcurrentTimeoutSharesIsAccepted(t *testing.T) {
 
 func TestReportWithoutLocationNeverGivesAnOldPinAsTheAnswer(t *testing.T) {
 	t.Parallel()
-	f := test.NewGroupFixture(t)
+	f := checkFixture{GroupFixture: test.NewGroupFixture(t)}
 	f.Ana.CheckInAt(51.5, -0.1, f.Group.ID)
-	withCheck := checkFixture{GroupFixture: f, check: f.Ben.RequestCheck(f.Group.ID, f.Ana)}
+	f.check = f.Ben.RequestCheck(f.Group.ID, f.Ana)
 	f.Clock.Advance(checkTimeout)
 
-	withCheck.postNoLocationReport(f.Ana).RequireStatus(http.StatusOK)
+	f.postNoLocationReport(f.Ana).RequireStatus(http.StatusOK)
 
-	require.Nil(t, withCheck.requireCheck(api.LocationCheckStateTimedOut, api.LocationCheckOutcomeNoLocation).ResolvedCheckInID)
-	require.Equal(t, []string{"Ana didn't answer: No location available."}, withCheck.listOutcomeTexts())
+	require.Nil(t, f.requireCheck(api.LocationCheckStateTimedOut, api.LocationCheckOutcomeNoLocation).ResolvedCheckInID)
+	require.Equal(t, []string{"Ana didn't answer: No location available."}, f.listOutcomeTexts())
 }
 
 func TestTimeoutShareBeforeTheTimeoutIsRefused(t *testing.T) {

@@ -25,13 +25,7 @@ type memberKey struct {
 // readMembers returns the members of each of groupIDs in order of joining, with the status and pin
 // that checks and the active SOS alerts give them.
 func readMembers(tx *gorm.DB, groupIDs model.UUIDArray, checks []model.LocationCheck) (map[uuid.UUID][]api.Member, error) {
-	var rows []memberRow
-	err := query.ActiveMemberships(tx).
-		Select(`group_id, user_id, display_name, photo_id, joined_at,
-			last_check_in_at, last_check_in_place_label, last_check_timed_out_at,
-			last_location_lat, last_location_lng, last_location_accuracy_m, last_location_at, last_location_source`).
-		Joins("JOIN users ON users.id = user_id").
-		Where("group_id = ANY (?)", groupIDs).Order("joined_at, user_id").Find(&rows).Error
+	rows, err := findMemberRows(tx, groupIDs)
 	if err != nil {
 		return nil, fmt.Errorf("read members of %d groups: %w", len(groupIDs), err)
 	}
@@ -61,8 +55,35 @@ func readMembers(tx *gorm.DB, groupIDs model.UUIDArray, checks []model.LocationC
 	return membersByGroupID, nil
 }
 
+// findMemberRows scans by hand, because GORM's reflection is the largest cost of listing many groups.
+func findMemberRows(tx *gorm.DB, groupIDs model.UUIDArray) ([]*memberRow, error) {
+	result, err := query.ActiveMemberships(tx).
+		Select(`group_id, user_id, display_name, photo_id, joined_at,
+			last_check_in_at, last_check_in_place_label, last_check_timed_out_at,
+			last_location_lat, last_location_lng, last_location_accuracy_m, last_location_at, last_location_source`).
+		Joins("JOIN users ON users.id = user_id").
+		Where("group_id = ANY (?)", groupIDs).Order("joined_at, user_id").Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer result.Close()
+
+	var rows []*memberRow
+	for result.Next() {
+		var row memberRow
+		err := result.Scan(&row.GroupID, &row.UserID, &row.DisplayName, &row.PhotoID, &row.JoinedAt,
+			&row.LastCheckInAt, &row.LastCheckInPlaceLabel, &row.LastCheckTimedOutAt,
+			&row.LastLocationLat, &row.LastLocationLng, &row.LastLocationAccuracyM, &row.LastLocationAt, &row.LastLocationSource)
+		if err != nil {
+			return nil, err
+		}
+		rows = append(rows, &row)
+	}
+	return rows, result.Err()
+}
+
 // buildMember combines row with the checks on that member and their active alert, which may be nil.
-func buildMember(row memberRow, checks []model.LocationCheck, alert *query.ActiveSOS) api.Member {
+func buildMember(row *memberRow, checks []model.LocationCheck, alert *query.ActiveSOS) api.Member {
 	member := api.Member{
 		UserID:                row.UserID,
 		DisplayName:           row.DisplayName,

@@ -5,11 +5,17 @@ import (
 	"log/slog"
 	"time"
 
+	redislogging "github.com/redis/go-redis/v9/logging"
 	"golang.org/x/time/rate"
 )
 
 // logInterval limits asynq's output, which is several lines a second while Redis is unreachable.
 const logInterval = 10 * time.Second
+
+// go-redis prints every failed dial to stderr. It also returns the failure, which is then logged here.
+func init() {
+	redislogging.Disable()
+}
 
 // asynqLogger adapts slog to asynq.Logger.
 type asynqLogger struct {

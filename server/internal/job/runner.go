@@ -25,12 +25,22 @@ type trigger struct {
 	runAt time.Time
 }
 
+// redisConnector implements asynq.RedisConnOpt. asynq's own implementation cannot enable
+// ContextTimeoutEnabled, without which a Redis that hangs also delays shutdown.
+type redisConnector struct {
+	options redis.Options
+}
+
+func (c redisConnector) MakeRedisClient() any {
+	return redis.NewClient(&c.options)
+}
+
 // Runner is the asynq implementation of Scheduler, and the worker that runs the jobs.
 type Runner struct {
-	redisOptions *redis.Options
-	queueName    string
-	logger       *slog.Logger
-	triggers     chan trigger
+	connector redisConnector
+	queueName string
+	logger    *slog.Logger
+	triggers  chan trigger
 }
 
 // NewRunner returns a Runner that does not connect to Redis until Run. Instances that share a
@@ -46,10 +56,10 @@ func NewRunner(redisURL, queueName string, logger *slog.Logger) (*Runner, error)
 	redisOptions.ReadTimeout = redisTimeout
 	redisOptions.WriteTimeout = redisTimeout
 	return &Runner{
-		redisOptions: redisOptions,
-		queueName:    queueName,
-		logger:       logger,
-		triggers:     make(chan trigger, triggerBacklog),
+		connector: redisConnector{options: *redisOptions},
+		queueName: queueName,
+		logger:    logger,
+		triggers:  make(chan trigger, triggerBacklog),
 	}, nil
 }
 
@@ -66,12 +76,10 @@ func (r *Runner) Schedule(name string, runAt time.Time) {
 
 // Run processes jobs until ctx is done. It starts, and keeps running, while Redis is unreachable.
 func (r *Runner) Run(ctx context.Context, jobs ...Job) error {
-	redisClient := redis.NewClient(r.redisOptions)
-	defer redisClient.Close()
 	logger := newAsynqLogger(r.logger)
 
 	handlers := asynq.NewServeMux()
-	recurringTasks := asynq.NewSchedulerFromRedisClient(redisClient, &asynq.SchedulerOpts{
+	recurringTasks := asynq.NewScheduler(r.connector, &asynq.SchedulerOpts{
 		Logger:   logger,
 		LogLevel: asynq.WarnLevel,
 	})
@@ -83,7 +91,7 @@ func (r *Runner) Run(ctx context.Context, jobs ...Job) error {
 		r.Schedule(job.Name, time.Time{})
 	}
 
-	worker := asynq.NewServerFromRedisClient(redisClient, asynq.Config{
+	worker := asynq.NewServer(r.connector, asynq.Config{
 		BaseContext:              func() context.Context { return ctx },
 		Concurrency:              workerCount,
 		Queues:                   map[string]int{r.queueName: 1},
@@ -101,12 +109,15 @@ func (r *Runner) Run(ctx context.Context, jobs ...Job) error {
 	}
 	defer recurringTasks.Shutdown()
 
-	r.enqueueTriggers(ctx, asynq.NewClientFromRedisClient(redisClient))
+	r.enqueueTriggers(ctx)
 	return nil
 }
 
 // enqueueTriggers moves triggers to Redis until ctx is done.
-func (r *Runner) enqueueTriggers(ctx context.Context, client *asynq.Client) {
+func (r *Runner) enqueueTriggers(ctx context.Context) {
+	client := asynq.NewClient(r.connector)
+	defer client.Close()
+
 	var previous trigger
 	for {
 		select {

@@ -96,12 +96,12 @@ func TestScheduleReturnsWhileRedisHangs(t *testing.T) {
 	defer listener.Close()
 	runner, _ := startRunner(t, "redis://"+listener.Addr().String(), "default", time.Hour, nil)
 
-	scheduled := make(chan time.Time, 1)
+	scheduled := make(chan struct{})
 	go func() {
 		for index := range 100_000 {
 			runner.Schedule(jobName, time.Now().Add(time.Duration(index)*time.Second))
 		}
-		scheduled <- time.Now()
+		close(scheduled)
 	}()
 
 	select {
