@@ -1,6 +1,7 @@
 import { Banner } from '@/components/ui/Banner';
 import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
 import { CHECK_IN_KIND } from '@/services/checkIns/checkInKind';
+import { SOS_START_KIND } from '@/services/sos/sosFormats';
 import { useQueueStore } from '@/store/queueStore';
 import { formatCount, formatNameList } from '@/utils/names';
 
@@ -8,7 +9,10 @@ import { formatCount, formatNameList } from '@/utils/names';
 export function UnsentWritesBanner() {
   const entryCount = useQueueStore((state) => state.entries.length);
   const checkInCount = useQueuedPayloads(CHECK_IN_KIND).length;
+  const isSosUnsent = useQueuedPayloads(SOS_START_KIND).length > 0;
   if (entryCount === 0) return null;
+  if (isSosUnsent)
+    return <Banner tone="sos" icon="alert-circle" title="Nobody has been alerted yet" />;
 
   const otherCount = entryCount - checkInCount;
   const parts = [];
@@ -20,7 +24,7 @@ export function UnsentWritesBanner() {
       tone="offline"
       icon="time"
       title={`${formatNameList(parts)} not sent yet`}
-      message="Sign in to the same account to send."
+      message="Sign in again to send."
     />
   );
 }

@@ -35,11 +35,11 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
         </View>
         <AvatarStack people={group.members} />
       </View>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <Text
           variant={hasSos ? 'detailStrong' : 'detail'}
           color={hasSos ? 'danger' : 'muted'}
-          className="flex-1"
+          className="max-w-full"
         >
           {formatGroupActivity(group, { viewerId, activeAlerts, nowMs: statusContext.nowMs })}
         </Text>

@@ -21,7 +21,7 @@ export function BackButton({ variant }: { variant?: 'surface' | 'floating' }) {
 
 export function TabHeader({ title, trailing }: HeaderProps) {
   return (
-    <View className="min-h-[60px] flex-row flex-wrap content-center items-center justify-between gap-x-2 px-gutter py-2">
+    <View className="min-h-[60px] flex-row flex-wrap content-center items-center justify-between gap-2 px-gutter py-2">
       <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {title}
       </Text>

@@ -106,6 +106,16 @@ describe('after a 401 during an SOS', () => {
     expect(screen.getByRole('button', { name: 'Stop sharing' })).toBeOnTheScreen();
   });
 
+  test('says that nobody has been alerted if the SOS is unsent', async () => {
+    const app = await startSosApp();
+    app.server.respond('POST /sos', buildFailure(401, 'unauthorized'));
+    await app.holdSos();
+
+    await renderScreen(app, 'SignIn', SignInScreen);
+
+    expect(screen.getByText('Nobody has been alerted yet')).toBeOnTheScreen();
+  });
+
   test('refuses another account while the SOS has a PIN', async () => {
     await renderExpiredWithSos({ user: buildUserWithPin() });
 

@@ -38,7 +38,7 @@ function isCodeAlreadySent(error: unknown): boolean {
 }
 
 function getIntroduction(isSessionExpired: boolean, hasInvite: boolean): string {
-  if (isSessionExpired) return 'This phone was signed out. We’ll e-mail you a new code.';
+  if (isSessionExpired) return 'This phone was signed out. Get a new code to carry on.';
   if (hasInvite) return 'Sign in to open your invite. We’ll e-mail you a code.';
   return 'We’ll e-mail you a code. No password needed.';
 }
@@ -99,7 +99,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
                 label="E-mail address"
                 isLabelHidden
                 icon="mail-outline"
-                placeholder="Your e-mail address"
+                placeholder="E-mail address"
                 inputMode="email"
                 autoComplete="email"
                 autoCapitalize="none"
