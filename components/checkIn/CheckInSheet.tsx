@@ -1,4 +1,5 @@
-import { Banner } from '@/components/ui/Banner';
+import { View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { runUserAction } from '@/components/ui/runUserAction';
@@ -40,16 +41,17 @@ function CheckInForm({ groupId, onClose }: Omit<CheckInSheetProps, 'isVisible'>)
         isDisabled={isLocating}
       />
       {isLocationDenied && (
-        <Banner
-          tone="neutral"
-          icon="location-outline"
-          title="Location access is off"
-          message="Allow it to add your pin."
-          action={{
-            label: 'Open Settings',
-            onPress: () => runUserAction(permissions.openSettings),
-          }}
-        />
+        <View className="-my-1 flex-row items-center gap-3 px-1">
+          <Text variant="detail" color="muted" className="flex-1">
+            Location access is off, so your pin can’t be added.
+          </Text>
+          <Button
+            label="Open Settings"
+            variant="plain"
+            size="inline"
+            onPress={() => runUserAction(permissions.openSettings)}
+          />
+        </View>
       )}
       {(canRetryFix || !failure?.wasWithLocation) && <FieldError message={failure?.message} />}
       <Button

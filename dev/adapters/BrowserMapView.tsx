@@ -9,7 +9,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 import { convertShapesToGeoJson, SHAPE_LAYERS, SHAPE_SOURCE_ID } from '@/adapters/mapShapes';
-import type { MapMarker, MapViewProps } from '@/adapters/types';
+import type { MapMarker, MapShapes, MapViewProps } from '@/adapters/types';
 import { MAX_MAP_ZOOM, STREET_BASE_LAYER_IDS } from '@/constants/map';
 import { logError } from '@/utils/errors';
 
@@ -55,6 +55,16 @@ function BrowserMarker({ map, marker }: { map: Map; marker: MapMarker }) {
   );
 }
 
+function addShapes(mapStyle: MapViewProps['mapStyle'], shapes: MapShapes): StyleSpecification {
+  const shapeSource = { type: 'geojson', data: convertShapesToGeoJson(shapes) };
+  // Each renderer declares the style's type with its own version of the specification.
+  return {
+    ...mapStyle,
+    sources: { ...mapStyle.sources, [SHAPE_SOURCE_ID]: shapeSource },
+    layers: [...mapStyle.layers, ...SHAPE_LAYERS],
+  } as StyleSpecification;
+}
+
 type BrowserMapViewProps = MapViewProps & { transformRequest: RequestTransformFunction };
 
 /** Its container has `data-map-state="idle"` whenever drawing has finished, for browser tests. */
@@ -63,7 +73,13 @@ export function BrowserMapView(props: BrowserMapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map | null>(null);
 
-  const getCamera = useEffectEvent(() => camera);
+  const getStyle = useEffectEvent(() => addShapes(mapStyle, shapes));
+  const getInitialOptions = useEffectEvent(() => ({
+    ...camera,
+    style: addShapes(mapStyle, shapes),
+    interactive: isInteractive,
+    transformRequest,
+  }));
   const handleMoveStart = useEffectEvent((event: { originalEvent?: Event }) => {
     if (event.originalEvent) props.onUserMove();
   });
@@ -79,25 +95,13 @@ export function BrowserMapView(props: BrowserMapViewProps) {
   useEffect(() => {
     const container = containerRef.current;
     if (!container) return;
-    const style = {
-      ...mapStyle,
-      sources: {
-        ...mapStyle.sources,
-        [SHAPE_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
-      },
-      layers: [...mapStyle.layers, ...SHAPE_LAYERS],
-    };
     const newMap = new Map({
       container,
-      // Each renderer declares the style's type with its own version of the specification.
-      style: style as StyleSpecification,
-      ...getCamera(),
+      ...getInitialOptions(),
       maxZoom: MAX_MAP_ZOOM,
-      interactive: isInteractive,
       dragRotate: false,
       touchPitch: false,
       attributionControl: false,
-      transformRequest,
     });
     newMap.touchZoomRotate.disableRotation();
     newMap.keyboard.disableRotation();
@@ -115,11 +119,12 @@ export function BrowserMapView(props: BrowserMapViewProps) {
       // A failed tile schedules no frame, and without one the map never becomes idle.
       newMap.triggerRepaint();
     });
-    return () => {
-      setMap(null);
-      newMap.remove();
-    };
-  }, [mapStyle, isInteractive, transformRequest]);
+    return () => newMap.remove();
+  }, []);
+
+  useEffect(() => {
+    map?.setStyle(getStyle());
+  }, [map, mapStyle]);
 
   useEffect(() => {
     map?.easeTo({ ...camera, duration: cameraDurationMs });
