@@ -11,8 +11,10 @@ import (
 
 // Each member of a Household shares coordinates of their own, which a test can search for as text.
 const (
-	AnaLat, AnaLng = -34.901127, -56.164531
-	BenLat, BenLng = 51.477928, -2.587913
+	AnaLat = -34.901127
+	AnaLng = -56.164531
+	BenLat = 51.477928
+	BenLng = -2.587913
 )
 
 // HouseholdPIN is the PIN of both members.
