@@ -22,7 +22,7 @@ type Responder<Body> =
   FakeResponse | ((request: FakeRequest<Body>) => FakeResponse | Promise<FakeResponse>);
 type Registration = { route: Route; responder: Responder<never>; isOnce: boolean };
 
-export const CAPTIVE_PORTAL: FakeResponse = {
+export const CAPTIVE_PORTAL = {
   status: 200,
   body: '<html>Log in</html>',
   isFromProxy: true,
