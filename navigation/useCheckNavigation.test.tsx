@@ -163,3 +163,12 @@ test('opens one prompt for the check notification that launched the app', async 
 
   expect(listRouteNames()).toEqual(['Tabs', 'LocationCheckPrompt']);
 });
+
+test('keeps a received SOS on top when another notification launched the app', async () => {
+  const app = await startApp({ alerts: [buildSosAlert()] });
+
+  await app.restart(() => app.adapters.notifications.fireTap({ type: 'group:join', id: GROUP_ID }));
+  await renderApp(app);
+
+  expect(listRouteNames()).toEqual(['Tabs', 'SosAlert']);
+});

@@ -6,7 +6,7 @@ import { useChecksStore } from '@/store/checksStore';
 import { navigationRef } from './navigationRef';
 
 const CHECK_ROUTE_NAMES = ['LocationCheckPrompt', 'MissedCheck'];
-const HIGHER_PRIORITY_ROUTE_NAMES = ['ActiveSos', 'SosAlert'];
+export const SOS_ROUTE_NAMES = ['ActiveSos', 'SosAlert'];
 
 function getDueScreen() {
   const { openChecks, missedChecks } = useChecksStore.getState();
@@ -26,7 +26,7 @@ export function useCheckNavigation(): void {
 
     function showDueScreen() {
       const currentName = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name;
-      if (!currentName || HIGHER_PRIORITY_ROUTE_NAMES.includes(currentName)) return;
+      if (!currentName || SOS_ROUTE_NAMES.includes(currentName)) return;
 
       const due = getDueScreen();
       const dueKeys = due?.checks.map(({ id }) => `${due.routeName}/${id}`) ?? [];

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { LocationCheck } from '@/api/generated';
 import { ProgressRing } from '@/components/ui/ProgressRing';
@@ -7,7 +7,10 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useServerNow } from '@/hooks/useServerNow';
 import { convertToMs, formatCountdown, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
-const RING_SIZE = 216;
+const MAX_RING_SIZE = 216;
+/** The height of everything else on the prompt, with the system bars. */
+const OTHER_CONTENT_HEIGHT = 590;
+const MIN_RING_SIZE = 176;
 const RING_FONT_SCALE_LIMIT = 1.2;
 
 /** Returns the time left as "4:07" and as a fraction of the window. Re-renders every second. */
@@ -21,6 +24,8 @@ type CheckCountdownProps = { check: LocationCheck; isCompact: boolean };
 
 export function CheckCountdown({ check, isCompact }: CheckCountdownProps) {
   const { remainingMs, label, fraction } = useCheckCountdown(check);
+  const freeHeight = useWindowDimensions().height - OTHER_CONTENT_HEIGHT;
+  const ringSize = Math.min(MAX_RING_SIZE, freeHeight);
   useAnnouncement(remainingMs <= MINUTE_MS ? 'Less than a minute left to answer' : null);
   const timerProps = {
     accessible: true,
@@ -28,7 +33,7 @@ export function CheckCountdown({ check, isCompact }: CheckCountdownProps) {
     'aria-label': `${label} left to answer`,
   } as const;
 
-  if (isCompact) {
+  if (isCompact || ringSize < MIN_RING_SIZE) {
     return (
       <View {...timerProps} className="flex-row flex-wrap items-center justify-center gap-x-3">
         <ProgressRing progress={fraction} size={36} strokeWidth={6} color="pending" />
@@ -41,7 +46,7 @@ export function CheckCountdown({ check, isCompact }: CheckCountdownProps) {
   }
   return (
     <View {...timerProps} className="items-center py-3">
-      <ProgressRing progress={fraction} size={RING_SIZE} color="pending">
+      <ProgressRing progress={fraction} size={ringSize} color="pending">
         <Text variant="display" isTabular maxFontSizeMultiplier={RING_FONT_SCALE_LIMIT}>
           {label}
         </Text>

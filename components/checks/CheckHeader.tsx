@@ -43,7 +43,7 @@ export function CheckHeader({ title, parties }: CheckHeaderProps) {
       <Text
         role="heading"
         variant={isCompact ? 'heading' : 'title'}
-        className={`text-center ${isCompact ? 'max-w-full px-4' : 'max-w-[256px]'}`}
+        className={`text-center ${isCompact ? 'max-w-full px-4' : 'max-w-[290px]'}`}
       >
         {title}
       </Text>

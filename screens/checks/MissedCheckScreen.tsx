@@ -36,7 +36,7 @@ export function MissedCheckScreen() {
 
   if (parties.length === 0) return <Screen variant="bare">{null}</Screen>;
 
-  const requesterNames = formatDistinctNames(parties.map(({ requester }) => requester.displayName));
+  const groupNames = formatDistinctNames(parties.map(({ group }) => group.name));
   return (
     <Screen
       variant="bare"
@@ -54,7 +54,7 @@ export function MissedCheckScreen() {
     >
       <CheckHeader title="You missed a check" parties={parties} />
       <Text color="muted" className="px-2 py-1 text-center">
-        {requesterNames} will see “No answer” until you check in.
+        {groupNames} will see “No answer” until you check in.
       </Text>
       <ListCard>
         {parties.map(({ check, group, requester }) => {

@@ -20,6 +20,7 @@ const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen 🌻🌻🌻';
 async function captureWhenVisible(phone: Phone, text: string, name: string) {
   await expect(getVisibleText(phone, text).first()).toBeVisible({ timeout: 60_000 });
   await captureScreen(phone, name);
+  await expect(getVisibleText(phone, text).first()).toBeVisible();
 }
 
 function sendCheck(requester: Account, groupId: string, target: Account) {
