@@ -45,12 +45,13 @@ export function GroupHeader({ group, onSwitchGroup, onHeightChange }: GroupHeade
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 top-0 z-10"
-      style={{ paddingTop: topInset }}
+
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.height > 0) onHeightChange(layout.height);
       }}
     >
       <StatusBarScrim height={topInset + 36} />
+      <View style={{ height: topInset }} />
       <View
         pointerEvents="box-none"
         className="flex-row items-center justify-between gap-3 px-gutter py-2"

@@ -18,7 +18,7 @@ const FRAMED_TRAIL_POINT_COUNT = 100;
 /** If nothing fits, a wider frame is preferred only when it lowers the overflow ratio this much. */
 const MIN_OVERFLOW_GAIN = 0.02;
 const TRAIL_MARGIN = 20;
-const EMPTY_MAP_CENTER = { lat: 25, lng: 0 };
+const EMPTY_MAP_CAMERA = { center: { lat: 15, lng: 0 }, zoom: 1.5 };
 
 export type Viewport = MapInsets & { width: number; height: number };
 
@@ -61,7 +61,7 @@ export function frameCamera({
   const positions = [...framedPins, ...framedTrail];
   // Both renderers refuse a zoom at which the world is shorter than the view.
   const minZoom = Math.max(0, Math.log2(viewport.height / WORLD_SIZE));
-  if (positions.length === 0) return { center: EMPTY_MAP_CENTER, zoom: minZoom };
+  if (positions.length === 0) return EMPTY_MAP_CAMERA;
   const centralLng = getCentralLongitude(positions);
 
   function measureGround(zoom: number, trailMargin: number): Box {
