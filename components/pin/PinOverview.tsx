@@ -28,7 +28,7 @@ export function PinOverview({ hasPin, isSendingCode, onSelectTask }: PinOverview
       <PageIntro
         icon="lock-closed"
         tone={hasPin ? 'success' : 'accent'}
-        title={hasPin ? 'Your PIN is on' : 'Protect your SOS with a PIN'}
+        title={hasPin ? 'Your PIN is on' : 'Protect your SOS'}
       >
         With a PIN, someone who takes your phone can’t cancel your SOS. Sending one never needs it.
       </PageIntro>

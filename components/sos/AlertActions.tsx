@@ -32,6 +32,7 @@ export function AlertActions({ alert }: { alert: AlertSummary }) {
   const { launcher } = useServices().adapters;
   const { callEmergencyServices } = useEmergencyCall();
   const isCompact = useIsCompact();
+  const size = isCompact ? 'small' : 'regular';
   const mapsAction = usePointAction(
     alert.id,
     ({ lat, lng }) => launcher.openMaps({ lat, lng, label: alert.displayName }),
@@ -44,6 +45,7 @@ export function AlertActions({ alert }: { alert: AlertSummary }) {
         label="Open in Maps"
         icon={isCompact ? undefined : 'navigate'}
         variant="tinted"
+        size={size}
         className="grow"
         {...mapsAction}
       />
@@ -51,6 +53,7 @@ export function AlertActions({ alert }: { alert: AlertSummary }) {
         label="Emergency call"
         icon={isCompact ? undefined : 'call'}
         variant="destructiveTinted"
+        size={size}
         className="grow"
         onPress={callEmergencyServices}
       />

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useServerNow } from '@/hooks/useServerNow';
 import { getContactStatus } from '@/services/alerts/contactStatus';
 import { selectNewestPoint, useAlertsStore } from '@/store/alertsStore';
+import { useConnectionStore } from '@/store/connectionStore';
 import { formatAccuracy } from '@/utils/accuracy';
 import { convertToMs, formatDuration, SECOND_MS } from '@/utils/time';
 
@@ -40,6 +41,7 @@ export function AlertFigures({ sosId }: { sosId: string }) {
   const nowMs = useServerNow(SECOND_MS);
   const point = useAlertsStore((state) => selectNewestPoint(state, sosId));
   const status = useAlertsStore((state) => getContactStatus(state, sosId, nowMs));
+  const isOffline = useConnectionStore((state) => state.status === 'offline');
   const age = point && formatDuration(nowMs - convertToMs(point.at));
 
   return (
@@ -49,7 +51,11 @@ export function AlertFigures({ sosId }: { sosId: string }) {
           tone="danger"
           icon="warning"
           title={status === 'lost' ? 'Lost contact' : `No update for ${age}`}
-          message="Their phone may be off or out of signal."
+          message={
+            isOffline
+              ? 'Updates can’t reach you while you’re offline.'
+              : 'Their phone may be off or out of signal.'
+          }
         />
       )}
       {point && (

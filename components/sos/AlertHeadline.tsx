@@ -14,6 +14,8 @@ import { formatTimeAgo } from '@/utils/time';
 
 const TEXT_PROPS = { color: 'white', maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT } as const;
 const MAX_GROUP_NAME_COUNT = 2;
+/** A longer title is set smaller, so that the header leaves room for the map. */
+const MAX_LARGE_TITLE_LENGTH = 30;
 
 export function AlertHeadline({ alert }: { alert: AlertSummary }) {
   const nowMs = useServerNow();
@@ -37,7 +39,11 @@ export function AlertHeadline({ alert }: { alert: AlertSummary }) {
         <Avatar person={alert} size={50} />
       </View>
       <View className="flex-1">
-        <Text role="heading" variant="heading" {...TEXT_PROPS}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'heading'}
+          {...TEXT_PROPS}
+        >
           {title}
         </Text>
         <Text variant="callout" {...TEXT_PROPS}>

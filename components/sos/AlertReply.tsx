@@ -52,7 +52,7 @@ export function OnMyWayButton({ alert }: { alert: AlertSummary }) {
         tone="success"
         icon="walk"
         title="You said you’re on your way"
-        message="Your location isn’t shared."
+        message="Replying shares no location."
       />
     );
   }

@@ -44,7 +44,7 @@ export function OwnSosHeadline({ startedAt }: { startedAt?: string }) {
           {isSending ? 'Sending…' : headline}
         </Text>
         {isSending && (
-          <Text variant="bodyStrong" {...TEXT_PROPS}>
+          <Text variant="calloutStrong" {...TEXT_PROPS}>
             {detail}
           </Text>
         )}

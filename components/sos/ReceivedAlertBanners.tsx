@@ -11,6 +11,8 @@ import { useActiveAlerts, useAlertsStore, type AlertSummary } from '@/store/aler
 import { useUserId } from '@/store/sessionStore';
 import { formatNameList } from '@/utils/names';
 
+import { IsOnRedContext } from './SosLayout';
+
 /** More alerts than this share one banner, so that they leave room for the screen. */
 const MAX_BANNER_COUNT = 2;
 
@@ -21,12 +23,17 @@ const MESSAGES_BY_STATUS: Record<ContactStatus, string> = {
   lost: 'Lost contact',
 };
 
+function useBannerTone() {
+  return use(IsOnRedContext) ? 'danger' : 'sos';
+}
+
 function AlertBanner({ alert, onPress }: { alert: AlertSummary; onPress: () => void }) {
+  const tone = useBannerTone();
   const nowMs = useServerNow();
   const status = useAlertsStore((state) => getContactStatus(state, alert.id, nowMs));
   return (
     <Banner
-      tone="sos"
+      tone={tone}
       icon="alert-circle"
       title={`${alert.displayName} needs help`}
       message={MESSAGES_BY_STATUS[status]}
@@ -40,6 +47,7 @@ export function ReceivedAlertBanners() {
   const navigation = useNavigation();
   const routeParams = use(NavigationRouteContext)?.params;
   const userId = useUserId();
+  const tone = useBannerTone();
   const [isListOpen, setIsListOpen] = useState(false);
   const shownSosId = routeParams && 'sosId' in routeParams ? routeParams.sosId : null;
   const alerts = useActiveAlerts().filter(
@@ -61,7 +69,7 @@ export function ReceivedAlertBanners() {
   return (
     <>
       <Banner
-        tone="sos"
+        tone={tone}
         icon="alert-circle"
         title={title}
         message={formatNameList(alerts.map((alert) => alert.displayName))}

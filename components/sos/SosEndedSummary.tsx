@@ -40,7 +40,7 @@ export function SosEndedSummary() {
   }
 
   const message = isCancelQueued
-    ? 'This phone no longer shares your location. Your groups will be told as soon as there’s a connection.'
+    ? 'Your groups will be told as soon as there’s a connection.'
     : `Everyone who was alerted has been told. ${
         removal === 'removed'
           ? 'Your pin and trail are removed.'

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,9 @@ import { useThemeColors } from '@/styles/useThemeColors';
 
 /** The header and the panel overlap the map by their corner radius. */
 export const SOS_MAP_INSETS = { top: radii.sheet, bottom: radii.sheet };
+
+/** True inside the red header, where a red banner would not stand out. */
+export const IsOnRedContext = createContext(false);
 
 type SosLayoutProps = {
   isEnded?: boolean;
@@ -55,7 +58,7 @@ export function SosLayout({ isEnded, headline, banners, map, children, actions }
               onPress={() => navigation.goBack()}
             />
           </View>
-          {banners}
+          <IsOnRedContext value={!isEnded}>{banners}</IsOnRedContext>
         </ScrollView>
       </View>
       <View className="-my-6 min-h-[28%] flex-1">{map}</View>

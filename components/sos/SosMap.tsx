@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Person } from '@/api/generated';
 import { MemberMap } from '@/components/map/MemberMap';
+import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { selectTrail, useAlertsStore } from '@/store/alertsStore';
@@ -11,6 +12,17 @@ import type { UnsentPoint } from '@/store/sosStore';
 import { SOS_MAP_INSETS } from './SosLayout';
 
 const NO_UNSENT_POINTS: UnsentPoint[] = [];
+
+function MapPlaceholder({ message }: { message: string }) {
+  return (
+    <View className="flex-1 items-center justify-center gap-2 bg-neutral-tint px-gutter py-6">
+      <Icon name="location-outline" size={32} color="muted" />
+      <Text variant="bodyStrong" color="muted" className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}
 
 type SosMapProps = {
   sosId: string;
@@ -45,15 +57,11 @@ export function SosMap(props: SosMapProps) {
     return [{ person, lat, lng, accuracyM, at, isSos: isActive, statusLabel }];
   }, [isActive, person, sentTrail, statusLabel, trail]);
 
-  if (pins.length === 0) {
-    return (
-      <View className="flex-1 items-center justify-center gap-2 bg-neutral-tint px-gutter py-6">
-        <Icon name="location-outline" size={32} color="muted" />
-        <Text variant="bodyStrong" color="muted" className="text-center">
-          {emptyMessage}
-        </Text>
-      </View>
-    );
-  }
-  return <MemberMap pins={pins} trail={trail} insets={SOS_MAP_INSETS} />;
+  if (pins.length === 0) return <MapPlaceholder message={emptyMessage} />;
+  // A failure of the map must not take the emergency call and the cancel button with it.
+  return (
+    <ErrorBoundary renderFallback={() => <MapPlaceholder message="The map couldn’t be shown" />}>
+      <MemberMap pins={pins} trail={trail} insets={SOS_MAP_INSETS} />
+    </ErrorBoundary>
+  );
 }

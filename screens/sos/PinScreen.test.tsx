@@ -4,14 +4,11 @@ import type { PinRequest } from '@/api/generated';
 import { buildFailure, buildSuccess } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
-import { enterPin, openSheet } from '@/test/sheetActions';
+import { BEHIND_SHEET, enterPin, openSheet } from '@/test/sheetActions';
 import { settle, type AppOptions } from '@/test/startApp';
 import { buildUserWithPin, computePinDigest, PIN, PIN_SALT, startSosApp } from '@/test/startSosApp';
 
 import { PinScreen } from './PinScreen';
-
-/** A sheet has no layout under Jest, so its closing animation never finishes. */
-const BEHIND_SHEET = { includeHiddenElements: true };
 
 async function renderPinScreen(options?: AppOptions) {
   const app = await startSosApp(options);

@@ -21,6 +21,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import type { ScreenProps } from '@/constants/routes';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
 import type { AlertSummary } from '@/store/alertsStore';
 import { useUserId } from '@/store/sessionStore';
@@ -44,6 +45,7 @@ function useReceipt({ id, alertedAt }: AlertSummary): void {
 }
 
 function ActiveAlert({ alert }: { alert: AlertSummary }) {
+  const isCompact = useIsCompact();
   useReceipt(alert);
 
   return (
@@ -51,12 +53,13 @@ function ActiveAlert({ alert }: { alert: AlertSummary }) {
       headline={<AlertHeadline alert={alert} />}
       banners={<StatusBanners />}
       map={<SosMap sosId={alert.id} person={alert} isActive emptyMessage="No location available" />}
+      actions={isCompact && <AlertActions alert={alert} />}
     >
       <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-2.5 px-gutter">
         <AlertFigures sosId={alert.id} />
         <ReceiptStatus alert={alert} />
         <OnMyWayButton alert={alert} />
-        <AlertActions alert={alert} />
+        {!isCompact && <AlertActions alert={alert} />}
         <View className="-my-1.5 flex-row flex-wrap justify-evenly gap-x-3">
           <CopyCoordinatesButton sosId={alert.id} />
           <GoToGroupButton alert={alert} />

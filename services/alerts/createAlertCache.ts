@@ -24,7 +24,13 @@ export function createAlertCache(context: ServiceContext) {
   /** The alerts that a screen shows. Only their trails are fetched in full. */
   const watchers = new Set<{ sosId: string }>();
 
-  function commitState(state: AlertsState): void {
+  const isWatched = (sosId: string) => [...watchers].some((watcher) => watcher.sosId === sosId);
+
+  function commitState(nextState: AlertsState): void {
+    // The sender may remove an ended trail, and only a watched alert would hear of that.
+    const state = nextState.cancelledSosIds
+      .filter((sosId) => !isWatched(sosId))
+      .reduce(removeTrail, nextState);
     const previousAlertsById = useAlertsStore.getState().alertsById;
     useAlertsStore.setState(state);
     for (const alert of Object.values(state.alertsById)) {
@@ -51,9 +57,8 @@ export function createAlertCache(context: ServiceContext) {
   }
 
   function refreshOnGap(sosId: string, firstNewPoint: SosPoint | undefined): void {
-    const isWatched = [...watchers].some((watcher) => watcher.sosId === sosId);
     const trail = selectTrail(useAlertsStore.getState(), sosId);
-    if (isWatched && firstNewPoint && hasSequenceGap(trail, firstNewPoint)) {
+    if (isWatched(sosId) && firstNewPoint && hasSequenceGap(trail, firstNewPoint)) {
       runDetached('Refetching the trail', refreshAlert(sosId));
     }
   }
@@ -113,10 +118,7 @@ export function createAlertCache(context: ServiceContext) {
       watchers.add(watcher);
       return () => {
         watchers.delete(watcher);
-        // The sender may remove an ended trail, and only a watched alert would hear of that.
-        if (useAlertsStore.getState().cancelledSosIds.includes(sosId)) {
-          sync.applyUpdate((state) => removeTrail(state, sosId));
-        }
+        commitState(useAlertsStore.getState());
       };
     },
   };

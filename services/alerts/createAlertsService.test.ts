@@ -152,6 +152,17 @@ test('an alert is dropped from the store and from storage once it is no longer s
   expect(app.adapters.storage.dumpContents()).not.toContain(sosId);
 });
 
+test('an ended trail is kept only while its screen is open', async () => {
+  const app = await startSosApp({ alerts: [buildSosAlert({ points: buildPoints(0) })] });
+  const stopWatching = app.services.alerts.watchAlert(sosId);
+  await app.emitEvent('sos:cancel', { sosId });
+  expect(listTrailNumbers()).toEqual([0]);
+
+  await settle(stopWatching);
+
+  expect(listTrailNumbers()).toEqual([]);
+});
+
 test('a 401 drops received alerts from storage', async () => {
   const app = await startSosApp({ alerts: [buildSosAlert()] });
 

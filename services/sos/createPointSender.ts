@@ -45,7 +45,7 @@ type Dependencies = { alerts: AlertsService; repository: TrackingRepository };
 
 /** Turns fixes into queued points, and uploads them to the alert of this phone's SOS. */
 export function createPointSender(context: ServiceContext, { alerts, repository }: Dependencies) {
-  const { clock, queue } = context;
+  const { clock, lifecycle, queue } = context;
 
   function convertToServerTime(point: SosPoint): SosPoint {
     const ageMs = Math.max(0, Date.now() - convertToMs(point.at));
@@ -92,6 +92,23 @@ export function createPointSender(context: ServiceContext, { alerts, repository 
     merge: mergeBatches,
     // The sharing banner reports points that do not arrive; a toast for each batch would bury it.
     onRefused: (_, error) => logError('Uploading SOS points', error),
+  });
+
+  // Redraws the queued trail after a kill: the newest batch whole, and one point of each other.
+  lifecycle.on('restore', () => {
+    const unsentTrail = pointQueue
+      .list()
+      .flatMap(({ rows }, index, batches) =>
+        index === batches.length - 1 ? rows : rows.slice(0, 1),
+      )
+      .map(([sequenceNumber, lat, lng, accuracyM, , capturedAtMs]) => ({
+        sequenceNumber,
+        lat,
+        lng,
+        accuracyM,
+        capturedAtMs,
+      }));
+    useSosStore.setState({ unsentTrail });
   });
 
   return {

@@ -26,6 +26,9 @@ function waitForHeading(page: Page, name: string | RegExp) {
   return expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
+// Each test captures several states, five times each.
+test.slow();
+
 test('the hold', async ({ openPhone }) => {
   const { ana } = await createFlatmates();
   const phone = await openPhone(ana);
@@ -145,6 +148,7 @@ test('the receiver, with several alerts and no news', async ({ openPhone }) => {
   const { page } = phone;
   await page.getByRole('button', { name: 'I’m on my way' }).click();
   await expect(page.getByText('You said you’re on your way')).toBeVisible();
+  await expect(page.getByLabel(/, \d+ min ago$/)).toBeVisible();
   await captureScreen(phone, 'sos-alert-stale');
 
   await page.getByRole('button', { name: /ليلى 🌙 needs help/ }).click();
