@@ -9,7 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#0c1740" />
     <meta property="og:title" content="Join a group on Porchlight" />
-    <meta property="og:description" content="Know that each other is OK, without tracking anyone." />
+    <meta property="og:description" content="Know that everyone is OK, without tracking anyone." />
     <link rel="icon" href="data:," />
     <title>Join a group on Porchlight</title>
     <style>
@@ -77,7 +77,7 @@
       {{if .}}
       <section>
         <h1>You're invited to a group</h1>
-        <p>Know that each other is OK, without tracking anyone. Your invite code is:</p>
+        <p>Know that everyone is OK, without tracking anyone. Your invite code is:</p>
         <p class="code" translate="no">{{.}}</p>
         <a href="porchlight://join/{{.}}">Open in Porchlight</a>
       </section>
