@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
+import { useHoldStore } from '@/components/sos/useSosHold';
 import { buildLocationCheck, buildSosAlert, buildTime, LEO, SAM } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
 import { settle } from '@/test/startApp';
@@ -81,4 +82,16 @@ test('an alert does not cover the user’s own SOS, and is not marked as seen th
 
   expect(getRouteName()).toBe('ActiveSos');
   expect(app.listSosWrites()).toEqual(['sos']);
+});
+
+test('an alert waits until a hold in progress has ended', async () => {
+  const app = await startSosApp();
+  await renderApp(app);
+  await settle(() => useHoldStore.setState({ hold: { buttonId: 'button', x: 300, y: 700 } }));
+  await receiveAlert(app);
+  expect(getRouteName()).toBe('Groups');
+
+  await settle(() => useHoldStore.setState({ hold: null }));
+
+  expect(getRouteName()).toBe('SosAlert');
 });

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useHoldStore } from '@/components/sos/useSosHold';
 import { cancelConfirmation } from '@/components/ui/ConfirmDialog';
 import { findReceipt, selectActiveAlerts, useAlertsStore } from '@/store/alertsStore';
 import { getUserId } from '@/store/sessionStore';
@@ -28,6 +29,8 @@ export function useSosNavigation(): void {
     }
 
     function presentReceivedAlert(): void {
+      // A new screen would cancel the touch of a hold in progress.
+      if (useHoldStore.getState().hold) return;
       if (isSosActive() && navigationRef.getCurrentRoute()?.name === 'ActiveSos') return;
       const userId = getUserId();
       const newAlerts = selectActiveAlerts(useAlertsStore.getState()).filter(
@@ -52,6 +55,7 @@ export function useSosNavigation(): void {
     const subscriptions = [
       useSosStore.subscribe(presentScreens),
       useAlertsStore.subscribe(presentScreens),
+      useHoldStore.subscribe(presentScreens),
       navigationRef.addListener('state', presentScreens),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -16,6 +16,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { SOS_HOLD_DURATION_MS } from '@/constants/sos';
 import { useServices } from '@/hooks/useServices';
+import { usePermissionsStore } from '@/store/permissionsStore';
 import { COMPACT_FONT_SCALE_LIMIT, sizes } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 
@@ -56,6 +57,7 @@ function HoldProgress({ hold }: { hold: Hold }) {
   const colors = useThemeColors();
   const { width, height } = useWindowDimensions();
   const audience = useSosAudience();
+  const isLocationDenied = usePermissionsStore((state) => state.location?.permission === 'denied');
   const reveal = useSharedValue(0);
   const progress = useSharedValue(0);
   useBuildingHaptics();
@@ -98,7 +100,8 @@ function HoldProgress({ hold }: { hold: Hold }) {
               Keep holding
             </Text>
             <Text className="text-center" {...textProps}>
-              Everyone in {audience.label} will be alerted and see where you are, live.
+              Everyone in {audience.label} will be alerted
+              {isLocationDenied ? ', without your location.' : ' and see where you are, live.'}
             </Text>
           </View>
           <ProgressRing progress={progress} size={ringSize} color="white">

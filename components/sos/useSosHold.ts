@@ -46,8 +46,8 @@ function createHoldGesture(buttonId: string, sos: SosService) {
       useHoldStore.setState({ hold: { buttonId, x, y } }),
     )
     .onStart(() => {
-      endHold(buttonId);
       sendSos(sos);
+      endHold(buttonId);
     })
     .onFinalize(() => {
       if (endHold(buttonId)) showToast(`No SOS sent. Hold for ${HOLD_SECONDS} seconds.`, 'info');
