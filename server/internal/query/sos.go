@@ -28,12 +28,6 @@ func ListActiveSOS(tx *gorm.DB, groupIDs []uuid.UUID) ([]ActiveSOS, error) {
 	return findActiveSOS(tx, "group_ids && ?", model.UUIDArray(groupIDs))
 }
 
-// HasActiveSOS reports whether userID is the sender of an active alert.
-func HasActiveSOS(tx *gorm.DB, userID uuid.UUID) (bool, error) {
-	alerts, err := findActiveSOS(tx, "user_id = ?", userID)
-	return len(alerts) > 0, err
-}
-
 // RequireNoActiveSOS returns sos_active if userID is the sender of an active alert. The caller
 // holds the user's lock, so no alert can start before tx ends.
 func RequireNoActiveSOS(tx *gorm.DB, userID uuid.UUID) error {

@@ -1,4 +1,5 @@
-package main
+// Package seed inserts many signed-in users directly, for load and fault tests.
+package seed
 
 import (
 	"errors"
@@ -14,15 +15,17 @@ import (
 )
 
 const (
-	groupSize       = 5
+	// GroupSize is the number of members in each seeded group.
+	GroupSize       = 5
 	insertBatchSize = 1000
 )
 
-// phone is a seeded user with a session and an active SOS. Phones i and j share a group if
-// i/groupSize equals j/groupSize.
-type phone struct {
-	token string
-	sosID uuid.UUID
+// Phone is a seeded user with a session and an active SOS. Phones i and j share a group if
+// i/GroupSize equals j/GroupSize.
+type Phone struct {
+	Token   string
+	SOSID   uuid.UUID
+	GroupID uuid.UUID
 }
 
 type seedRows struct {
@@ -33,13 +36,15 @@ type seedRows struct {
 	alerts      []model.SOSAlert
 }
 
-func seedPhones(db *gorm.DB, phoneCount int, jwtSecret string) ([]phone, error) {
+// InsertPhones seeds phoneCount phones, with tokens signed by jwtSecret. It refuses a database
+// that has users.
+func InsertPhones(db *gorm.DB, phoneCount int, jwtSecret string) ([]Phone, error) {
 	var userCount int64
 	if err := db.Model(&model.User{}).Count(&userCount).Error; err != nil {
 		return nil, fmt.Errorf("count users: %w", err)
 	}
 	if userCount > 0 {
-		return nil, errors.New("DATABASE_URL must name a database without users")
+		return nil, errors.New("the database to seed must have no users")
 	}
 
 	rows := buildRows(phoneCount, db.NowFunc())
@@ -53,14 +58,14 @@ func seedPhones(db *gorm.DB, phoneCount int, jwtSecret string) ([]phone, error) 
 		return nil, fmt.Errorf("analyze seeded tables: %w", err)
 	}
 
-	phones := make([]phone, phoneCount)
+	phones := make([]Phone, phoneCount)
 	for index, session := range rows.sessions {
 		caller := model.Caller{UserID: session.UserID, SessionID: session.ID}
 		token, err := auth.SignToken([]byte(jwtSecret), caller, session.ExpiresAt)
 		if err != nil {
 			return nil, err
 		}
-		phones[index] = phone{token: token, sosID: rows.alerts[index].ID}
+		phones[index] = Phone{Token: token, SOSID: rows.alerts[index].ID, GroupID: rows.memberships[index].GroupID}
 	}
 	return phones, nil
 }
@@ -70,11 +75,11 @@ func buildRows(phoneCount int, now time.Time) seedRows {
 	expiresAt := now.Add(auth.SessionLifetime)
 	for index := range phoneCount {
 		name := fmt.Sprintf("load%d", index)
-		if index%groupSize == 0 {
+		if index%GroupSize == 0 {
 			rows.groups = append(rows.groups,
 				model.Group{ID: uuid.New(), Name: name, InviteCode: name, InviteCodeExpiresAt: now, CreatedAt: now})
 		}
-		userID, groupID := uuid.New(), rows.groups[index/groupSize].ID
+		userID, groupID := uuid.New(), rows.groups[index/GroupSize].ID
 		rows.users = append(rows.users, model.User{ID: userID, Email: name + "@example.com", DisplayName: &name, CreatedAt: now})
 		rows.sessions = append(rows.sessions, model.Session{
 			ID: uuid.New(), UserID: userID, DeviceName: name, IsMainPhone: true,
