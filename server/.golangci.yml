@@ -1,4 +1,6 @@
 version: '2'
+run:
+  build-tags: [fault]
 linters:
   default: standard
   enable: [bodyclose, depguard, errorlint, gosec, noctx, revive, unconvert]

@@ -77,7 +77,7 @@ func (c Client) NewRequest(method, path, contentType string, body io.Reader) *ht
 // SendRequest sends request. After a network error, the test has failed and Status is 0.
 func (c Client) SendRequest(request *http.Request) *Response {
 	t := c.Server.T
-	httpResponse, err := c.Server.httpServer.Client().Do(request)
+	httpResponse, err := c.Server.HTTPClient.Do(request)
 	if !assert.NoError(t, err) {
 		return &Response{t: t}
 	}

@@ -117,7 +117,8 @@ func (b *LogBuffer) String() string {
 	return b.buffer.String()
 }
 
-func (b *LogBuffer) getProblems() string {
+// GetProblems returns the lines above the info level.
+func (b *LogBuffer) GetProblems() string {
 	lines := slices.Collect(strings.Lines(b.String()))
 	return strings.Join(slices.DeleteFunc(lines, func(line string) bool { return strings.Contains(line, `"level":"INFO"`) }), "")
 }

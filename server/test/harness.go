@@ -9,6 +9,7 @@ import (
 	"cmp"
 	"context"
 	"maps"
+	"net/http"
 	"net/http/httptest"
 	"os"
 	"strings"
@@ -38,22 +39,22 @@ const waitInterval = 5 * time.Millisecond
 // StartTime is what Clock reads at first.
 var StartTime = time.Date(2027, time.March, 1, 12, 0, 0, 0, time.UTC)
 
-// Server is one instance. Instances from StartInstance share everything but App, DB, Metrics and URL.
+// Server is one instance. Instances from StartInstance share everything but App, DB, Metrics and the address.
 type Server struct {
-	T         testing.TB
-	URL       string
-	Config    config.Config
-	App       *app.App
-	DB        *gorm.DB
-	Metrics   *prometheus.Registry
-	Clock     *clockwork.FakeClock
-	Mail      *FakeMail
-	Push      *FakePush
-	Scheduler *FakeScheduler
-	Logs      *LogBuffer
+	T          testing.TB
+	URL        string
+	HTTPClient *http.Client
+	Config     config.Config
+	App        *app.App
+	DB         *gorm.DB
+	Metrics    *prometheus.Registry
+	Clock      *clockwork.FakeClock
+	Mail       *FakeMail
+	Push       *FakePush
+	Scheduler  *FakeScheduler
+	Logs       *LogBuffer
 
 	environment map[string]string
-	httpServer  *httptest.Server
 }
 
 // Option changes the environment from which the server reads its settings.
@@ -92,7 +93,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	}
 	t.Cleanup(func() {
 		if t.Failed() {
-			t.Log("server warnings and errors:\n" + shared.Logs.getProblems())
+			t.Log("server warnings and errors:\n" + shared.Logs.GetProblems())
 		}
 	})
 	return shared.StartInstance(options...)
@@ -109,11 +110,11 @@ func (s *Server) StartInstance(options ...Option) *Server {
 	instance.wireApp()
 	instance.startListener()
 
-	instance.httpServer = httptest.NewServer(instance.App.Handler)
-	instance.URL = instance.httpServer.URL
+	httpServer := httptest.NewServer(instance.App.Handler)
+	instance.URL, instance.HTTPClient = httpServer.URL, httpServer.Client()
 	s.T.Cleanup(func() {
 		instance.App.Hub.Shutdown()
-		instance.httpServer.Close()
+		httpServer.Close()
 	})
 	return &instance
 }
