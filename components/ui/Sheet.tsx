@@ -107,13 +107,13 @@ export function Sheet({ isOpen, onClose, title, isTitleCentered, children }: She
           aria-label={title}
           onAccessibilityEscape={() => modalRef.current?.dismiss()}
           className="gap-3 px-gutter pt-1"
-          style={{ paddingBottom: bottomInset + keyboardHeight }}
         >
           <Text role="heading" variant="heading" className={isTitleCentered ? 'text-center' : ''}>
             {title}
           </Text>
           {children}
         </View>
+        <View style={{ height: bottomInset + keyboardHeight }} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
