@@ -149,12 +149,18 @@ export async function startApp(options: AppOptions = {}) {
 
 export type TestApp = Awaited<ReturnType<typeof startApp>>;
 
+const EXPECTED_WARNINGS = [
+  // Services log the failures that tests inject.
+  / failed: (ApiError|Error): /,
+  // The test renderer gives a sheet's list no native handle.
+  /^Couldn't find the scrollable node handle id/,
+];
 const printWarning = console.warn;
 
 beforeEach(() => {
-  // Services log the failures that tests inject. Any other warning is still printed.
   jest.spyOn(console, 'warn').mockImplementation((...parts: unknown[]) => {
-    if (!/ failed: (ApiError|Error): /.test(String(parts[0]))) printWarning(...parts);
+    if (!EXPECTED_WARNINGS.some((pattern) => pattern.test(String(parts[0]))))
+      printWarning(...parts);
   });
 });
 
