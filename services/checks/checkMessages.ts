@@ -4,6 +4,8 @@ import { formatNameList } from '@/utils/names';
 
 type Message = { title: string; message: string };
 
+const MAX_NAME_LIST_LENGTH = 24;
+
 const SHARE_TITLES_BY_PHASE: Record<TimeoutShareNotice['phase'], string> = {
   sending: 'Sharing your location once…',
   unconfirmed: 'Your location may have been shared once',
@@ -14,10 +16,12 @@ export function formatDistinctNames(names: string[]): string {
   return formatNameList([...new Set(names)]);
 }
 
-/** Returns "Leo is checking that you’re OK", or its plural. */
+/** Returns "Leo is checking that you’re OK". Several long names are replaced by their count. */
 export function formatPromptTitle(requesterNames: string[]): string {
-  const verb = requesterNames.length === 1 ? 'is' : 'are';
-  return `${formatNameList(requesterNames)} ${verb} checking that you’re OK`;
+  const names = formatNameList(requesterNames);
+  if (requesterNames.length === 1) return `${names} is checking that you’re OK`;
+  const subject = names.length > MAX_NAME_LIST_LENGTH ? `${requesterNames.length} people` : names;
+  return `${subject} are checking that you’re OK`;
 }
 
 /** Describes notices of one phase in one banner or notification. */
