@@ -2,7 +2,6 @@ package sos
 
 import (
 	"context"
-	"runtime"
 	"slices"
 	"sync"
 	"time"
@@ -80,8 +79,6 @@ func (b *batcher[Request, Result]) flushPending() {
 
 // takeBatch returns the oldest pending batch, or nil if the calling goroutine must exit.
 func (b *batcher[Request, Result]) takeBatch() *batch[Request, Result] {
-	// Under load, yielding lets requests that are ready to run join this batch. Idle, it returns at once.
-	runtime.Gosched()
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	if len(b.pending) == 0 {
