@@ -36,11 +36,13 @@ function getLabelColors({ isSos, isSelected }: PinProps) {
 }
 
 function RingedAvatar({ pin, size }: { pin: PinProps; size: number }) {
+  // Separates a coloured ring from an avatar of a similar colour.
+  const gap = pin.isSos || pin.isSelected ? 2 : 0;
   return (
     <View className={`rounded-full p-[3px] ${getRingClassName(pin)}`} style={MARKER_SHADOW}>
-      <View className="rounded-full bg-white">
+      <View className="rounded-full bg-white" style={{ padding: gap }}>
         <View style={{ opacity: pin.opacity }}>
-          <Avatar person={pin.person} size={size} />
+          <Avatar person={pin.person} size={size - 2 * gap} />
         </View>
       </View>
     </View>

@@ -7,10 +7,10 @@ import type { Phone } from '@/test/e2e/support/phone';
 
 const NAMES = ['You', 'Leo', 'Priya', 'Sam'];
 
-/** Each key press zooms by one level. */
-async function zoomMap({ page }: Phone, key: '=' | '-', levelCount: number) {
+/** Each key press zooms out by one level. */
+async function zoomOut({ page }: Phone, levelCount: number) {
   for (let level = 0; level < levelCount; level++) {
-    await page.locator('canvas:visible').press(key);
+    await page.locator('canvas:visible').press('-');
     await page.locator('[data-map-state="idle"]:visible').waitFor();
   }
 }
@@ -30,9 +30,12 @@ test('four flatmates at one position, one in an SOS, can each be tapped at every
   await phone.page.getByRole('button', { name: 'Go to group' }).click();
   await expectEveryPinTappable(phone);
 
-  await zoomMap(phone, '-', 3);
+  await zoomOut(phone, 3);
   await expectEveryPinTappable(phone);
-  await zoomMap(phone, '-', 9);
+  await zoomOut(phone, 9);
+  await expect(
+    phone.page.getByText('Natural Earth · GeoNames').filter({ visible: true }),
+  ).toBeVisible();
   await expectEveryPinTappable(phone);
 
   for (const name of NAMES) {

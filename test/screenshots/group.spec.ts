@@ -41,6 +41,14 @@ test('group', async ({ openPhone }) => {
   await checkInFromSheet(phone, 'With location');
   await phone.page.getByText('Waiting for a connection', { exact: true }).waitFor();
   await captureScreen(phone, 'group-offline');
+
+  await phone.setState({ isOffline: false });
+  const sheetHandle = phone.page.getByRole('button', { name: 'Expand or shrink the member list' });
+  await sheetHandle.hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(195, 700, { steps: 10 });
+  await phone.page.mouse.up();
+  await captureScreen(phone, 'group-collapsed-list');
 });
 
 test('group menu and settings', async ({ openPhone }) => {
