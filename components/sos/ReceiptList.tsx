@@ -87,7 +87,7 @@ export function ReceiptList({ alert, headerAction, footer }: ReceiptListProps) {
       className="grow-0"
       contentContainerClassName="px-gutter"
       ListHeaderComponent={
-        <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text role="heading" aria-level={2} variant="cardTitle">
             {title}
           </Text>

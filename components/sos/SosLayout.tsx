@@ -61,7 +61,7 @@ export function SosLayout({ isEnded, headline, banners, map, children, actions }
           <IsOnRedContext value={!isEnded}>{banners}</IsOnRedContext>
         </ScrollView>
       </View>
-      <View className="-my-6 min-h-[28%] flex-1">{map}</View>
+      <View className="-my-6 min-h-[31%] flex-1">{map}</View>
       <View
         className="max-h-[54%] shrink rounded-t-sheet bg-surface pt-4"
         style={{ paddingBottom: bottomInset }}

@@ -26,6 +26,7 @@ function ActiveSos({ sosId }: { sosId: string }) {
   const { callEmergencyServices } = useEmergencyCall();
   const isCompact = useIsCompact();
   const [isCancelOpen, setIsCancelOpen] = useState(false);
+  const alertAgainButton = !isSending && <AlertAgainButton />;
 
   return (
     <>
@@ -59,8 +60,15 @@ function ActiveSos({ sosId }: { sosId: string }) {
       >
         <ReceiptList
           alert={alert}
-          headerAction={!isSending && <AlertAgainButton />}
-          footer={isCompact && <EmergencyNote />}
+          headerAction={!isCompact && alertAgainButton}
+          footer={
+            isCompact && (
+              <View className="items-center gap-2">
+                {alertAgainButton}
+                <EmergencyNote />
+              </View>
+            )
+          }
         />
       </SosLayout>
       <CancelSosSheet isOpen={isCancelOpen} onClose={() => setIsCancelOpen(false)} />
