@@ -20,8 +20,15 @@ import { useMemberEntries } from './useMemberEntries';
 
 /** A tap does what a drag does, for people who cannot drag. */
 function ToggleHandle() {
-  const { animatedIndex, snapToIndex } = useBottomSheet();
+  const { animatedIndex, animatedPosition, snapToIndex } = useBottomSheet();
+  const pressStartYRef = useRef<number | null>(null);
+
   function toggleExpansion() {
+    // The handle moves with the pointer, so a drag can also end as a press on it.
+    const wasDragged =
+      (pressStartYRef.current ?? animatedPosition.get()) !== animatedPosition.get();
+    pressStartYRef.current = null;
+    if (wasDragged) return;
     const isExpanded = animatedIndex.get() > SNAP_INDEXES.resting + 0.5;
     snapToIndex(isExpanded ? SNAP_INDEXES.resting : SNAP_INDEXES.expanded);
   }
@@ -30,6 +37,9 @@ function ToggleHandle() {
       role="button"
       aria-label="Expand or shrink the member list"
       hitSlop={10}
+      onPressIn={() => {
+        pressStartYRef.current = animatedPosition.get();
+      }}
       onPress={toggleExpansion}
     >
       <SheetHandle />

@@ -36,9 +36,9 @@ export function getMemberSheetLayout({
   fontScale,
   windowWidth,
 }: LayoutInput): MemberSheetLayout {
-  const rowHeight =
-    MEMBER_ROW_HEIGHT * fontScale * (windowWidth < NARROW_WINDOW_WIDTH ? NARROW_ROW_SCALE : 1);
-  const collapsedHeight = HANDLE_HEIGHT + MEMBER_ROW_HEIGHT;
+  const widthScale = windowWidth < NARROW_WINDOW_WIDTH ? NARROW_ROW_SCALE : 1;
+  const rowHeight = MEMBER_ROW_HEIGHT * widthScale * fontScale;
+  const collapsedHeight = HANDLE_HEIGHT + Math.round(MEMBER_ROW_HEIGHT * widthScale);
   const contentHeight =
     HANDLE_HEIGHT + Math.max(MIN_ROW_COUNT, memberCount) * rowHeight + RESTING_SLACK;
   // The library needs strictly ascending snap points.

@@ -5,7 +5,7 @@ import { PLACES } from '@/dev/demo/places';
 import { checkIn, createAccount, createGroup } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { createFlatmates, startSosAt } from '@/test/e2e/support/flatmates';
-import { checkInFromSheet, getPin, openGroup } from '@/test/e2e/support/groupScreen';
+import { checkInFromSheet, getMemberRow, getPin, openGroup } from '@/test/e2e/support/groupScreen';
 
 import { captureScreen } from './captureScreen';
 
@@ -41,14 +41,22 @@ test('group', async ({ openPhone }) => {
   await checkInFromSheet(phone, 'With location');
   await phone.page.getByText('Waiting for a connection', { exact: true }).waitFor();
   await captureScreen(phone, 'group-offline');
+});
 
-  await phone.setState({ isOffline: false });
+test('group with its list dragged down', async ({ openPhone }) => {
+  const phone = await openPhone(await createLivedInFlat());
+  await openGroup(phone, 'Flat 4');
+  await getPin(phone, 'Leo').waitFor();
   const sheetHandle = phone.page.getByRole('button', { name: 'Expand or shrink the member list' });
   await sheetHandle.hover();
   await phone.page.mouse.down();
   await phone.page.mouse.move(195, 700, { steps: 10 });
   await phone.page.mouse.up();
+  await expect(getMemberRow(phone, 'You')).not.toBeInViewport();
   await captureScreen(phone, 'group-collapsed-list');
+
+  await sheetHandle.click();
+  await expect(getMemberRow(phone, 'You')).toBeInViewport();
 });
 
 test('group menu and settings', async ({ openPhone }) => {
