@@ -10,6 +10,7 @@ import { convertToMs, formatCountdown, MINUTE_MS, SECOND_MS } from '@/utils/time
 const MAX_RING_SIZE = 216;
 /** The height of everything else on the prompt, with the system bars. */
 const OTHER_CONTENT_HEIGHT = 590;
+const EXTRA_REQUESTER_HEIGHT = 70;
 const MIN_RING_SIZE = 176;
 const RING_FONT_SCALE_LIMIT = 1.2;
 
@@ -20,11 +21,14 @@ export function useCheckCountdown({ createdAt, expiresAt }: LocationCheck) {
   return { remainingMs, label: formatCountdown(remainingMs), fraction: remainingMs / windowMs };
 }
 
-type CheckCountdownProps = { check: LocationCheck; isCompact: boolean };
+type CheckCountdownProps = { check: LocationCheck; requesterCount: number };
 
-export function CheckCountdown({ check, isCompact }: CheckCountdownProps) {
+/** The ring shrinks, down to one row, so that the timeout's consequence stays in view. */
+export function CheckCountdown({ check, requesterCount }: CheckCountdownProps) {
   const { remainingMs, label, fraction } = useCheckCountdown(check);
-  const freeHeight = useWindowDimensions().height - OTHER_CONTENT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const freeHeight =
+    height / fontScale - OTHER_CONTENT_HEIGHT - (requesterCount - 1) * EXTRA_REQUESTER_HEIGHT;
   const ringSize = Math.min(MAX_RING_SIZE, freeHeight);
   useAnnouncement(remainingMs <= MINUTE_MS ? 'Less than a minute left to answer' : null);
   const timerProps = {
@@ -33,7 +37,7 @@ export function CheckCountdown({ check, isCompact }: CheckCountdownProps) {
     'aria-label': `${label} left to answer`,
   } as const;
 
-  if (isCompact || ringSize < MIN_RING_SIZE) {
+  if (ringSize < MIN_RING_SIZE) {
     return (
       <View {...timerProps} className="flex-row flex-wrap items-center justify-center gap-x-3">
         <ProgressRing progress={fraction} size={36} strokeWidth={6} color="pending" />

@@ -6,17 +6,18 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { CheckParties } from '@/hooks/useCheckParties';
-
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 const MAX_AVATAR_COUNT = 3;
+/** A longer title would take a third line. */
+const LARGE_TITLE_MAX_LENGTH = 35;
 
 type CheckHeaderProps = { title: string; parties: CheckParties[] };
 
 /** The top of the prompt and of the missed-check screen: every requester and group, and SOS. */
 export function CheckHeader({ title, parties }: CheckHeaderProps) {
   useAnnouncement(title);
-  const isCompact = useIsCompactLayout(parties);
+  const isCompact = useIsCompact() || title.length > LARGE_TITLE_MAX_LENGTH;
   const requesters = [
     ...new Map(parties.map(({ requester }) => [requester.userId, requester])).values(),
   ];

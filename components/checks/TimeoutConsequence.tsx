@@ -40,7 +40,8 @@ export function TimeoutConsequence({ parties }: { parties: CheckParties[] }) {
   const sharedGroups = new Set(
     parties.filter((_, index) => !blockers[index]).map(({ group }) => group),
   );
-  const groupNames = [...sharedGroups].map(({ name }) => name);
+  // A no-break space keeps a name such as "Flat 4" on one line.
+  const groupNames = [...sharedGroups].map(({ name }) => name.replace(/ (?=\S{1,2}$)/, '\u00A0'));
   const willShare = groupNames.length > 0;
 
   function getDetail(): string | null {

@@ -5,7 +5,6 @@ import { AnswerButtons } from '@/components/checks/AnswerButtons';
 import { CheckCountdown } from '@/components/checks/CheckCountdown';
 import { CheckHeader } from '@/components/checks/CheckHeader';
 import { TimeoutConsequence } from '@/components/checks/TimeoutConsequence';
-import { useIsCompactLayout } from '@/components/checks/useIsCompactLayout';
 import { Screen } from '@/components/ui/Screen';
 import { useCheckParties } from '@/hooks/useCheckParties';
 import { useServices } from '@/hooks/useServices';
@@ -17,7 +16,6 @@ export function LocationCheckPromptScreen() {
   const { checks } = useServices();
   const openChecks = useChecksStore((state) => state.openChecks);
   const parties = useCheckParties(openChecks);
-  const isCompact = useIsCompactLayout(parties);
 
   useFocusEffect(
     useCallback(() => {
@@ -32,7 +30,7 @@ export function LocationCheckPromptScreen() {
   return (
     <Screen variant="bare" footer={<AnswerButtons checks={openChecks} />}>
       <CheckHeader title={formatPromptTitle(requesterNames)} parties={parties} />
-      <CheckCountdown check={parties[0].check} isCompact={isCompact} />
+      <CheckCountdown check={parties[0].check} requesterCount={parties.length} />
       <TimeoutConsequence parties={parties} />
     </Screen>
   );
