@@ -11,6 +11,13 @@ export const SERVER_TIME_HEADER = 'porchlight-server-time';
 
 export type ApiClient = Client;
 
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** On the phone's clock. */
+    startedAtMs?: number;
+  }
+}
+
 type ApiClientOptions = {
   apiUrl: string;
   /** Replaces the transport of axios. */
@@ -45,7 +52,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const { status, data, config } = response;
     const serverTimeMs = Number(response.headers[SERVER_TIME_HEADER]);
     if (!serverTimeMs) throw createRetryableError(`HTTP ${status} has no ${SERVER_TIME_HEADER}`);
-    options.onServerTime(serverTimeMs);
+    // A response that waited while the OS had the app suspended holds an old time.
+    const durationMs = Date.now() - (config.startedAtMs ?? 0);
+    if (durationMs <= REQUEST_TIMEOUT_MS) options.onServerTime(serverTimeMs);
 
     const token = config.headers.Authorization?.toString().replace('Bearer ', '');
     const hasSessionEnded = token !== undefined && !options.isCurrentToken(token);
@@ -69,6 +78,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     throw new ApiError(status >= 500 ? 'retryable' : 'refused', data);
   }
 
+  client.instance.interceptors.request.use((config) => ({ ...config, startedAtMs: Date.now() }));
   client.instance.interceptors.response.use(validateResponse, (error: unknown) => {
     throw isAxiosError(error) ? createRetryableError(error.message) : error;
   });

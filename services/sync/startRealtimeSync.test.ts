@@ -2,7 +2,7 @@ import { getServerNowMs, useConnectionStore } from '@/store/connectionStore';
 import { findGroup, useGroupsStore } from '@/store/groupsStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { buildConfig, buildGroup, buildUser, GROUP_ID } from '@/test/builders';
-import { buildFailure, createHeldResponse } from '@/test/fakeHttpServer';
+import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
 import { advanceTime, settle, startApp, type TestApp } from '@/test/startApp';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
@@ -168,4 +168,17 @@ test('a launch for a background task opens the socket only once the app is on sc
   await app.setOnScreen(true);
 
   expect(app.socket.getToken()).toBe('token-1');
+});
+
+test('a response that waited while the app was suspended does not set the clock', async () => {
+  const heldResponse = createHeldResponse();
+  app.server.respondOnce('GET /me', heldResponse.responder);
+  await app.emitEvent('account', {});
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  // The response carries the server time of an hour ago.
+  app.server.clockOffsetMs = -HOUR_MS;
+
+  await settle(() => heldResponse.release(buildSuccess(buildUser())));
+
+  expect(getServerNowMs()).toBe(Date.now());
 });
