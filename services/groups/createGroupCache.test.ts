@@ -198,6 +198,35 @@ test('cached groups are restored in order of joining', async () => {
   expect(useGroupsStore.getState().groups.map(({ id }) => id)).toEqual(['z', 'a']);
 });
 
+describe('in 100 groups of 200 members', () => {
+  const ANDROID_STORAGE_BYTES = 6 * 1024 * 1024;
+
+  beforeEach(async () => {
+    const members = Array.from({ length: 200 }, (_, index) =>
+      buildMember({ userId: `user-${index}`, lastLocation: buildLastLocation() }),
+    );
+    const largeGroups = Array.from({ length: 100 }, (_, index) =>
+      buildGroup({ id: `group-${index}`, members }),
+    );
+    app.server.data.groups = [...largeGroups, buildGroup()];
+    await settle(app.services.groups.refresh);
+  });
+
+  test('the cache leaves three quarters of Android’s storage to an offline SOS', () => {
+    const storedByteCount = Buffer.byteLength(app.adapters.storage.dumpContents());
+
+    expect(storedByteCount).toBeLessThan(ANDROID_STORAGE_BYTES / 4);
+  });
+
+  test('a small group is still there on a cold start with no network', async () => {
+    await app.setOnline(false);
+
+    await app.restart();
+
+    expect(findGroup(GROUP_ID)).toBeDefined();
+  });
+});
+
 test('a first load that fails is not shown as an empty list', async () => {
   await settle(() => app.services.session.signOut());
   app.server.respond('GET /groups', 'networkError');

@@ -4,6 +4,7 @@ import type { Group } from '@/api/generated';
 import type { Storage } from '@/services/storage/createStorage';
 import { getUserId } from '@/store/sessionStore';
 import { runDetached } from '@/utils/errors';
+import { findMember } from '@/utils/members';
 import { convertToMs } from '@/utils/time';
 
 import { groupSchema } from './groupSchema';
@@ -11,11 +12,32 @@ import { groupSchema } from './groupSchema';
 const GROUP_FORMAT = { key: 'groups', version: 1, schema: groupSchema };
 const UPDATED_AT_FORMAT = { key: 'groupsUpdatedAtMs', version: 1, schema: z.number() };
 
-function getOwnJoinTimeMs(group: Group): number {
-  return convertToMs(group.members.find(({ userId }) => userId === getUserId())?.joinedAt ?? 0);
+/**
+ * A member, check or nudge takes about 500 bytes, so the cache stays near 1 MB. Android gives
+ * AsyncStorage 6 MB in all, and an offline SOS needs the rest.
+ */
+const MAX_STORED_RECORD_COUNT = 2_000;
+
+function countRecords({ members, locationChecks, nudges }: Group): number {
+  return members.length + locationChecks.length + nudges.length;
 }
 
-/** Keeps the cached groups on disk, one key each. */
+/** Returns the groups that fit in MAX_STORED_RECORD_COUNT, taking the smallest first. */
+function selectStoredGroups(groups: Group[]): Group[] {
+  let recordCount = 0;
+  return [...groups]
+    .sort((first, second) => countRecords(first) - countRecords(second))
+    .filter((group) => {
+      recordCount += countRecords(group);
+      return recordCount <= MAX_STORED_RECORD_COUNT;
+    });
+}
+
+function getOwnJoinTimeMs(group: Group): number {
+  return convertToMs(findMember(group, getUserId())?.joinedAt ?? 0);
+}
+
+/** Keeps the cached groups on disk, one key each. A group that does not fit is in memory only. */
 export function createGroupStorage(storage: Storage) {
   const storedGroups = storage.defineCollection(GROUP_FORMAT);
   const storedUpdatedAt = storage.defineValue(UPDATED_AT_FORMAT);
@@ -37,7 +59,9 @@ export function createGroupStorage(storage: Storage) {
       return { groups, updatedAtMs: await storedUpdatedAt.read() };
     },
 
-    writeChanges(previousGroups: Group[], groups: Group[]) {
+    writeChanges(previousCache: Group[], nextCache: Group[]) {
+      const previousGroups = selectStoredGroups(previousCache);
+      const groups = selectStoredGroups(nextCache);
       const removedIds = previousGroups
         .map(({ id }) => id)
         .filter((id) => !groups.some((group) => group.id === id));

@@ -112,5 +112,3 @@ export function createGroupsService({ adapters, client, groupCache, lifecycle }:
     },
   };
 }
-
-export type GroupsService = ReturnType<typeof createGroupsService>;
