@@ -9,6 +9,10 @@ function refreshIfWatched(feed: PagedFeed) {
   if (feed.isWatched()) void feed.refresh();
 }
 
+function refreshNewestIfWatched(feed: PagedFeed) {
+  if (feed.isWatched()) void feed.refreshNewest();
+}
+
 /** Both feeds are held in memory only, and follow events while they are on screen. */
 export function createActivityService({ client, events, lifecycle }: ServiceContext) {
   const everything = createPagedFeed(useActivityFeedStore, async (cursor) => {
@@ -22,13 +26,16 @@ export function createActivityService({ client, events, lifecycle }: ServiceCont
   const feeds = [everything, myLocation];
 
   for (const name of ['checkin', 'locationCheck', 'nudge', 'account'] as const) {
-    events.on(name, () => refreshIfWatched(everything));
+    events.on(name, () => refreshNewestIfWatched(everything));
   }
   for (const name of ['sos:start', 'sos:cancel'] as const) {
     events.on(name, () => feeds.forEach(refreshIfWatched));
   }
-  events.on('checkin', ({ userId }) => userId === getUserId() && refreshIfWatched(myLocation));
-  events.on('sos:receipt', () => refreshIfWatched(myLocation));
+  events.on(
+    'checkin',
+    ({ userId }) => userId === getUserId() && refreshNewestIfWatched(myLocation),
+  );
+  events.on('sos:receipt', () => refreshNewestIfWatched(myLocation));
   // The entries of a member who left must not reappear when the tab is next opened.
   events.on('group', () => {
     for (const feed of feeds) {

@@ -7,29 +7,45 @@ import { logError } from '@/utils/errors';
 type Page<Item> = Pick<Feed<Item>, 'items' | 'nextCursor'>;
 
 /** Fills `store` from a cursor-paged route. No method rejects: a failure is shown in the store. */
-export function createPagedFeed<Item>(
+export function createPagedFeed<Item extends { id: string }>(
   store: StoreApi<Feed<Item>>,
   loadPage: (cursor?: string) => Promise<Page<Item>>,
 ) {
   const mutex = new Mutex();
-  let waitingRefresh: Promise<void> | null = null;
-  let pageCount = 1;
+  let waitingReload: Promise<void> | null = null;
+  let isFullReloadDue = false;
   let watcherCount = 0;
 
-  /** Reloads every loaded page, since older entries change or disappear too. */
-  async function reloadPages() {
-    waitingRefresh = null;
-    if (store.getState().loadStatus === 'failed' && store.getState().items.length === 0) {
-      store.setState({ loadStatus: 'loading' });
+  /** Loads pages until they hold as many items as the store does. */
+  async function loadAllPages(firstPage: Page<Item>): Promise<Page<Item>> {
+    let { items, nextCursor } = firstPage;
+    while (nextCursor && items.length < store.getState().items.length) {
+      const page = await loadPage(nextCursor);
+      items = [...items, ...page.items];
+      nextCursor = page.nextCursor;
     }
+    return { items, nextCursor };
+  }
+
+  /** Returns `firstPage` followed by the older items of the store, or null if they do not overlap. */
+  function joinWithOlderItems(firstPage: Page<Item>): Page<Item> | null {
+    const { items, nextCursor } = store.getState();
+    const overlapIndex = items.findIndex(({ id }) => id === firstPage.items.at(-1)?.id);
+    if (overlapIndex === -1 || firstPage.nextCursor === null) return null;
+    return { items: [...firstPage.items, ...items.slice(overlapIndex + 1)], nextCursor };
+  }
+
+  async function reloadPages() {
+    const hasFailed = store.getState().loadStatus === 'failed';
+    const isFullReload = isFullReloadDue || hasFailed;
+    waitingReload = null;
+    isFullReloadDue = false;
+    if (hasFailed && store.getState().items.length === 0) store.setState({ loadStatus: 'loading' });
     try {
-      let { items, nextCursor } = await loadPage();
-      for (let pageIndex = 1; pageIndex < pageCount && nextCursor; pageIndex += 1) {
-        const page = await loadPage(nextCursor);
-        items = [...items, ...page.items];
-        nextCursor = page.nextCursor;
-      }
-      store.setState({ items, nextCursor, loadStatus: 'loaded', nextPageStatus: 'idle' });
+      const firstPage = await loadPage();
+      const joinedPages = isFullReload ? null : joinWithOlderItems(firstPage);
+      const pages = joinedPages ?? (await loadAllPages(firstPage));
+      store.setState({ ...pages, loadStatus: 'loaded', nextPageStatus: 'idle' });
     } catch (error) {
       logError('Loading the activity', error);
       store.setState({ loadStatus: 'failed' });
@@ -41,7 +57,6 @@ export function createPagedFeed<Item>(
     if (!nextCursor) return store.setState({ nextPageStatus: 'idle' });
     try {
       const page = await loadPage(nextCursor);
-      pageCount += 1;
       store.setState(({ items }) => ({
         ...page,
         items: [...items, ...page.items],
@@ -53,13 +68,20 @@ export function createPagedFeed<Item>(
     }
   }
 
-  /** A burst of calls causes at most one more reload. */
+  /** Reloads the first page. A burst of calls causes at most one more reload. */
+  function refreshNewest(): Promise<void> {
+    return (waitingReload ??= mutex.runExclusive(reloadPages));
+  }
+
+  /** Reloads every loaded page, for when older entries may have changed or disappeared. */
   function refresh(): Promise<void> {
-    return (waitingRefresh ??= mutex.runExclusive(reloadPages));
+    isFullReloadDue = true;
+    return refreshNewest();
   }
 
   return {
     refresh,
+    refreshNewest,
     isWatched: () => watcherCount > 0,
 
     /** Refreshes now, and marks the feed as visible until the returned function is called. */
@@ -78,10 +100,7 @@ export function createPagedFeed<Item>(
       await mutex.runExclusive(appendPage);
     },
 
-    clear() {
-      pageCount = 1;
-      store.setState(store.getInitialState());
-    },
+    clear: () => store.setState(store.getInitialState()),
   };
 }
 
