@@ -7,14 +7,14 @@ import { logError } from '@/utils/errors';
 type StoredFormat<Value> = { key: string; version: number; schema: z.ZodType<Value> };
 
 /** Methods reject when storage fails. Data of another version or shape reads as absent. */
-export type StoredValue<Value> = {
+type StoredValue<Value> = {
   read(): Promise<Value | null>;
   write(value: Value): Promise<void>;
   remove(): Promise<void>;
 };
 
 /** Stores each item under a key of its own, so a change rewrites only that item. */
-export type StoredCollection<Value> = {
+type StoredCollection<Value> = {
   readAll(): Promise<Value[]>;
   write(id: string, value: Value): Promise<void>;
   remove(ids: string[]): Promise<void>;
