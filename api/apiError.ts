@@ -6,7 +6,7 @@ import type { ErrorCode, Error as ErrorResponse } from './generated';
  * - `retryable`: a timeout, a network error, a 5xx, or a response from a proxy or captive portal.
  *   The server may have committed the request.
  */
-export type ApiErrorKind = 'refused' | 'unauthorized' | 'retryable';
+type ApiErrorKind = 'refused' | 'unauthorized' | 'retryable';
 
 /** The only error with which a request rejects. */
 export class ApiError extends Error {

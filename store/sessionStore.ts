@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { User } from '@/api/generated';
 
 /** `expired` follows a 401: sign-in is shown, but `user`, the queue and a running SOS are kept. */
-export type SessionStatus = 'restoring' | 'signedOut' | 'expired' | 'signedIn';
+type SessionStatus = 'restoring' | 'signedOut' | 'expired' | 'signedIn';
 
 type SessionState = {
   status: SessionStatus;

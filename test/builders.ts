@@ -32,6 +32,15 @@ export const buildUser = defineBuilder<api.User>(() => ({
   isMainPhone: true,
 }));
 
+/** The session of the phone under test. */
+export const buildSession = defineBuilder<api.Session>(() => ({
+  id: buildUser().sessionId,
+  deviceName: 'Pixel 8',
+  createdAt: buildTime(),
+  lastUsedAt: buildTime(),
+  isMainPhone: true,
+}));
+
 export const buildMember = defineBuilder<api.Member>(() => ({
   ...MAYA,
   joinedAt: buildTime(-7 * DAY_MS),

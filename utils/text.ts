@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-export const DISPLAY_NAME_MAX_LENGTH = 40;
-export const GROUP_NAME_MAX_LENGTH = 50;
-export const PLACE_LABEL_MAX_LENGTH = 40;
+const DISPLAY_NAME_MAX_LENGTH = 40;
+const GROUP_NAME_MAX_LENGTH = 50;
+const PLACE_LABEL_MAX_LENGTH = 40;
 const EMAIL_MAX_LENGTH = 254;
 
 const REMOVED_CHARACTERS = /[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
@@ -13,11 +13,11 @@ const EMAIL_PATTERN = new RegExp(
 );
 
 /** Applies the server's normalization: no control or bidirectional overrides, NFC, trimmed. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text.replace(REMOVED_CHARACTERS, '').normalize('NFC').trim();
 }
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 

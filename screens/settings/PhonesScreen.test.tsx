@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildSosAlert, SAM } from '@/test/builders';
-import { buildSession } from '@/test/buildSession';
+import { buildSession, buildSosAlert, SAM } from '@/test/builders';
 import { buildSuccess } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildSession } from '@/test/buildSession';
-import { buildSosAlert, buildTime, buildUser, SAM } from '@/test/builders';
+import { buildSession, buildSosAlert, buildTime, buildUser, SAM } from '@/test/builders';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { buildSuccess } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';

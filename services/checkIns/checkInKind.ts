@@ -12,6 +12,6 @@ const payloadSchema = capturedTimeSchema.extend({
     .optional(),
 });
 
-export type QueuedCheckIn = z.infer<typeof payloadSchema>;
+type QueuedCheckIn = z.infer<typeof payloadSchema>;
 
 export const CHECK_IN_KIND: QueueKind<QueuedCheckIn> = { type: 'checkIn', payloadSchema };

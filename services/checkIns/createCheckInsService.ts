@@ -13,7 +13,7 @@ import { SECOND_MS } from '@/utils/time';
 import { CHECK_IN_KIND } from './checkInKind';
 import { getFreshFix } from './getFreshFix';
 
-export const BANNER_DURATION_AFTER_DELIVERY_MS = 5 * SECOND_MS;
+const BANNER_DURATION_AFTER_DELIVERY_MS = 5 * SECOND_MS;
 
 export type CheckInInput = {
   groupIds: string[];

@@ -5,8 +5,8 @@ import { isValidFix } from '@/utils/coordinates';
 import { logError, UserFacingError } from '@/utils/errors';
 import { SECOND_MS } from '@/utils/time';
 
-export const FIX_MAX_AGE_MS = 30 * SECOND_MS;
-export const FIX_TIMEOUT_MS = 15 * SECOND_MS;
+const FIX_MAX_AGE_MS = 30 * SECOND_MS;
+const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 const MAX_ATTEMPT_COUNT = 2;
 
 const MESSAGES_BY_REASON = {

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 export type Update<State> = (state: State) => State;
 
-export type SnapshotSync<State> = {
+type SnapshotSync<State> = {
   /** Applies `update` now and again after a refetch in flight, so it must keep the newer record. */
   applyUpdate(update: Update<State>): void;
   /**
