@@ -1,6 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 
 import type { CheckInRequest } from '@/api/generated';
+import { useHoldStore } from '@/components/sos/useSosHold';
 import { ServicesContext } from '@/hooks/useServices';
 import { buildLocationCheck, buildSosAlert, GROUP_ID, MAYA, SAM } from '@/test/builders';
 import {
@@ -10,6 +12,7 @@ import {
   receiveCheck,
   storeCheck,
 } from '@/test/fakeCheckRoutes';
+import { fireHoldStates } from '@/test/fireHoldStates';
 import { pressButton } from '@/test/pressButton';
 import { settle, startApp, type TestApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
@@ -171,4 +174,28 @@ test('keeps a received SOS on top when another notification launched the app', a
   await renderApp(app);
 
   expect(listRouteNames()).toEqual(['Tabs', 'SosAlert']);
+});
+
+describe('during an SOS hold', () => {
+  test('a check opens its prompt only once the hold has ended', async () => {
+    const app = await startApp();
+    await renderApp(app);
+    await fireHoldStates(State.BEGAN);
+    await receiveCheck(app);
+    expect(listRouteNames()).toEqual(['Tabs']);
+
+    await settle(() => useHoldStore.setState({ hold: null }));
+
+    expect(listRouteNames()).toEqual(['Tabs', 'LocationCheckPrompt']);
+  });
+
+  test('the end of a check does not remove the prompt’s SOS button', async () => {
+    const { app, check } = await startWithPrompt();
+    await fireHoldStates(State.BEGAN);
+
+    await publishCheck(app, { ...check, state: 'cancelled' });
+
+    expect(listRouteNames()).toEqual(['Tabs', 'LocationCheckPrompt']);
+    expect(useHoldStore.getState().hold).not.toBeNull();
+  });
 });

@@ -1,12 +1,13 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { useHoldStore } from '@/components/sos/useSosHold';
 import { useChecksStore } from '@/store/checksStore';
 
 import { navigationRef } from './navigationRef';
+import { isSosRoute } from './urgentRoutes';
 
 const CHECK_ROUTE_NAMES = ['LocationCheckPrompt', 'MissedCheck'];
-export const SOS_ROUTE_NAMES = ['ActiveSos', 'SosAlert'];
 
 function getDueScreen() {
   const { openChecks, missedChecks } = useChecksStore.getState();
@@ -26,7 +27,9 @@ export function useCheckNavigation(): void {
 
     function showDueScreen() {
       const currentName = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name;
-      if (!currentName || SOS_ROUTE_NAMES.includes(currentName)) return;
+      if (!currentName || isSosRoute(currentName)) return;
+      // A change of screen would cancel the touch of an SOS hold in progress.
+      if (useHoldStore.getState().hold) return;
 
       const due = getDueScreen();
       const dueKeys = due?.checks.map(({ id }) => `${due.routeName}/${id}`) ?? [];
@@ -45,6 +48,7 @@ export function useCheckNavigation(): void {
     const unsubscribers = [
       navigationRef.addListener('state', showDueScreen),
       useChecksStore.subscribe(showDueScreen),
+      useHoldStore.subscribe(showDueScreen),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, []);

@@ -8,9 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { usePushStore } from '@/store/pushStore';
 
 import { navigationRef } from './navigationRef';
-import { SOS_ROUTE_NAMES } from './useCheckNavigation';
-
-const URGENT_ROUTE_NAMES = [...SOS_ROUTE_NAMES, 'LocationCheckPrompt'];
+import { isUrgentRoute } from './urgentRoutes';
 
 /** Opens the screen of each tapped notification, including the tap that launched the app. */
 export function useNotificationTaps(): void {
@@ -25,7 +23,7 @@ export function useNotificationTaps(): void {
         const route = navigationRef.getCurrentRoute();
         if (!destination || !route) return;
         // An SOS or a prompt that opened by itself since the tap, as at a cold start, stays on top.
-        const isSuperseded = route.key !== routeKeyAtTap && URGENT_ROUTE_NAMES.includes(route.name);
+        const isSuperseded = route.key !== routeKeyAtTap && isUrgentRoute(route.name);
         if (isSuperseded && destination.name !== 'SosAlert') return;
         navigationRef.dispatch(CommonActions.navigate(destination.name, destination.params));
       } catch (error) {

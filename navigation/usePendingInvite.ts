@@ -1,14 +1,8 @@
 import { useEffect } from 'react';
-import type { RootStackParamList } from '@/constants/routes';
 import { useServices } from '@/hooks/useServices';
 import { useSessionStore } from '@/store/sessionStore';
 import { navigationRef } from './navigationRef';
-
-const URGENT_ROUTE_NAMES: readonly string[] = [
-  'ActiveSos',
-  'SosAlert',
-  'LocationCheckPrompt',
-] satisfies (keyof RootStackParamList)[];
+import { isUrgentRoute } from './urgentRoutes';
 
 /** Opens Join with the code of an invite link, once no urgent screen would be covered by it. */
 export function usePendingInvite(): void {
@@ -19,7 +13,7 @@ export function usePendingInvite(): void {
     if (inviteCode === null) return;
     const params = { inviteCode };
     function openUnlessUrgent() {
-      if (URGENT_ROUTE_NAMES.includes(navigationRef.getCurrentRoute()?.name ?? '')) return;
+      if (isUrgentRoute(navigationRef.getCurrentRoute()?.name)) return;
       unsubscribe();
       session.clearPendingInvite();
       navigationRef.navigate('JoinGroup', params);

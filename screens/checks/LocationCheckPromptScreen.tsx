@@ -5,6 +5,7 @@ import { AnswerButtons } from '@/components/checks/AnswerButtons';
 import { CheckCountdown } from '@/components/checks/CheckCountdown';
 import { CheckHeader } from '@/components/checks/CheckHeader';
 import { TimeoutConsequence } from '@/components/checks/TimeoutConsequence';
+import { useValueFrozenDuringHold } from '@/components/sos/useValueFrozenDuringHold';
 import { Screen } from '@/components/ui/Screen';
 import { useCheckParties } from '@/hooks/useCheckParties';
 import { useServices } from '@/hooks/useServices';
@@ -14,7 +15,7 @@ import { useChecksStore } from '@/store/checksStore';
 /** `useCheckNavigation` opens this screen, and closes it once no check is open. */
 export function LocationCheckPromptScreen() {
   const { checks } = useServices();
-  const openChecks = useChecksStore((state) => state.openChecks);
+  const openChecks = useValueFrozenDuringHold(useChecksStore((state) => state.openChecks));
   const parties = useCheckParties(openChecks);
 
   useFocusEffect(

@@ -1,6 +1,7 @@
 import type { LocationCheck } from '@/api/generated';
 import { AnswerButtons } from '@/components/checks/AnswerButtons';
 import { CheckHeader } from '@/components/checks/CheckHeader';
+import { useValueFrozenDuringHold } from '@/components/sos/useValueFrozenDuringHold';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,7 +31,7 @@ function describeShare(
 export function MissedCheckScreen() {
   const { checks } = useServices();
   const nowMs = useServerNow();
-  const missedChecks = useChecksStore((state) => state.missedChecks);
+  const missedChecks = useValueFrozenDuringHold(useChecksStore((state) => state.missedChecks));
   const shareNotices = useChecksStore((state) => state.shareNotices);
   const parties = useCheckParties(missedChecks);
 
