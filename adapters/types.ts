@@ -103,6 +103,8 @@ export type ShareAdapter = {
     content: string;
     encoding: 'utf8' | 'base64';
   }): Promise<void>;
+  /** Deletes the copies that `shareFile` left on the phone. */
+  removeSharedFiles(): Promise<void>;
   copyText(text: string): Promise<void>;
 };
 

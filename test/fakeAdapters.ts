@@ -195,6 +195,7 @@ export function createFakeAdapters() {
     share: {
       shareText: createAsyncMock<string>(),
       shareFile: createAsyncMock<unknown>(),
+      removeSharedFiles: createAsyncMock(),
       copyText: createAsyncMock<string>(),
     },
     storage: createFakeStorage(),

@@ -65,6 +65,8 @@ export function createBrowserAdapters(): Adapters {
         Object.assign(document.createElement('a'), { href, download: name }).click();
         recordHandoff('file', name);
       },
+      // A download belongs to the browser, and the app keeps no copy.
+      removeSharedFiles: async () => {},
       async copyText(text) {
         recordHandoff('clipboard', text);
         await navigator.clipboard.writeText(text);

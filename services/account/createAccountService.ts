@@ -39,6 +39,8 @@ export function createAccountService(
     await refreshPhones();
   });
   lifecycle.on('signOut', () => usePhonesStore.setState(usePhonesStore.getInitialState()));
+  // An export holds every stored location of the account.
+  lifecycle.on('signOut', () => adapters.share.removeSharedFiles());
 
   return {
     refreshPhones,

@@ -31,6 +31,8 @@ const SESSION_FORMAT = {
     isExpired: z.boolean(),
     hasCompletedOnboarding: z.boolean(),
     tokenIssuedAtMs: z.number(),
+    /** A sign-out or an account deletion was sent, and its result is unknown. */
+    isRemovalRequested: z.boolean().optional(),
   }),
 };
 
@@ -140,6 +142,7 @@ export function createSessionManager({
     saveToken,
     updateRecord,
     isCurrentToken: (token: string) => sessionTokens.has(token),
+    isRemovalRequested: () => record?.isRemovalRequested === true,
     getTokenAgeMs: () => Math.abs(Date.now() - (record?.tokenIssuedAtMs ?? 0)),
 
     /** Rejects if the session record is unreadable, and then deletes nothing. */

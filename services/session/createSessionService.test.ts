@@ -33,13 +33,6 @@ function signInAsOtherUser(app: TestApp) {
   return app.signIn();
 }
 
-function expectNoAccountData({ adapters }: TestApp) {
-  expect(getSession()).toMatchObject({ status: 'signedOut', user: null, token: null });
-  expect(useGroupsStore.getState().groups).toEqual([]);
-  expect([...adapters.storage.items.keys()]).toEqual(['device/clock']);
-  expect(adapters.secureStorage.items.size).toBe(0);
-}
-
 describe('sign-in', () => {
   test('sends a pasted address and code in their clean form', async () => {
     const app = await startSosApp({ isSignedIn: false });
@@ -282,62 +275,6 @@ describe('another account’s sign-in', () => {
 
     expect(getSession().status).toBe('signedIn');
   });
-});
-
-describe.each([
-  ['signOut', 'POST /auth/sign-out'],
-  ['deleteAccount', 'DELETE /me'],
-] as const)('%s', (method, route) => {
-  test('removes the account from the stores and both storages', async () => {
-    const app = await startSosApp();
-    app.server.respond(route, buildSuccess());
-    await checkIn(app);
-
-    await settle(() => app.services.session[method]());
-
-    expectNoAccountData(app);
-  });
-
-  test('completes when the revocation reaches the socket before the response', async () => {
-    const app = await startSosApp();
-    const heldResponse = createHeldResponse();
-    app.server.respond(route, heldResponse.responder);
-    app.server.respond('GET /groups', buildFailure(401, 'unauthorized'));
-    const completion = app.services.session[method]();
-    await settle();
-    await settle(app.socket.revoke);
-
-    heldResponse.release(buildSuccess());
-    await settle(() => completion);
-
-    expectNoAccountData(app);
-  });
-
-  test('fails without a network and changes nothing', async () => {
-    const app = await startSosApp();
-    await app.setOnline(false);
-
-    await expect(app.services.session[method]()).rejects.toMatchObject({ kind: 'retryable' });
-
-    expect(getSession().status).toBe('signedIn');
-  });
-
-  test('is refused during an unsent SOS', async () => {
-    const app = await startSosApp();
-    await app.setOnline(false);
-    await app.holdSos();
-
-    await expect(app.services.session[method]()).rejects.toThrow('SOS is active');
-  });
-});
-
-test('signOut succeeds if the session is already revoked', async () => {
-  const app = await startSosApp();
-  app.server.respond('POST /auth/sign-out', buildFailure(401, 'unauthorized'));
-
-  await settle(() => app.services.session.signOut());
-
-  expectNoAccountData(app);
 });
 
 describe('an invite link', () => {

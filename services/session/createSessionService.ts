@@ -1,8 +1,7 @@
-import { ApiError } from '@/api/apiError';
 import * as api from '@/api/generated';
 import type { User } from '@/api/generated';
 import type { ServiceContext } from '@/services/serviceContext';
-import { assertNoActiveSos, isPinProtectedSosRunning } from '@/services/sos/sosGuard';
+import { isPinProtectedSosRunning } from '@/services/sos/sosGuard';
 import { createSnapshotSync } from '@/services/sync/createSnapshotSync';
 import { getUserId, useSessionStore } from '@/store/sessionStore';
 import { verificationCodeSchema } from '@/utils/codes';
@@ -10,6 +9,7 @@ import { UserFacingError } from '@/utils/errors';
 import { displayNameSchema, emailSchema } from '@/utils/text';
 import { DAY_MS } from '@/utils/time';
 
+import { createAccountRemoval } from './createAccountRemoval';
 import { createPendingInvite } from './createPendingInvite';
 import type { SessionManager } from './createSessionManager';
 
@@ -27,7 +27,7 @@ function parseSignInEmail(input: string): string {
 }
 
 export function createSessionService(context: ServiceContext, manager: SessionManager) {
-  const { adapters, client, events, lifecycle, queue } = context;
+  const { adapters, client, events, lifecycle } = context;
   const pendingInvite = createPendingInvite(context);
   const userSync = createSnapshotSync(
     () => useSessionStore.getState().user,
@@ -59,6 +59,7 @@ export function createSessionService(context: ServiceContext, manager: SessionMa
   lifecycle.on('refetch', renewTokenIfDue);
 
   return {
+    ...createAccountRemoval(context, manager),
     setUser,
     refreshUser,
     clearPendingInvite: pendingInvite.clear,
@@ -81,25 +82,6 @@ export function createSessionService(context: ServiceContext, manager: SessionMa
     async setDisplayName(name: string) {
       const body = { displayName: displayNameSchema.parse(name) };
       setUser((await api.updateMe({ client, body })).data);
-    },
-
-    /** Sends what is queued first, and needs the server so that the phone's pushes stop. */
-    async signOut() {
-      assertNoActiveSos();
-      await queue.flush();
-      try {
-        await api.signOut({ client });
-      } catch (error) {
-        const isAlreadyRevoked = error instanceof ApiError && error.kind === 'unauthorized';
-        if (!isAlreadyRevoked) throw error;
-      }
-      await manager.removeAccount();
-    },
-
-    async deleteAccount() {
-      assertNoActiveSos({ allowsLostContact: true });
-      await api.deleteMe({ client });
-      await manager.removeAccount();
     },
   };
 }

@@ -1,0 +1,146 @@
+import { useGroupsStore } from '@/store/groupsStore';
+import { useSessionStore } from '@/store/sessionStore';
+import { isSosActive } from '@/store/sosStore';
+import { GROUP_ID } from '@/test/builders';
+import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
+import { settle, type TestApp } from '@/test/startApp';
+import { startSosApp } from '@/test/startSosApp';
+
+const getSession = () => useSessionStore.getState();
+
+function expectNoAccountData({ adapters }: TestApp) {
+  expect(getSession()).toMatchObject({ status: 'signedOut', user: null, token: null });
+  expect(useGroupsStore.getState().groups).toEqual([]);
+  expect([...adapters.storage.items.keys()]).toEqual(['device/clock']);
+  expect(adapters.secureStorage.items.size).toBe(0);
+}
+
+describe.each([
+  ['signOut', 'POST /auth/sign-out'],
+  ['deleteAccount', 'DELETE /me'],
+] as const)('%s', (method, route) => {
+  test('removes the account from the stores and both storages', async () => {
+    const app = await startSosApp();
+    app.server.respond(route, buildSuccess());
+    await settle(() =>
+      app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: true }),
+    );
+
+    await settle(() => app.services.session[method]());
+
+    expectNoAccountData(app);
+  });
+
+  test('completes when the revocation reaches the socket before the response', async () => {
+    const app = await startSosApp();
+    const heldResponse = createHeldResponse();
+    app.server.respond(route, heldResponse.responder);
+    app.server.respond('GET /groups', buildFailure(401, 'unauthorized'));
+    const completion = app.services.session[method]();
+    await settle();
+    await settle(app.socket.revoke);
+
+    heldResponse.release(buildSuccess());
+    await settle(() => completion);
+
+    expectNoAccountData(app);
+  });
+
+  test('completes at the next 401 when its response was lost', async () => {
+    const app = await startSosApp();
+    app.server.respond(route, 'networkError');
+    await expect(app.services.session[method]()).rejects.toMatchObject({ kind: 'retryable' });
+    app.server.respond('GET /me', buildFailure(401, 'unauthorized'));
+
+    await app.restart();
+
+    expectNoAccountData(app);
+  });
+
+  test('does not complete at a 401 once the session has outlived the failed request', async () => {
+    const app = await startSosApp();
+    app.server.respond(route, 'networkError');
+    await expect(app.services.session[method]()).rejects.toMatchObject({ kind: 'retryable' });
+    await app.restart();
+
+    await app.expireSession();
+
+    expect(getSession().status).toBe('expired');
+  });
+
+  test('does not end an SOS that was raised after its response was lost', async () => {
+    const app = await startSosApp();
+    app.server.respond(route, 'networkError');
+    await expect(app.services.session[method]()).rejects.toMatchObject({ kind: 'retryable' });
+    app.server.respond('POST /sos', buildFailure(401, 'unauthorized'));
+
+    await app.holdSos();
+
+    expect(app.adapters.location.isUpdating).toBe(true);
+  });
+
+  test('deletes the files that were handed to the share sheet', async () => {
+    const app = await startSosApp();
+    app.server.respond(route, buildSuccess());
+
+    await settle(() => app.services.session[method]());
+
+    expect(app.adapters.share.removeSharedFiles).toHaveBeenCalled();
+  });
+
+  test('fails without a network and changes nothing', async () => {
+    const app = await startSosApp();
+    await app.setOnline(false);
+
+    await expect(app.services.session[method]()).rejects.toMatchObject({ kind: 'retryable' });
+
+    expect(getSession().status).toBe('signedIn');
+  });
+
+  test('is refused during an unsent SOS', async () => {
+    const app = await startSosApp();
+    await app.setOnline(false);
+    await app.holdSos();
+
+    await expect(app.services.session[method]()).rejects.toThrow('SOS is active');
+  });
+});
+
+test('signOut succeeds if the session is already revoked', async () => {
+  const app = await startSosApp();
+  app.server.respond('POST /auth/sign-out', buildFailure(401, 'unauthorized'));
+
+  await settle(() => app.services.session.signOut());
+
+  expectNoAccountData(app);
+});
+
+test('signOut keeps an SOS that was raised while its request was in flight', async () => {
+  const app = await startSosApp();
+  const heldResponse = createHeldResponse();
+  app.server.respond('POST /auth/sign-out', heldResponse.responder);
+  app.server.respond('POST /sos', 'timeout');
+  const completion = app.services.session.signOut();
+  await settle();
+  await app.holdSos();
+
+  heldResponse.release(buildSuccess());
+  await settle(() => completion);
+
+  expect(getSession().status).toBe('expired');
+  expect(isSosActive()).toBe(true);
+});
+
+test('signOut is refused if an SOS was raised while it sent the queue', async () => {
+  const app = await startSosApp();
+  app.server.respondOnce('POST /checkins', 'timeout');
+  app.server.respond('POST /sos', 'networkError');
+  await settle(() =>
+    app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: false }),
+  );
+  const refusal = expect(app.services.session.signOut()).rejects.toThrow('SOS is active');
+
+  await app.holdSos();
+
+  await refusal;
+});

@@ -1,0 +1,64 @@
+import { ApiError } from '@/api/apiError';
+import * as api from '@/api/generated';
+import type { ServiceContext } from '@/services/serviceContext';
+import { assertNoActiveSos } from '@/services/sos/sosGuard';
+import { getLocalSos } from '@/store/sosStore';
+
+import type { SessionManager } from './createSessionManager';
+
+/**
+ * Signs out or deletes the account. If the response is lost, the session decides what happened:
+ * a 401 completes the removal from this phone, and a successful read abandons it.
+ */
+export function createAccountRemoval(
+  { client, lifecycle, queue }: ServiceContext,
+  manager: SessionManager,
+) {
+  let isRequestInFlight = false;
+
+  const abandonRemoval = () => manager.updateRecord({ isRemovalRequested: false });
+
+  async function requestRemoval(sendRequest: () => Promise<unknown>): Promise<void> {
+    isRequestInFlight = true;
+    try {
+      await manager.updateRecord({ isRemovalRequested: true });
+      await sendRequest();
+    } finally {
+      isRequestInFlight = false;
+    }
+  }
+
+  lifecycle.on('expire', async () => {
+    if (!manager.isRemovalRequested()) return;
+    await (getLocalSos() ? abandonRemoval() : manager.removeAccount());
+  });
+  lifecycle.on('refetch', async () => {
+    if (!manager.isRemovalRequested() || isRequestInFlight) return;
+    await api.getMe({ client });
+    if (!isRequestInFlight) await abandonRemoval();
+  });
+
+  return {
+    /** Sends what is queued first, and needs the server so that the phone's pushes stop. */
+    async signOut(): Promise<void> {
+      assertNoActiveSos();
+      await queue.flush();
+      // The user can raise an SOS during each of these waits.
+      assertNoActiveSos();
+      try {
+        await requestRemoval(() => api.signOut({ client }));
+      } catch (error) {
+        const isAlreadyRevoked = error instanceof ApiError && error.kind === 'unauthorized';
+        if (!isAlreadyRevoked) throw error;
+      }
+      if (getLocalSos()) manager.expireSession();
+      else await manager.removeAccount();
+    },
+
+    async deleteAccount(): Promise<void> {
+      assertNoActiveSos({ allowsLostContact: true });
+      await requestRemoval(() => api.deleteMe({ client }));
+      await manager.removeAccount();
+    },
+  };
+}
