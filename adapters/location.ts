@@ -16,7 +16,9 @@ const SOS_UPDATE_OPTIONS: Location.LocationTaskOptions = {
   showsBackgroundLocationIndicator: true,
   foregroundService: {
     notificationTitle: 'Your SOS is active',
-    notificationBody: 'Your groups can see your live location until you cancel it.',
+    // The text cannot change during the SOS, so it must also be true while the phone is offline.
+    notificationBody:
+      'Sending your location to your groups. Tap to check that it’s getting through.',
     notificationColor: '#DC2626',
     killServiceOnDestroy: false,
   },

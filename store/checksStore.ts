@@ -33,7 +33,7 @@ export type StoredChecksState = {
   shareNotices: TimeoutShareNotice[];
 };
 
-export type ChecksState = StoredChecksState & {
+type ChecksState = StoredChecksState & {
   /** The unexpired, unanswered checks on the user, earliest expiry first. */
   openChecks: LocationCheck[];
   /** The expired checks on the user that they have neither checked in after nor dismissed. */

@@ -13,7 +13,7 @@ type PhoneSettings = {
   isLockedPhoneShareEnabled: boolean;
 };
 
-export type TimeoutShareConditions = {
+type TimeoutShareConditions = {
   capability: TimeoutShareCapability;
   isMainPhone: boolean;
   isEnabledForGroup: boolean;

@@ -15,7 +15,7 @@ type Dependencies = {
 };
 
 export function createPushService(context: ServiceContext, { alerts, checks }: Dependencies) {
-  const { adapters, groupCache, lifecycle } = context;
+  const { adapters, groupCache, lifecycle, queue } = context;
   maintainPushRegistration(context);
   notifyWithoutRelay(context, checks);
 
@@ -29,20 +29,26 @@ export function createPushService(context: ServiceContext, { alerts, checks }: D
     await adapters.notifications.dismissNotifications();
   });
 
+  /** A push holds only a type and an id and can be late or repeated, so the state is refetched. */
+  async function applyPush(payload: NotificationPayload): Promise<void> {
+    if (payload.type.startsWith('sos:')) return alerts.handlePush(payload);
+    if (payload.type === 'locationCheck:expired') return checks.handleWakeUpPush(payload.id);
+    if (payload.type === 'session:start') return;
+
+    await groupCache.refetchAll();
+    if (payload.type === 'locationCheck') await checks.recordPresentedNotifications();
+  }
+
   return {
     resolveTap: createTapResolver(context),
 
-    /** A push holds only a type and an id and can be late or repeated, so the state is refetched. */
+    /** The body of the background task. The runtime may be destroyed as soon as it settles. */
     async handlePush(payload: NotificationPayload): Promise<void> {
       await context.waitUntilRestored();
       if (!isSignedIn()) return;
-
-      if (payload.type.startsWith('sos:')) return alerts.handlePush(payload);
-      if (payload.type === 'locationCheck:expired') return checks.handleWakeUpPush(payload.id);
-      if (payload.type === 'session:start') return;
-
-      await groupCache.refetchAll();
-      if (payload.type === 'locationCheck') await checks.recordPresentedNotifications();
+      // The queue's retry timer does not run in the background, and a push shows a network.
+      const sending = queue.flush();
+      await applyPush(payload).finally(() => sending);
     },
   };
 }

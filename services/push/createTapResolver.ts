@@ -6,7 +6,7 @@ import { useChecksStore } from '@/store/checksStore';
 import { findGroup, useGroupsStore } from '@/store/groupsStore';
 import { UserFacingError } from '@/utils/errors';
 
-export type TapDestination = {
+type TapDestination = {
   [Name in keyof RootStackParamList]: { name: Name; params: RootStackParamList[Name] };
 }[keyof RootStackParamList];
 
