@@ -74,10 +74,11 @@ test('a second phone shows the SOS, resumes it with a hold and keeps it across a
   await expect(page.getByText('This phone isn’t sharing its location.').last()).toBeVisible();
   expect((await phone.getState()).isUpdatingLocation).toBe(false);
 
-  await holdSos(page, page.getByRole('button', { name: /Alert again from this phone/ }));
+  await pressDown(page.getByRole('button', { name: /Alert again from this phone/ }));
   await expect
     .poll(async () => (await readActiveAlert(leo))?.points.at(-1))
     .toMatchObject(PLACES.school);
+  await page.mouse.up();
   await phone.restartApp();
 
   await expect(page.getByRole('heading', { name: 'SOS is on' })).toBeVisible();
