@@ -7,7 +7,6 @@ import { SignInCodeScreen } from '@/screens/signIn/SignInCodeScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { renderCheckScreens } from './checkScreens';
 import { renderGroupScreens } from './groupScreens';
-import { renderMapScreens } from './mapScreens';
 import { renderSettingsScreens } from './settingsScreens';
 import { renderSosScreens } from './sosScreens';
 import { Stack } from './Stack';
@@ -46,7 +45,6 @@ export function RootNavigator({ stage }: { stage: SessionStage }) {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {renderGroupScreens()}
-          {renderMapScreens()}
           {renderCheckScreens()}
           {renderSosScreens()}
           {renderSettingsScreens()}

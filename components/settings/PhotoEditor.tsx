@@ -3,7 +3,7 @@ import type { User } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/hooks/useServices';
 import { useUserAction } from '@/hooks/useUserAction';
-import { UserAvatar } from './UserAvatar';
+import { UserAvatar } from '@/components/ui/UserAvatar';
 
 export function PhotoEditor({ user }: { user: User }) {
   const { account } = useServices();

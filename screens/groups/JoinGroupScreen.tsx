@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { isRefusal } from '@/api/apiError';
 import { TimeoutShareSwitch } from '@/components/group/TimeoutShareSwitch';
-import { Footnote } from '@/components/settings/Footnote';
+import { Footnote } from '@/components/ui/Footnote';
 import { Button } from '@/components/ui/Button';
 import { CodeInput } from '@/components/ui/CodeInput';
 import { ListCard } from '@/components/ui/ListCard';

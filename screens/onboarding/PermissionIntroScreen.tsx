@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { LockedPhoneSwitch } from '@/components/checks/LockedPhoneSwitch';
-import { Footnote } from '@/components/settings/Footnote';
+import { Footnote } from '@/components/ui/Footnote';
 import { SharingCases } from '@/components/settings/SharingCases';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';

@@ -1,4 +1,4 @@
-import { Footnote } from '@/components/settings/Footnote';
+import { Footnote } from '@/components/ui/Footnote';
 import { SharingCases } from '@/components/settings/SharingCases';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,6 +1,6 @@
 import { LockedPhoneSwitch } from '@/components/checks/LockedPhoneSwitch';
 import { GroupTimeoutShareSwitch } from '@/components/group/GroupTimeoutShareSwitch';
-import { Footnote } from '@/components/settings/Footnote';
+import { Footnote } from '@/components/ui/Footnote';
 import { GroupList } from '@/components/settings/GroupList';
 import { PermissionCard } from '@/components/settings/PermissionCard';
 import { describeLocationAccess } from '@/components/settings/permissionText';

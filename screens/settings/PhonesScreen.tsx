@@ -1,4 +1,4 @@
-import { Footnote } from '@/components/settings/Footnote';
+import { Footnote } from '@/components/ui/Footnote';
 import { PhoneCard } from '@/components/settings/PhoneCard';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AccountRows } from '@/components/settings/AccountRows';
 import { SafetyRows } from '@/components/settings/SafetyRows';
-import { UserAvatar } from '@/components/settings/UserAvatar';
+import { UserAvatar } from '@/components/ui/UserAvatar';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';

@@ -1,5 +1,5 @@
 import type { User } from '@/api/generated';
-import { Avatar } from '@/components/ui/Avatar';
+import { Avatar } from './Avatar';
 
 export function UserAvatar({
   user: { id, displayName, photoId },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text } from '@/components/ui/Text';
+import { Text } from './Text';
 
 export function Footnote({ children }: { children: ReactNode }) {
   return (
