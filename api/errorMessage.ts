@@ -6,6 +6,7 @@ import { formatCount } from '@/utils/names';
 import { ApiError } from './apiError';
 import type { ErrorCode } from './generated';
 
+export const SOS_ACTIVE_MESSAGE = 'You can’t do this while your SOS is active.';
 const UNREACHABLE_MESSAGE = 'Can’t reach Porchlight. Check your connection and try again.';
 const UNKNOWN_MESSAGE = 'Something went wrong. Try again.';
 
@@ -28,7 +29,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   rate_limited: 'Too many tries.',
   request_too_large: 'That’s too large to send. Choose something smaller.',
   service_unavailable: 'Porchlight is unavailable right now.',
-  sos_active: 'You can’t do this while your SOS is active.',
+  sos_active: SOS_ACTIVE_MESSAGE,
   sos_cancelled: 'This SOS has ended.',
   timeout_share_closed: 'This location check has ended.',
   unauthorized: 'You’ve been signed out. Sign in again to continue.',

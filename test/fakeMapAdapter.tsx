@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import type { MapAdapter, MapViewProps } from '@/adapters/types';
 
-export type FakeMapAdapter = MapAdapter & {
+type FakeMapAdapter = MapAdapter & {
   tileToken: string | null;
   clearCacheCount: number;
   /** The props of the latest render. Throws if no map has rendered. */

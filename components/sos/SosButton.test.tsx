@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SOS_HOLD_DURATION_MS } from '@/constants/sos';
+import { activateWithScreenReader } from '@/test/activateWithScreenReader';
 import { buildGroup, buildMember, SAM } from '@/test/builders';
+import { fireHoldStates } from '@/test/fireHoldStates';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
 import { advanceTime, settle, type AppOptions } from '@/test/startApp';
@@ -12,7 +12,6 @@ import { startSosApp } from '@/test/startSosApp';
 
 import { SosButton } from './SosButton';
 import { SosHoldOverlay } from './SosHoldOverlay';
-import { SOS_HOLD_GESTURE_ID } from './useSosHold';
 
 async function renderButton(options?: AppOptions) {
   const app = await startSosApp(options);
@@ -24,25 +23,6 @@ async function renderButton(options?: AppOptions) {
     </>,
   );
   return { app, navigation };
-}
-
-/** Emits what the native recognizer does. `fireGestureHandler` would always activate the gesture. */
-function fireHoldStates(...states: State[]) {
-  const { handlerTag } = getByGestureTestId(SOS_HOLD_GESTURE_ID);
-  return settle(() =>
-    states.forEach((state, index) => {
-      const oldState = states[index - 1] ?? State.UNDETERMINED;
-      const event = { handlerTag, state, oldState, absoluteX: 300, absoluteY: 700 };
-      DeviceEventEmitter.emit('onGestureHandlerStateChange', event);
-    }),
-  );
-}
-
-function activateWithScreenReader() {
-  const button = screen.getByRole('button', { name: 'SOS, hold to send' });
-  return settle(() => {
-    fireEvent(button, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
-  });
 }
 
 test('an early release sends nothing and says so', async () => {
@@ -76,7 +56,7 @@ test('the overlay names the audience, and its haptics build', async () => {
 
 test('a screen reader’s action sends only after a confirmation', async () => {
   const { app } = await renderButton();
-  await activateWithScreenReader();
+  await settle(() => activateWithScreenReader('SOS, hold to send'));
   expect(app.listSosWrites()).toEqual([]);
 
   await pressButton('Send SOS');

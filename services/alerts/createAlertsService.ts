@@ -27,7 +27,7 @@ export function createAlertsService(context: ServiceContext) {
     cache.applyUpdate((state) => addReceipt(state, { sosId, viewerId, seenAt, replyType }));
   }
 
-  const receiptQueue = queue.register(SOS_RECEIPT_KIND, { isUrgent: true, send: sendReceipt });
+  const receiptQueue = queue.register(SOS_RECEIPT_KIND, { priority: 'receipt', send: sendReceipt });
 
   /** Queues the receipt unless the server or the queue already has one that says as much. */
   async function enqueueReceipt(sosId: string, replyType?: SosReplyType): Promise<void> {

@@ -2,7 +2,7 @@ import type { CheckInRequest, SosPointsRequest, SosRequest } from '@/api/generat
 import { useQueueStore } from '@/store/queueStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { takeToasts } from '@/store/toastStore';
-import { buildFix, GROUP_ID, MAYA } from '@/test/builders';
+import { buildFix, buildSosAlert, GROUP_ID, MAYA } from '@/test/builders';
 import {
   buildFailure,
   buildSuccess,
@@ -226,6 +226,61 @@ describe('order', () => {
     await settle(() => app.services.sos.cancelWithoutPin('mistake'));
 
     expect(listWrites()).toEqual(['sos', 'cancel']);
+  });
+});
+
+describe('an entry that keeps failing', () => {
+  const SERVER_ERROR = buildFailure(500, 'internal_error');
+
+  async function recordReceipt(response: FakeResponse) {
+    app.server.data.alerts.push(buildSosAlert());
+    await app.emitEvent('sos:start', { sosId: 'sos-1' });
+    app.server.respond('POST /sos/:id/receipts', response);
+    await settle(() => app.services.alerts.recordReceipt('sos-1'));
+  }
+
+  function failCheckInsLabelled(failingLabel: string) {
+    app.server.respond<CheckInRequest>('POST /checkins', ({ body }) =>
+      body.placeLabel === failingLabel ? SERVER_ERROR : buildSuccess({ checkIns: [] }),
+    );
+  }
+
+  test('with a 500 does not block the entries behind it', async () => {
+    failCheckInsLabelled('Failing');
+    await checkIn('Failing');
+
+    await checkIn('Later');
+
+    expect(listLabels()).toContain('Later');
+  });
+
+  test('with a 500 is still retried with backoff', async () => {
+    failCheckInsLabelled('Failing');
+    await checkIn('Failing');
+
+    await advanceTime(20 * SECOND_MS);
+
+    expect(listLabels()).toHaveLength(5);
+  });
+
+  test('is not overtaken by its points if it is an SOS start', async () => {
+    app.server.respond('POST /sos', SERVER_ERROR);
+    await app.holdSos();
+
+    await addPoints(1);
+
+    expect(listBatches()).toEqual([]);
+  });
+
+  test.each<[string, FakeResponse]>([
+    ['gets a 500', SERVER_ERROR],
+    ['hangs', 'timeout'],
+  ])('does not delay the user’s own SOS if it is a receipt that %s', async (_, response) => {
+    await recordReceipt(response);
+
+    await app.holdSos();
+
+    expect(app.server.listRequests('POST /sos')).toHaveLength(1);
   });
 });
 

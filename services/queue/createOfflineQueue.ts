@@ -6,6 +6,8 @@ import { logError } from '@/utils/errors';
 import { createQueueEntries } from './createQueueEntries';
 import { createQueueSender } from './createQueueSender';
 import {
+  getPriorityIndex,
+  selectEntries,
   selectPayloads,
   type OfflineQueue,
   type QueueHandlers,
@@ -46,7 +48,7 @@ export function createOfflineQueue({
   function mergeOrAppend({ kind, handlers }: Registration, payload: unknown) {
     const lastEntry = entries
       .list()
-      .findLast((entry) => sender.isUrgent(entry) === (handlers.isUrgent === true));
+      .findLast((entry) => getPriorityIndex(getHandlers(entry)) === getPriorityIndex(handlers));
     if (lastEntry?.type === kind.type && lastEntry.id !== sender.getEntryInFlight()?.id) {
       const mergedPayload = handlers.merge?.(lastEntry.payload, payload);
       if (mergedPayload) return entries.replacePayload(lastEntry, mergedPayload);
@@ -59,8 +61,6 @@ export function createOfflineQueue({
     handlers: QueueHandlers<Payload>,
   ): QueueWriter<Payload> {
     registrationsByType.set(kind.type, { kind, handlers });
-    const listOwnEntries = () =>
-      entries.list().filter((entry): entry is QueueEntry<Payload> => entry.type === kind.type);
 
     return {
       list: () => selectPayloads(entries.list(), kind),
@@ -68,26 +68,21 @@ export function createOfflineQueue({
       enqueue(payload) {
         const write = mergeOrAppend({ kind, handlers }, payload);
         const entryInFlight = sender.getEntryInFlight();
-        if (handlers.isUrgent && entryInFlight && !sender.isUrgent(entryInFlight)) {
-          sender.abortAttempt();
-        }
+        const isOvertaking =
+          entryInFlight &&
+          getPriorityIndex(handlers) < getPriorityIndex(getHandlers(entryInFlight));
+        if (isOvertaking) sender.abortAttempt();
         sender.startSending();
         return write;
       },
 
       remove(isMatch) {
-        const matches = listOwnEntries().filter((entry) => isMatch(entry.payload));
+        const matches = selectEntries(entries.list(), kind).filter(({ payload }) =>
+          isMatch(payload),
+        );
         if (matches.some((entry) => entry.id === sender.getEntryInFlight()?.id))
           sender.abortAttempt();
         return entries.remove(matches);
-      },
-
-      async update(getUpdated) {
-        for (const entry of listOwnEntries()) {
-          const payload = getUpdated(entry.payload);
-          if (payload !== entry.payload) void entries.replacePayload(entry, payload);
-        }
-        await entries.waitUntilStored();
       },
     };
   }

@@ -9,7 +9,7 @@ import { logError, runDetached } from '@/utils/errors';
 import { SECOND_MS } from '@/utils/time';
 
 import type { QueueEntries } from './createQueueEntries';
-import type { QueueHandlers } from './queueTypes';
+import { getPriorityIndex, type QueueHandlers } from './queueTypes';
 
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MAX_URGENT_RETRY_DELAY_MS = 5 * SECOND_MS;
@@ -20,7 +20,10 @@ type QueueSenderOptions = {
   getHandlers(entry: QueueEntry): QueueHandlers<unknown>;
 };
 
-/** Sends one entry at a time: the oldest urgent one, or else the oldest. */
+/** `entryFailed` is a 500 or a failed handler, which other entries may not meet. */
+type AttemptResult = 'settled' | 'entryFailed' | 'connectionFailed';
+
+/** Sends one entry at a time: the oldest of the highest priority. */
 export function createQueueSender({ client, entries, getHandlers }: QueueSenderOptions) {
   let activeRun: Promise<void> | null = null;
   let activeAttempt: { entry: QueueEntry; controller: AbortController } | null = null;
@@ -28,7 +31,15 @@ export function createQueueSender({ client, entries, getHandlers }: QueueSenderO
   let failureCount = 0;
   let isDisposed = false;
 
-  const isUrgent = (entry: QueueEntry) => getHandlers(entry).isUrgent === true;
+  const isUrgent = (entry: QueueEntry) => (getHandlers(entry).priority ?? 'normal') !== 'normal';
+
+  function findNextEntry(skippedIds: Set<string>): QueueEntry | undefined {
+    const getIndex = (entry: QueueEntry) => getPriorityIndex(getHandlers(entry));
+    return entries
+      .list()
+      .filter(({ id }) => !skippedIds.has(id))
+      .sort((first, second) => getIndex(first) - getIndex(second) || first.index - second.index)[0];
+  }
 
   function removeExpiredEntries() {
     for (const entry of entries.list()) {
@@ -51,18 +62,20 @@ export function createQueueSender({ client, entries, getHandlers }: QueueSenderO
     }
   }
 
-  /** Resolves to whether the server settled `entry`. */
-  async function sendEntry(entry: QueueEntry, signal: AbortSignal): Promise<boolean> {
+  async function sendEntry(entry: QueueEntry, signal: AbortSignal): Promise<AttemptResult> {
     try {
       await entries.waitUntilStored();
-      if (signal.aborted) return false;
+      if (signal.aborted) return 'connectionFailed';
       await getHandlers(entry).send(entry.payload, { client, signal });
-      return true;
+      return 'settled';
     } catch (error) {
-      if (!(error instanceof ApiError)) logError(`Sending "${entry.type}"`, error);
-      if (!isRefusal(error)) return false;
-      await reportRefusal(entry, error);
-      return true;
+      if (isRefusal(error)) {
+        await reportRefusal(entry, error);
+        return 'settled';
+      }
+      if (error instanceof ApiError && error.code !== 'internal_error') return 'connectionFailed';
+      logError(`Sending "${entry.type}"`, error);
+      return 'entryFailed';
     }
   }
 
@@ -77,21 +90,27 @@ export function createQueueSender({ client, entries, getHandlers }: QueueSenderO
   async function sendAllEntries() {
     // Yields so that `flush` assigns `activeRun` before the `finally` block can clear it.
     await Promise.resolve();
+    /** The entries that failed in this run and wait for the retry. */
+    const skippedIds = new Set<string>();
     try {
       while (isSignedIn() && !isDisposed) {
         removeExpiredEntries();
-        const entry = entries.list().find(isUrgent) ?? entries.list()[0];
-        if (!entry) return;
+        const entry = findNextEntry(skippedIds);
+        if (!entry) break;
 
         const controller = new AbortController();
         activeAttempt = { entry, controller };
-        if (await sendEntry(entry, controller.signal)) {
+        const result = await sendEntry(entry, controller.signal);
+        if (result === 'settled') {
           failureCount = 0;
           await entries.remove([entry]);
+        } else if (result === 'entryFailed' && getHandlers(entry).priority !== 'ownSos') {
+          skippedIds.add(entry.id);
         } else if (!controller.signal.aborted) {
           return scheduleRetry();
         }
       }
+      if (skippedIds.size > 0 && !isDisposed) scheduleRetry();
     } finally {
       activeAttempt = null;
       activeRun = null;
@@ -116,7 +135,6 @@ export function createQueueSender({ client, entries, getHandlers }: QueueSenderO
     flush,
     startSending,
     abortAttempt,
-    isUrgent,
     getEntryInFlight: () => activeAttempt?.entry,
 
     dispose() {

@@ -7,13 +7,19 @@ import type { QueueEntry } from '@/store/queueStore';
 /** The stored format of one kind of write. Later releases must still parse earlier payloads. */
 export type QueueKind<Payload> = { type: string; payloadSchema: z.ZodType<Payload> };
 
-/** Spread into the SDK call. `signal` aborts the attempt when an urgent entry overtakes it. */
+/** Spread into the SDK call. `signal` aborts the attempt when an entry of higher priority arrives. */
 export type RequestOptions = { client: ApiClient; signal: AbortSignal };
+
+/** Highest first. Entries of one priority are sent oldest first. */
+const QUEUE_PRIORITIES = ['ownSos', 'receipt', 'normal'] as const;
 
 /** The sender awaits these handlers, so they may change the queue but must not await `flush`. */
 export type QueueHandlers<Payload> = {
-  /** Urgent entries go first, in order among themselves, and retry at least every 5 s. */
-  isUrgent?: boolean;
+  /**
+   * Defaults to `normal`. A higher one retries at least every 5 s. Only `ownSos` entries depend on
+   * each other, so none of them is ever overtaken by a later one.
+   */
+  priority?: (typeof QUEUE_PRIORITIES)[number];
   /** Makes one idempotent attempt. Resolving or a refusal removes the entry; other errors retry. */
   send(payload: Payload, request: RequestOptions): Promise<void>;
   /** Runs before the refused entry is removed. The default shows the error's message. */
@@ -33,8 +39,6 @@ export type QueueWriter<Payload> = {
   list(): Payload[];
   /** Also aborts a matching entry in flight, which the server may already have received. */
   remove(isMatch: (payload: Payload) => boolean): Promise<void>;
-  /** Rewrites each entry for which `getUpdated` returns a different object, keeping its position. */
-  update(getUpdated: (payload: Payload) => Payload): Promise<void>;
 };
 
 export type OfflineQueue = {
@@ -47,12 +51,24 @@ export type OfflineQueue = {
   flush(): Promise<void>;
 };
 
+/** Zero is the highest priority. */
+export function getPriorityIndex({
+  priority = 'normal',
+}: Pick<QueueHandlers<unknown>, 'priority'>): number {
+  return QUEUE_PRIORITIES.indexOf(priority);
+}
+
+export function selectEntries<Payload>(
+  entries: QueueEntry[],
+  kind: QueueKind<Payload>,
+): QueueEntry<Payload>[] {
+  // A payload is typed when it is enqueued and validated when it is restored.
+  return entries.filter((entry): entry is QueueEntry<Payload> => entry.type === kind.type);
+}
+
 export function selectPayloads<Payload>(
   entries: QueueEntry[],
   kind: QueueKind<Payload>,
 ): Payload[] {
-  // A payload is typed when it is enqueued and validated when it is restored.
-  return entries
-    .filter((entry) => entry.type === kind.type)
-    .map((entry) => entry.payload as Payload);
+  return selectEntries(entries, kind).map((entry) => entry.payload);
 }

@@ -64,7 +64,7 @@ export function createPointSender(context: ServiceContext, { alerts, repository 
   }
 
   async function sendPoints({ rows, lastServerTime }: QueuedPoints, request: RequestOptions) {
-    const localSos = getLocalSos();
+    const localSos = await repository.readLocalSos();
     const newestRow = rows.at(-1);
     if (!localSos || !newestRow) return;
     const { sosId, sequenceOffset } = localSos;
@@ -87,7 +87,7 @@ export function createPointSender(context: ServiceContext, { alerts, repository 
   }
 
   const pointQueue = queue.register(SOS_POINTS_KIND, {
-    isUrgent: true,
+    priority: 'ownSos',
     send: sendPoints,
     merge: mergeBatches,
     // The sharing banner reports points that do not arrive; a toast for each batch would bury it.

@@ -38,7 +38,7 @@ export function createSosCanceller(context: ServiceContext, dependencies: Depend
   }
 
   const cancelQueue = context.queue.register(SOS_CANCEL_KIND, {
-    isUrgent: true,
+    priority: 'ownSos',
     send: ({ sosIds, cancelReason }, { signal }) => sendCancels(sosIds, { cancelReason }, signal),
     async onRefused({ tracking }, error) {
       // `pin_incorrect` means that another phone set a PIN which this one has not heard of.

@@ -42,7 +42,7 @@ export function createStartSender(context: ServiceContext, { alerts, repository 
 
   async function sendStart(start: QueuedStart, request: RequestOptions): Promise<void> {
     const { holdId, ...captureTime } = start;
-    if (getLocalSos()?.holdId !== holdId) return;
+    if ((await repository.readLocalSos())?.holdId !== holdId) return;
     try {
       const body = { id: holdId, ...captureTime, sentAt: new Date().toISOString() };
       const { data: alert } = await startSos({ ...request, body });
@@ -55,7 +55,7 @@ export function createStartSender(context: ServiceContext, { alerts, repository 
     }
   }
 
-  const startQueue = queue.register(SOS_START_KIND, { isUrgent: true, send: sendStart });
+  const startQueue = queue.register(SOS_START_KIND, { priority: 'ownSos', send: sendStart });
 
   return {
     /** Queues the latest hold unless it is delivered or queued, so it also repairs a kill mid-start. */

@@ -1,5 +1,5 @@
 import type { ServiceContext } from '@/services/serviceContext';
-import { useSosStore } from '@/store/sosStore';
+import { getLocalSos, useSosStore, type LocalSos } from '@/store/sosStore';
 import { logError } from '@/utils/errors';
 
 import { TRACKING_FORMAT, type Tracking } from './sosFormats';
@@ -37,13 +37,20 @@ export function createTrackingRepository({ storage }: ServiceContext) {
     }
   }
 
+  /** Resolves to whether it is known if this phone has an SOS. */
+  async function retryFailedRestore(): Promise<boolean> {
+    if (hasReadFailed) await restore();
+    return !hasReadFailed;
+  }
+
   return {
     restore,
+    retryFailedRestore,
 
-    /** Resolves to whether it is known if this phone has an SOS. */
-    async retryFailedRestore(): Promise<boolean> {
-      if (hasReadFailed) await restore();
-      return !hasReadFailed;
+    /** Rejects while the stored SOS is unreadable, so that its queued entries are retried. */
+    async readLocalSos(): Promise<LocalSos | null> {
+      if (!(await retryFailedRestore())) throw new Error('The stored SOS is unreadable');
+      return getLocalSos();
     },
 
     update(changes: Partial<Tracking>): Promise<void> {

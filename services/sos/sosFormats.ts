@@ -80,7 +80,7 @@ const cancelSchema = z.object({
   tracking: trackingSchema.nullable(),
 });
 
-export type QueuedCancel = z.infer<typeof cancelSchema>;
+type QueuedCancel = z.infer<typeof cancelSchema>;
 export const SOS_CANCEL_KIND: QueueKind<QueuedCancel> = {
   type: 'sosCancel',
   payloadSchema: cancelSchema,

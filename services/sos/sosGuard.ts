@@ -1,11 +1,10 @@
+import { SOS_ACTIVE_MESSAGE } from '@/api/errorMessage';
 import { getContactStatus } from '@/services/alerts/contactStatus';
 import { useAlertsStore } from '@/store/alertsStore';
 import { getServerNowMs } from '@/store/connectionStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { getLocalSos, isSosActive, useSosStore } from '@/store/sosStore';
 import { UserFacingError } from '@/utils/errors';
-
-const SOS_ACTIVE_MESSAGE = 'You can’t do this while your SOS is active.';
 
 function hasLostContact(): boolean {
   const { ownAlertId, localSos, unsentTrail } = useSosStore.getState();
