@@ -11,6 +11,7 @@ import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { MAX_MAP_ZOOM, STREET_BASE_LAYER_IDS } from '@/constants/map';
+import { createActivationProps } from '@/utils/accessibility';
 import { runDetached } from '@/utils/errors';
 
 import { convertShapesToGeoJson, SHAPE_LAYERS, SHAPE_SOURCE_ID } from './mapShapes';
@@ -50,8 +51,7 @@ function NativeMarker({ marker }: { marker: MapMarker }) {
         role={onPress ? 'button' : 'img'}
         aria-label={marker.accessibilityLabel}
         aria-selected={marker.isSelected}
-        accessibilityActions={onPress && [{ name: 'activate' }]}
-        onAccessibilityAction={onPress}
+        {...(onPress && createActivationProps(onPress))}
       >
         {marker.element}
       </View>

@@ -7,6 +7,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { activateWithScreenReader } from '@/test/activateWithScreenReader';
 
 import { createMapAdapter } from './map';
 import type { MapMarker, MapViewProps } from './mapTypes';
@@ -248,7 +249,7 @@ describe('view', () => {
   test('a screen reader can activate a marker', () => {
     const marker = renderMarker();
 
-    fireEvent(screen.getByRole('button', { name: 'Leo, live' }), 'accessibilityAction');
+    activateWithScreenReader('Leo, live');
 
     expect(marker.onPress).toHaveBeenCalledTimes(1);
   });

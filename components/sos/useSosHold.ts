@@ -7,6 +7,7 @@ import { showToast } from '@/components/ui/Toast';
 import { SOS_HOLD_DURATION_MS } from '@/constants/sos';
 import { useServices } from '@/hooks/useServices';
 import type { SosService } from '@/services/sos/createSosService';
+import { createActivationProps } from '@/utils/accessibility';
 import { SECOND_MS } from '@/utils/time';
 
 import { runAction } from './runAction';
@@ -16,7 +17,6 @@ export const SOS_HOLD_GESTURE_ID = 'sos-hold';
 const HOLD_SECONDS = SOS_HOLD_DURATION_MS / SECOND_MS;
 /** Longer than any display, so only lifting the finger ends a hold. */
 const MAX_DRIFT = 10_000;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** `x` and `y` are the window coordinates of the touch. */
 export type Hold = { buttonId: string; x: number; y: number };
@@ -83,8 +83,7 @@ export function useSosHold() {
       accessible: true,
       role: 'button',
       accessibilityHint: 'Asks you to confirm, then alerts everyone in your groups.',
-      accessibilityActions: ACCESSIBILITY_ACTIONS,
-      onAccessibilityAction: confirmAndSend,
+      ...createActivationProps(confirmAndSend),
     } as const,
   };
 }
