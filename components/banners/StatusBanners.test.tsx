@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { useSessionStore } from '@/store/sessionStore';
 import { buildConfig, GROUP_ID } from '@/test/builders';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
 import { advanceTime, settle, startApp, type AppOptions, type TestApp } from '@/test/startApp';
+import { startSosApp } from '@/test/startSosApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 import { StatusBanners } from './StatusBanners';
 
@@ -50,6 +52,18 @@ test('a check-in without location shows no sharing banner', async () => {
   await checkIn(app, false);
 
   expect(screen.queryByText(/your location/i)).not.toBeOnTheScreen();
+});
+
+test('the sharing banner of an SOS shows during onboarding, with no link to its screen', async () => {
+  const app = await startSosApp();
+  await app.holdSos();
+  await app.walk(1);
+  useSessionStore.setState({ hasCompletedOnboarding: false });
+
+  await renderElement(app, <StatusBanners />);
+
+  expect(screen.getByText('Sharing your location live')).toBeOnTheScreen();
+  expect(screen.queryByRole('button')).toBeNull();
 });
 
 test('the offline banner gives the age of the cached data', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { CheckInRequest } from '@/api/generated';
+import { StatusBanners } from '@/components/banners/StatusBanners';
 import {
   buildCheckIn,
   buildGroup,
@@ -16,11 +17,9 @@ import { renderElement } from '@/test/renderScreen';
 import { advanceTime, type AppOptions, startApp } from '@/test/startApp';
 import { HOUR_MS, SECOND_MS } from '@/utils/time';
 
-import { CheckBanners } from './CheckBanners';
-
 async function renderBanners(options?: AppOptions) {
   const app = await startApp(options);
-  return { app, navigation: await renderElement(app, <CheckBanners />) };
+  return { app, navigation: await renderElement(app, <StatusBanners />) };
 }
 
 test('a timeout share stays until it is dismissed', async () => {
@@ -62,7 +61,7 @@ test('a dismissed nudge stays dismissed after a restart', async () => {
   screen.unmount();
 
   await app.restart();
-  await renderElement(app, <CheckBanners />);
+  await renderElement(app, <StatusBanners />);
 
   expect(screen.queryByText('Maya nudged you')).toBeNull();
 });

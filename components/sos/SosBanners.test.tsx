@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StatusBanners } from '@/components/banners/StatusBanners';
 
 import { buildSosAlert, LEO } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
@@ -8,7 +9,6 @@ import { settle, type AppOptions } from '@/test/startApp';
 import { buildUserWithPin, startSosApp } from '@/test/startSosApp';
 
 import { SignedOutSosNotice } from './SignedOutSosNotice';
-import { SosBanners } from './SosBanners';
 
 async function renderExpiredSos(options?: AppOptions) {
   const app = await startSosApp(options);
@@ -17,7 +17,7 @@ async function renderExpiredSos(options?: AppOptions) {
   await renderElement(
     app,
     <>
-      <SosBanners />
+      <StatusBanners />
       <SignedOutSosNotice />
     </>,
   );
@@ -28,7 +28,7 @@ test('the sharing banner leads back to the user’s SOS', async () => {
   const app = await startSosApp();
   await app.holdSos();
   await app.walk(1);
-  const navigation = await renderElement(app, <SosBanners />);
+  const navigation = await renderElement(app, <StatusBanners />);
 
   await pressButton(/Sharing your location live/);
 
@@ -39,7 +39,7 @@ test('each received alert has a way back to it', async () => {
   const app = await startSosApp({
     alerts: [buildSosAlert(), buildSosAlert({ ...LEO, id: 'sos-2' })],
   });
-  const navigation = await renderElement(app, <SosBanners />);
+  const navigation = await renderElement(app, <StatusBanners />);
   expect(screen.getByText('Maya needs help')).toBeOnTheScreen();
 
   await pressButton(/Leo needs help/);
@@ -54,7 +54,7 @@ test('three alerts share one banner that lists them', async () => {
   const alerts = ['Ana', 'Ben', 'Cy'].map((name) =>
     buildSosAlert({ id: `sos-${name}`, userId: name, displayName: name }),
   );
-  const navigation = await renderElement(await startSosApp({ alerts }), <SosBanners />);
+  const navigation = await renderElement(await startSosApp({ alerts }), <StatusBanners />);
 
   await openSheet(/3 people need help/);
   await pressButton('Ben');
@@ -66,7 +66,7 @@ test('a queued cancel is marked "Sending…"', async () => {
   const app = await startSosApp();
   await app.holdSos();
   await app.setOnline(false);
-  await renderElement(app, <SosBanners />);
+  await renderElement(app, <StatusBanners />);
 
   await settle(() => app.services.sos.cancelWithoutPin('safe'));
 

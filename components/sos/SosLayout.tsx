@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { createContext, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SharingBanners } from '@/components/banners/SharingBanners';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useBottomInset } from '@/components/ui/useBottomInset';
@@ -18,8 +19,9 @@ export const IsOnRedContext = createContext(false);
 
 type SosLayoutProps = {
   isEnded?: boolean;
+  isOwnSos?: boolean;
   headline: ReactNode;
-  /** Brings its own gutter. */
+  /** Scroll with `headline`, above the sharing banners, which stay in view. */
   banners: ReactNode;
   map: ReactNode;
   /** Must scroll: it gets the height that the header, the map and `actions` leave. */
@@ -29,7 +31,8 @@ type SosLayoutProps = {
 };
 
 /** The frame of both SOS screens: a red header, the map, and a panel. */
-export function SosLayout({ isEnded, headline, banners, map, children, actions }: SosLayoutProps) {
+export function SosLayout(props: SosLayoutProps) {
+  const { isEnded, isOwnSos, headline, banners, map, children, actions } = props;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const colors = useThemeColors();
@@ -40,14 +43,14 @@ export function SosLayout({ isEnded, headline, banners, map, children, actions }
     <View role="main" className="flex-1 bg-background">
       {isFocused && <StatusBar style="light" />}
       <View
-        className="z-10 max-h-[46%] overflow-hidden rounded-b-sheet bg-sos"
+        className="z-10 max-h-[46%] overflow-hidden rounded-b-sheet bg-sos pb-2"
         style={{ paddingTop: topInset }}
       >
         <LinearGradient
           colors={isEnded ? [colors.night, colors.slate] : [colors.sosDeep, colors.sos]}
           style={StyleSheet.absoluteFill}
         />
-        <ScrollView tabIndex={0} bounces={false} contentContainerClassName="pb-2 pt-1">
+        <ScrollView tabIndex={0} bounces={false} contentContainerClassName="pt-1">
           <View className="flex-row items-center pb-2.5 pl-gutter pr-2">
             <View className="flex-1">{headline}</View>
             <IconButton
@@ -58,8 +61,13 @@ export function SosLayout({ isEnded, headline, banners, map, children, actions }
               onPress={() => navigation.goBack()}
             />
           </View>
-          <IsOnRedContext value={!isEnded}>{banners}</IsOnRedContext>
+          <View className="gap-2 px-gutter">
+            <IsOnRedContext value={!isEnded}>{banners}</IsOnRedContext>
+            {/* Adds one gap below the last banner. */}
+            <View />
+          </View>
         </ScrollView>
+        <SharingBanners isOwnSosScreen={isOwnSos} />
       </View>
       <View className="-my-6 min-h-[31%] flex-1">{map}</View>
       <View

@@ -10,7 +10,6 @@ import { ReceiptList } from '@/components/sos/ReceiptList';
 import { ReceivedAlertBanners } from '@/components/sos/ReceivedAlertBanners';
 import { SosEndedSummary } from '@/components/sos/SosEndedSummary';
 import { SosLayout } from '@/components/sos/SosLayout';
-import { SosSharingBanner } from '@/components/sos/SosSharingBanner';
 import { TextLocationButton } from '@/components/sos/TextLocationButton';
 import { useWatchedAlert } from '@/components/sos/useWatchedAlert';
 import { Button } from '@/components/ui/Button';
@@ -31,13 +30,13 @@ function ActiveSos({ sosId }: { sosId: string }) {
   return (
     <>
       <SosLayout
+        isOwnSos
         headline={<OwnSosHeadline startedAt={alert?.startedAt} />}
         banners={
-          <View className="gap-2 px-gutter pb-3">
-            <SosSharingBanner />
+          <>
             <TextLocationButton variant="inverse" />
             <ReceivedAlertBanners />
-          </View>
+          </>
         }
         map={user && <OwnSosMap sosId={alert?.id ?? sosId} user={user} />}
         actions={

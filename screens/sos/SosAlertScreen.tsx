@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { StatusBanners } from '@/components/banners/StatusBanners';
+import { NoticeBanners } from '@/components/banners/NoticeBanners';
 import {
   AlertActions,
   CopyCoordinatesButton,
@@ -51,7 +51,7 @@ function ActiveAlert({ alert }: { alert: AlertSummary }) {
   return (
     <SosLayout
       headline={<AlertHeadline alert={alert} />}
-      banners={<StatusBanners />}
+      banners={<NoticeBanners />}
       map={<SosMap sosId={alert.id} person={alert} isActive emptyMessage="No location available" />}
       actions={isCompact && <AlertActions alert={alert} />}
     >
@@ -76,7 +76,7 @@ function EndedAlert({ alert }: { alert: AlertSummary }) {
     <SosLayout
       isEnded
       headline={<AlertHeadline alert={alert} />}
-      banners={<StatusBanners />}
+      banners={<NoticeBanners />}
       map={
         <SosMap
           sosId={alert.id}
