@@ -4,13 +4,6 @@ import { PreviewPage } from './controls/PreviewPage';
 import { startApp } from './phone/startApp';
 import { DEV_PORTS, getLocalUrl } from './stack/ports';
 
-// In a browser, NativeWind takes the colour scheme from a class on the root element.
-const darkModeQuery = matchMedia('(prefers-color-scheme: dark)');
-const applyColorScheme = () =>
-  document.documentElement.classList.toggle('dark', darkModeQuery.matches);
-darkModeQuery.addEventListener('change', applyColorScheme);
-applyColorScheme();
-
 const parameters = new URLSearchParams(location.search);
 const getPortUrl = (name: string, defaultPort: number) =>
   getLocalUrl(Number(parameters.get(name) ?? defaultPort));

@@ -109,3 +109,6 @@ export const shadows = {
 
 /** Text in a box of fixed size, such as a tab label, scales up to this multiple. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
+
+/** Text that must stay in view, such as a banner, scales up to this multiple. */
+export const PINNED_FONT_SCALE_LIMIT = 1.5;

@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import { create } from 'zustand';
 import { colorsByScheme, type ThemeColors } from './theme';
 
@@ -9,11 +9,19 @@ const useSchemeStore = create<{ name: SchemeName }>()(() => ({
   name: Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
 }));
 
-Appearance.addChangeListener(({ colorScheme }) => {
-  // The system reports "unspecified" while the app changes state; NativeWind ignores it too.
-  if (colorScheme === 'light' || colorScheme === 'dark')
-    useSchemeStore.setState({ name: colorScheme });
-});
+/**
+ * Switches when NativeWind switches the classes: only while the app is active. Otherwise text would
+ * change before its background, as under Control Centre and in the app switcher's snapshots.
+ */
+function updateScheme(): void {
+  const name = Appearance.getColorScheme();
+  if (AppState.currentState === 'active' && (name === 'light' || name === 'dark')) {
+    useSchemeStore.setState({ name });
+  }
+}
+
+Appearance.addChangeListener(updateScheme);
+AppState.addEventListener('change', updateScheme);
 
 /** Returns the system's colour scheme. */
 export function useSchemeName(): SchemeName {

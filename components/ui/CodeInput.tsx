@@ -40,7 +40,8 @@ export function CodeInput({
             `border-[1.5px] bg-surface ${getFieldBorderClassName(Boolean(errorMessage), isFocused && index === activeIndex)}`
           }
         />
-        {/* One input covers the cells, so that paste and autofill work. iOS ignores touches below 0.01 opacity. */}
+        {/* One input covers the cells, so that paste and autofill work. iOS ignores touches below
+            0.01 opacity. The 1-point text makes any tap put the hidden caret at its end. */}
         <TextInput
           aria-label={label}
           value={value}
@@ -49,7 +50,7 @@ export function CodeInput({
           onBlur={() => setIsFocused(false)}
           autoCorrect={false}
           caretHidden
-          className="absolute inset-0 text-transparent opacity-[0.02] outline-none"
+          className="absolute inset-0 text-[1px] text-transparent opacity-[0.02] outline-none"
           {...inputProps}
         />
       </View>

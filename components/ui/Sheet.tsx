@@ -11,20 +11,12 @@ import { BackHandler, Pressable, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetHandle } from './SheetHandle';
+import { SheetContainer } from './SheetHost';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 1, overshootClamping: true };
-
-/** A sibling of the navigator, so that VoiceOver ignores the screen behind the sheet. */
-function SheetContainer({ children }: { children?: ReactNode }) {
-  return (
-    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
-      {children}
-    </View>
-  );
-}
 
 function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
   const { close } = useBottomSheet();

@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Children, useMemo, type ReactNode } from 'react';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 
@@ -20,10 +21,19 @@ const VARIANT_CLASSES = {
   label: 'font-semibold text-[12px] leading-[16px]',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+const LEFT_TO_RIGHT_MARK = '\u200E';
+/** The start of each line in which a right-to-left letter precedes every Latin letter. */
+const RIGHT_TO_LEFT_LINE_START = /^(?=[^A-Za-z\n]*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC])/gm;
+
+/** Android ignores `writingDirection`, and takes a paragraph's direction from its first letter. */
+function markLeftToRight(children: ReactNode): ReactNode {
+  return Children.map(children, (child) =>
+    typeof child === 'string' ? child.replace(RIGHT_TO_LEFT_LINE_START, LEFT_TO_RIGHT_MARK) : child,
+  );
+}
 
 type TextProps = NativeTextProps & {
-  variant?: TextVariant;
+  variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorName;
   /** Gives all digits one width, so that a countdown does not shift. */
   isTabular?: boolean;
@@ -36,19 +46,28 @@ export function Text({
   isTabular = false,
   className = '',
   style,
+  children,
   ...textProps
 }: TextProps) {
-  const colors = useThemeColors();
+  const colorValue = useThemeColors()[color];
+  // NativeWind renders a component twice whenever the identity of its `style` changes.
+  const textStyle = useMemo<NativeTextProps['style']>(
+    () => [
+      // A sentence that starts with a right-to-left name is still an English sentence.
+      { color: colorValue, writingDirection: 'ltr' },
+      isTabular && { fontVariant: ['tabular-nums'] },
+      style,
+    ],
+    [colorValue, isTabular, style],
+  );
+
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={[
-        // A sentence that starts with a right-to-left name is still an English sentence.
-        { color: colors[color], writingDirection: 'ltr' },
-        isTabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
+      style={textStyle}
       {...textProps}
-    />
+    >
+      {Platform.OS === 'android' ? markLeftToRight(children) : children}
+    </NativeText>
   );
 }

@@ -1,10 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmDialog } from './ConfirmDialog';
+import { SheetHost } from './SheetHost';
 import { ToastHost } from './Toast';
 
 /**
@@ -16,9 +15,7 @@ export function UiProviders({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <View className="flex-1">
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-          </View>
+          <SheetHost>{children}</SheetHost>
           <ConfirmDialog />
           <ToastHost />
         </KeyboardProvider>
