@@ -9,7 +9,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
-  SignInCode: { email: string };
+  /** `sentAtMs` is the server time at which the code was sent, if that was before this request. */
+  SignInCode: { email: string; sentAtMs?: number };
   DisplayName: undefined;
   PermissionIntro: undefined;
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { isRefusal } from '@/api/apiError';
 import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/ui/Button';
@@ -8,17 +7,14 @@ import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import {
-  VERIFICATION_CODE_INTERVAL_SECONDS,
-  VERIFICATION_CODE_LIFETIME_SECONDS,
-} from '@/constants/signIn';
-import { useServerNow } from '@/hooks/useServerNow';
 import { getServerNowMs } from '@/store/connectionStore';
 import { normalizeCode, VERIFICATION_CODE_LENGTH } from '@/utils/codes';
-import { formatCountdown, SECOND_MS } from '@/utils/time';
+import { CodeExpiryRow } from './CodeExpiryRow';
 
 type VerificationCodePageProps = {
   email: string;
+  /** The server time at which the code was sent. Defaults to now. */
+  initialSentAtMs?: number;
   /** The accessibility label of the code field. */
   label: string;
   /** Shown while `onVerify` runs. */
@@ -29,15 +25,12 @@ type VerificationCodePageProps = {
 
 /** A whole screen that takes the code which has just been e-mailed to `email`. */
 export function VerificationCodePage(props: VerificationCodePageProps) {
-  const { email, label, progressLabel, onVerify, onResend } = props;
+  const { email, initialSentAtMs, label, progressLabel, onVerify, onResend } = props;
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [pendingRequest, setPendingRequest] = useState<'verify' | 'resend' | null>(null);
-  const [sentAtMs, setSentAtMs] = useState(getServerNowMs);
+  const [sentAtMs, setSentAtMs] = useState(() => initialSentAtMs ?? getServerNowMs());
 
-  const codeAgeMs = Math.max(0, useServerNow(SECOND_MS) - sentAtMs);
-  const expiresInMs = VERIFICATION_CODE_LIFETIME_SECONDS * SECOND_MS - codeAgeMs;
-  const resendInMs = VERIFICATION_CODE_INTERVAL_SECONDS * SECOND_MS - codeAgeMs;
   const isCodeComplete = code.length === VERIFICATION_CODE_LENGTH;
 
   async function runRequest(name: 'verify' | 'resend', sendRequest: () => Promise<void>) {
@@ -100,19 +93,12 @@ export function VerificationCodePage(props: VerificationCodePageProps) {
         autoComplete="one-time-code"
         autoFocus
       />
-      <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="detail" color={expiresInMs > 0 ? 'muted' : 'danger'} isTabular>
-          {expiresInMs > 0 ? `Expires in ${formatCountdown(expiresInMs)}` : 'This code has expired'}
-        </Text>
-        <Button
-          label={resendInMs > 0 ? `New code in ${formatCountdown(resendInMs)}` : 'Send a new code'}
-          variant="plain"
-          size="inline"
-          isDisabled={resendInMs > 0 || pendingRequest === 'verify'}
-          isLoading={pendingRequest === 'resend'}
-          onPress={resendCode}
-        />
-      </View>
+      <CodeExpiryRow
+        sentAtMs={sentAtMs}
+        isVerifying={pendingRequest === 'verify'}
+        isResending={pendingRequest === 'resend'}
+        onResend={resendCode}
+      />
     </Screen>
   );
 }

@@ -3,11 +3,12 @@ import type { ScreenProps } from '@/constants/routes';
 import { useServices } from '@/hooks/useServices';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
-  const { email } = route.params;
+  const { email, sentAtMs } = route.params;
   const { session } = useServices();
   return (
     <VerificationCodePage
       email={email}
+      initialSentAtMs={sentAtMs}
       label="Sign-in code"
       progressLabel="Signing in…"
       onVerify={(code) => session.verifyCode(email, code)}

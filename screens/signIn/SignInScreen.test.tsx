@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getServerNowMs } from '@/store/connectionStore';
 import { GROUP_ID } from '@/test/builders';
 import { buildFailure } from '@/test/fakeHttpServer';
 import { enterText } from '@/test/enterText';
@@ -6,6 +7,7 @@ import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { settle, startApp, type AppOptions } from '@/test/startApp';
 import { buildUserWithPin, startSosApp } from '@/test/startSosApp';
+import { SECOND_MS } from '@/utils/time';
 import { SignInScreen } from './SignInScreen';
 
 async function renderSignedOut() {
@@ -48,14 +50,17 @@ test('keeps the address when the server is unreachable', async () => {
   expect(screen.getByDisplayValue('sam@example.com')).toBeOnTheScreen();
 });
 
-test('continues to the code screen when a code was sent seconds ago', async () => {
+test('continues with the age of a code that was sent seconds ago', async () => {
   const { app, navigation } = await renderSignedOut();
   const refusal = buildFailure(429, 'rate_limited', { retryAfterSeconds: 20 });
   app.server.respond('POST /auth/request-code', refusal);
 
   await submitEmail('sam@example.com');
 
-  expect(navigation.getCurrentRoute()?.name).toBe('SignInCode');
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'SignInCode',
+    params: { sentAtMs: getServerNowMs() - 10 * SECOND_MS },
+  });
 });
 
 test('states the delay of a longer rate limit', async () => {

@@ -20,21 +20,23 @@ import { VERIFICATION_CODE_INTERVAL_SECONDS } from '@/constants/signIn';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
+import { getServerNowMs } from '@/store/connectionStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSosStore } from '@/store/sosStore';
 import { emailSchema } from '@/utils/text';
+import { SECOND_MS } from '@/utils/time';
 
 // Keeps the button below the field above the keyboard.
 const KEYBOARD_CLEARANCE = 110;
 
 const formSchema = z.object({ email: emailSchema });
 
-/** Whether the server refused a new code because it has just sent one, which is still valid. */
-function isCodeAlreadySent(error: unknown): boolean {
-  return (
-    isRefusal(error, 'rate_limited') &&
-    (error.details.retryAfterSeconds ?? Infinity) <= VERIFICATION_CODE_INTERVAL_SECONDS
-  );
+/** Returns when the current code was sent, if `error` refuses a new one for following it too soon. */
+function findCodeSentAtMs(error: unknown): number | undefined {
+  if (!isRefusal(error, 'rate_limited')) return undefined;
+  const ageSeconds =
+    VERIFICATION_CODE_INTERVAL_SECONDS - (error.details.retryAfterSeconds ?? Infinity);
+  return ageSeconds >= 0 ? getServerNowMs() - ageSeconds * SECOND_MS : undefined;
 }
 
 function getIntroduction(isSessionExpired: boolean, hasInvite: boolean): string {
@@ -63,10 +65,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { submitForm, isSubmitting } = useFormSubmit(form, 'email', async ({ email }) => {
     try {
       await session.requestCode(email);
+      navigation.navigate('SignInCode', { email });
     } catch (error) {
-      if (!isCodeAlreadySent(error)) throw error;
+      const sentAtMs = findCodeSentAtMs(error);
+      if (sentAtMs === undefined) throw error;
+      navigation.navigate('SignInCode', { email, sentAtMs });
     }
-    navigation.navigate('SignInCode', { email });
   });
 
   return (
