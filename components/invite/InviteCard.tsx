@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,12 +8,11 @@ import { runUserAction } from '@/components/ui/runUserAction';
 import { showToast } from '@/components/ui/Toast';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
-import { colorsByScheme } from '@/styles/theme';
 import { buildInviteLink, INVITE_CODE_LENGTH } from '@/utils/codes';
+import { QrCode } from './QrCode';
 
 const QR_SIZE = 184;
 const COMPACT_QR_SIZE = 132;
-const QR_QUIET_ZONE = 16;
 
 export function InviteCard({ inviteCode }: { inviteCode: string }) {
   const { adapters, apiUrl } = useServices();
@@ -44,17 +42,7 @@ export function InviteCard({ inviteCode }: { inviteCode: string }) {
         aria-label="QR code of the invite link"
         className="self-center overflow-hidden rounded-field"
       >
-        {/* Scanners expect dark on light, so the code does not follow the colour scheme. */}
-        <QRCode
-          value={buildInviteLink(apiUrl, inviteCode)}
-          size={qrSize}
-          quietZone={QR_QUIET_ZONE}
-          color={colorsByScheme.light.foreground}
-          backgroundColor={colorsByScheme.light.surface}
-          getRef={(svg: Svg | null) => {
-            qrRef.current = svg;
-          }}
-        />
+        <QrCode ref={qrRef} text={buildInviteLink(apiUrl, inviteCode)} size={qrSize} />
       </View>
       <View accessible role="img" aria-label={`Invite code ${[...inviteCode].join(' ')}`}>
         <CodeCells
