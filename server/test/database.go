@@ -36,8 +36,10 @@ func GetDatabaseServerURL() string {
 }
 
 // CreateDatabase returns the URL of a new, migrated database on the server at TEST_DATABASE_URL.
+// It waits while databaseSlotCount other tests have one.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	reserveDatabaseSlot(t)
 	serverURL, err := url.Parse(GetDatabaseServerURL())
 	require.NoError(t, err, "TEST_DATABASE_URL")
 	password, _ := serverURL.User.Password()
