@@ -84,7 +84,7 @@ func New(deps Dependencies) (*App, error) {
 		PINs:     pinService,
 		SOS:      sos.NewService(db, pinService, deps.Scheduler),
 	}
-	jobs := []job.Job{server.CheckIns.ExpiryJob(), server.SOS.ReminderJob(), retention.NewJob(db)}
+	jobs := []job.Job{authService.ExpiryJob(), server.CheckIns.ExpiryJob(), server.SOS.ReminderJob(), retention.NewJob(db)}
 
 	hub := newHub(deps, authService)
 	outboxSender := outbox.NewSender(db, deps.Clock, deps.Logger, deps.Metrics, deps.Push, deps.Mail)

@@ -38,13 +38,7 @@ func (s *Service) RevokeSession(ctx context.Context, userID, sessionID uuid.UUID
 		if err := query.RequireNoActiveSOS(tx, userID); err != nil {
 			return err
 		}
-		if err := deleteSession(tx, userID, sessionID); err != nil {
-			return err
-		}
-		if err := event.PublishSessionRevocation(tx, userID, sessionID); err != nil {
-			return err
-		}
-		return event.PublishToUser(tx, event.NameAccount, api.AccountEvent{}, userID)
+		return endSession(tx, userID, sessionID)
 	})
 	if err != nil {
 		return err
@@ -76,6 +70,18 @@ func (s *Service) SetMainSession(ctx context.Context, userID, sessionID uuid.UUI
 // selectSessions starts a query over the unexpired sessions of userID.
 func selectSessions(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
 	return tx.Model(&model.Session{}).Where("user_id = ? AND expires_at > ?", userID, tx.NowFunc())
+}
+
+// endSession deletes sessionID, closes its sockets and tells the user's other phones. The caller
+// holds the user's lock.
+func endSession(tx *gorm.DB, userID, sessionID uuid.UUID) error {
+	if err := deleteSession(tx, userID, sessionID); err != nil {
+		return err
+	}
+	if err := event.PublishSessionRevocation(tx, userID, sessionID); err != nil {
+		return err
+	}
+	return event.PublishToUser(tx, event.NameAccount, api.AccountEvent{}, userID)
 }
 
 func deleteSession(tx *gorm.DB, userID, sessionID uuid.UUID) error {

@@ -13,6 +13,7 @@ import (
 	"porchlight/server/internal/auth"
 	"porchlight/server/internal/event"
 	"porchlight/server/internal/model"
+	"porchlight/server/internal/socketclient"
 	"porchlight/server/test"
 )
 
@@ -173,4 +174,30 @@ func TestNewestRemainingPhoneTakesOverFromTheMainPhone(t *testing.T) {
 
 	require.True(t, secondPhone.GetAccount().IsMainPhone)
 	require.False(t, firstPhone.GetAccount().IsMainPhone)
+}
+
+func TestPhoneInUseTakesOverFromAnExpiredMainPhone(t *testing.T) {
+	server := test.NewServer(t)
+	phone := server.SignIn("Sam")
+	phone.SignInAgain()
+	server.Clock.Advance(auth.SessionLifetime - day)
+	phone.Token = test.Decode[api.SessionToken](phone.Post("/auth/refresh", nil), http.StatusOK).Token
+	socket := phone.ConnectSocket()
+	server.Clock.Advance(day)
+
+	server.RunJobs()
+
+	require.True(t, phone.GetAccount().IsMainPhone)
+	require.Equal(t, []event.Name{event.NameAccount}, socket.TakeEvents().ListNames())
+}
+
+func TestExpiredSessionLosesItsSocket(t *testing.T) {
+	server := test.NewServer(t)
+	socket := server.SignIn("Sam").ConnectSocket()
+	server.Clock.Advance(auth.SessionLifetime)
+
+	server.RunJobs()
+
+	_, err := socket.WaitForClose()
+	require.ErrorIs(t, err, socketclient.ErrRevoked)
 }

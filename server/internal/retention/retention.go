@@ -44,7 +44,6 @@ var rules = []rule{
 		age:       coordinateLifetime,
 	},
 	newExpiryRule("email_codes"),
-	newExpiryRule("sessions"),
 	newExpiryRule("rate_limit_events"),
 	newExpiryRule("outbox_messages"),
 }
