@@ -2,22 +2,16 @@ package httpapi
 
 import "context"
 
-// ListActivity implements GET /activity.
+// ListActivity handles GET /activity.
 func (s *Server) ListActivity(c context.Context, request ListActivityRequestObject) (ListActivityResponseObject, error) {
 	ctx, caller := unwrapContext(c)
 	page, err := s.Activity.ListEntries(ctx, caller.UserID, request.Params.Cursor)
-	if err != nil {
-		return nil, err
-	}
-	return ListActivity200JSONResponse(page), nil
+	return ListActivity200JSONResponse(page), err
 }
 
-// ListLocationShares implements GET /me/location-shares.
+// ListLocationShares handles GET /me/location-shares.
 func (s *Server) ListLocationShares(c context.Context, request ListLocationSharesRequestObject) (ListLocationSharesResponseObject, error) {
 	ctx, caller := unwrapContext(c)
 	page, err := s.Activity.ListLocationShares(ctx, caller.UserID, request.Params.Cursor)
-	if err != nil {
-		return nil, err
-	}
-	return ListLocationShares200JSONResponse(page), nil
+	return ListLocationShares200JSONResponse(page), err
 }

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"io"
 	"net/http"
 	"strings"
 	"time"
@@ -19,10 +20,13 @@ const (
 	MaxBodyBytes = 256 << 10
 	// maxUploadBytes leaves room for the multipart headers around a photo.
 	maxUploadBytes = user.MaxPhotoBytes + 16<<10
+	// maxDiscardedBytes bounds how much of a refused upload is read.
+	maxDiscardedBytes = 100 << 20
 
-	requestTimeout = 15 * time.Second
 	// UploadTimeout is the time in which a slow connection must deliver a photo.
 	UploadTimeout = 60 * time.Second
+	// RequestTimeout bounds the arrival and the processing of any other request.
+	RequestTimeout = 15 * time.Second
 )
 
 // admitRequests lets a request reach its handler only if it is authenticated, within its size
@@ -30,13 +34,20 @@ const (
 func (s *Server) admitRequests(operations map[operationKey]operation) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		operation := operations[operationKey{method: c.Request.Method, ginPath: c.FullPath()}]
-		timeout, maxBytes := requestTimeout, int64(MaxBodyBytes)
+		timeout, maxBytes := RequestTimeout, int64(MaxBodyBytes)
 		if operation.isUpload {
 			timeout, maxBytes = UploadTimeout, maxUploadBytes
 		}
 		// A write that has arrived completes even if the phone's connection drops meanwhile.
 		ctx, cancel := context.WithTimeout(context.WithoutCancel(c.Request.Context()), timeout)
 		defer cancel()
+		if c.Request.ContentLength != 0 {
+			// This fails only on a closed connection, which the read of the body then reports.
+			_ = http.NewResponseController(c.Writer).SetReadDeadline(time.Now().Add(timeout))
+		}
+		if operation.isUpload && http.NewResponseController(c.Writer).EnableFullDuplex() == nil {
+			defer discardUnreadUpload(c, c.Request.Body)
+		}
 
 		caller, err := s.authorizeRequest(ctx, c.Request, operation)
 		if err == nil {
@@ -78,4 +89,14 @@ func limitBody(c *gin.Context, maxBytes int64) error {
 	}
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
 	return nil
+}
+
+// discardUnreadUpload sends a refusal at once, and then reads the rest of body. A phone reads the
+// response only after writing its whole request, so closing early would show it a network error.
+func discardUnreadUpload(c *gin.Context, body io.Reader) {
+	if c.IsAborted() {
+		c.Writer.Flush()
+	}
+	// The response is already decided, so a failed read has no consequence.
+	_, _ = io.CopyN(io.Discard, body, maxDiscardedBytes)
 }

@@ -65,7 +65,11 @@ func respondWithError(c *gin.Context, err error) {
 	if refusal.Body.RetryAfterSeconds != nil {
 		c.Header("Retry-After", strconv.Itoa(*refusal.Body.RetryAfterSeconds))
 	}
-	c.AbortWithStatusJSON(statusesByCode[refusal.Body.Code], refusal.Body)
+	// With its length declared, the response is complete even while an upload is still being discarded.
+	body, _ := json.Marshal(refusal.Body) // Every field of api.Error can be encoded.
+	c.Header("Content-Length", strconv.Itoa(len(body)))
+	c.Data(statusesByCode[refusal.Body.Code], "application/json; charset=utf-8", body)
+	c.Abort()
 }
 
 // respondWithBindingError answers a request that passed validation but does not fit its Go type,

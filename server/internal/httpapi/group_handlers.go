@@ -2,81 +2,57 @@ package httpapi
 
 import "context"
 
-// ListGroups implements GET /groups.
+// ListGroups handles GET /groups.
 func (s *Server) ListGroups(c context.Context, _ ListGroupsRequestObject) (ListGroupsResponseObject, error) {
 	ctx, caller := unwrapContext(c)
 	groups, err := s.Groups.List(ctx, caller.UserID)
-	if err != nil {
-		return nil, err
-	}
-	return ListGroups200JSONResponse{Groups: groups}, nil
+	return ListGroups200JSONResponse{Groups: groups}, err
 }
 
-// CreateGroup implements POST /groups.
+// CreateGroup handles POST /groups.
 func (s *Server) CreateGroup(c context.Context, request CreateGroupRequestObject) (CreateGroupResponseObject, error) {
 	ctx, caller := unwrapContext(c)
 	group, err := s.Groups.Create(ctx, caller.UserID, *request.Body)
-	if err != nil {
-		return nil, err
-	}
-	return CreateGroup201JSONResponse{CurrentGroupJSONResponse(group)}, nil
+	return CreateGroup201JSONResponse{CurrentGroupJSONResponse(group)}, err
 }
 
-// JoinGroup implements POST /groups/join.
+// JoinGroup handles POST /groups/join.
 func (s *Server) JoinGroup(c context.Context, request JoinGroupRequestObject) (JoinGroupResponseObject, error) {
 	ctx, caller := unwrapContext(c)
 	group, err := s.Groups.Join(ctx, caller.UserID, *request.Body)
-	if err != nil {
-		return nil, err
-	}
-	return JoinGroup200JSONResponse{CurrentGroupJSONResponse(group)}, nil
+	return JoinGroup200JSONResponse{CurrentGroupJSONResponse(group)}, err
 }
 
-// GetGroup implements GET /groups/{id}.
+// GetGroup handles GET /groups/{id}.
 func (s *Server) GetGroup(c context.Context, request GetGroupRequestObject) (GetGroupResponseObject, error) {
 	ctx, caller := unwrapContext(c)
 	group, err := s.Groups.Get(ctx, caller.UserID, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return GetGroup200JSONResponse{CurrentGroupJSONResponse(group)}, nil
+	return GetGroup200JSONResponse{CurrentGroupJSONResponse(group)}, err
 }
 
-// UpdateGroup implements PATCH /groups/{id}.
+// UpdateGroup handles PATCH /groups/{id}.
 func (s *Server) UpdateGroup(c context.Context, request UpdateGroupRequestObject) (UpdateGroupResponseObject, error) {
 	ctx, caller := unwrapContext(c)
 	group, err := s.Groups.Update(ctx, caller.UserID, request.ID, *request.Body)
-	if err != nil {
-		return nil, err
-	}
-	return UpdateGroup200JSONResponse{CurrentGroupJSONResponse(group)}, nil
+	return UpdateGroup200JSONResponse{CurrentGroupJSONResponse(group)}, err
 }
 
-// RenewInviteCode implements POST /groups/{id}/invite-code/renew.
+// RenewInviteCode handles POST /groups/{id}/invite-code/renew.
 func (s *Server) RenewInviteCode(c context.Context, request RenewInviteCodeRequestObject) (RenewInviteCodeResponseObject, error) {
 	ctx, caller := unwrapContext(c)
 	group, err := s.Groups.RenewInviteCode(ctx, caller.UserID, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return RenewInviteCode200JSONResponse{CurrentGroupJSONResponse(group)}, nil
+	return RenewInviteCode200JSONResponse{CurrentGroupJSONResponse(group)}, err
 }
 
-// ReplaceInviteCode implements POST /groups/{id}/invite-code/replace.
+// ReplaceInviteCode handles POST /groups/{id}/invite-code/replace.
 func (s *Server) ReplaceInviteCode(c context.Context, request ReplaceInviteCodeRequestObject) (ReplaceInviteCodeResponseObject, error) {
 	ctx, caller := unwrapContext(c)
 	group, err := s.Groups.ReplaceInviteCode(ctx, caller.UserID, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return ReplaceInviteCode200JSONResponse{CurrentGroupJSONResponse(group)}, nil
+	return ReplaceInviteCode200JSONResponse{CurrentGroupJSONResponse(group)}, err
 }
 
-// LeaveGroup implements POST /groups/{id}/leave.
+// LeaveGroup handles POST /groups/{id}/leave.
 func (s *Server) LeaveGroup(c context.Context, request LeaveGroupRequestObject) (LeaveGroupResponseObject, error) {
 	ctx, caller := unwrapContext(c)
-	if err := s.Groups.Leave(ctx, caller.UserID, request.ID); err != nil {
-		return nil, err
-	}
-	return LeaveGroup204Response{}, nil
+	return LeaveGroup204Response{}, s.Groups.Leave(ctx, caller.UserID, request.ID)
 }

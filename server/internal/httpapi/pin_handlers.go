@@ -5,35 +5,23 @@ import "context"
 // SetPIN handles PUT /me/pin.
 func (s *Server) SetPIN(c context.Context, request SetPINRequestObject) (SetPINResponseObject, error) {
 	ctx, caller := unwrapContext(c)
-	if err := s.PINs.Set(ctx, caller.UserID, *request.Body); err != nil {
-		return nil, err
-	}
-	return SetPIN204Response{}, nil
+	return SetPIN204Response{}, s.PINs.Set(ctx, caller.UserID, *request.Body)
 }
 
 // RemovePIN handles POST /me/pin/remove.
 func (s *Server) RemovePIN(c context.Context, request RemovePINRequestObject) (RemovePINResponseObject, error) {
 	ctx, caller := unwrapContext(c)
-	if err := s.PINs.Remove(ctx, caller.UserID, request.Body.CurrentPINDigest); err != nil {
-		return nil, err
-	}
-	return RemovePIN204Response{}, nil
+	return RemovePIN204Response{}, s.PINs.Remove(ctx, caller.UserID, request.Body.CurrentPINDigest)
 }
 
 // RequestPINResetCode handles POST /me/pin/request-reset-code.
 func (s *Server) RequestPINResetCode(c context.Context, _ RequestPINResetCodeRequestObject) (RequestPINResetCodeResponseObject, error) {
 	ctx, caller := unwrapContext(c)
-	if err := s.PINs.RequestResetCode(ctx, caller.UserID); err != nil {
-		return nil, err
-	}
-	return RequestPINResetCode204Response{}, nil
+	return RequestPINResetCode204Response{}, s.PINs.RequestResetCode(ctx, caller.UserID)
 }
 
 // ResetPIN handles POST /me/pin/reset.
 func (s *Server) ResetPIN(c context.Context, request ResetPINRequestObject) (ResetPINResponseObject, error) {
 	ctx, caller := unwrapContext(c)
-	if err := s.PINs.Reset(ctx, caller.UserID, request.Body.VerificationCode); err != nil {
-		return nil, err
-	}
-	return ResetPIN204Response{}, nil
+	return ResetPIN204Response{}, s.PINs.Reset(ctx, caller.UserID, request.Body.VerificationCode)
 }

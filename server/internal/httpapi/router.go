@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"slices"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -45,9 +46,7 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 
 	engine.Use(observeRequests(options), recoverPanics)
 	engine.GET("/socket.io/", gin.WrapH(options.Sockets))
-	if len(server.Config.AllowedOrigins) > 0 {
-		engine.Use(allowOrigins(server.Config.AllowedOrigins))
-	}
+	engine.Use(allowOrigins(server.Config.AllowedOrigins))
 	engine.NoRoute(func(c *gin.Context) { respondWithError(c, apierror.NewNotFound("route")) })
 
 	handlers := NewStrictHandlerWithOptions(server, nil, StrictGinServerOptions{
@@ -61,12 +60,23 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 	return engine, nil
 }
 
+// allowOrigins lets pages from origins read responses. A request from any other origin is served
+// without CORS headers, which grants it nothing, since no credential is sent automatically.
 func allowOrigins(origins []string) gin.HandlerFunc {
-	return cors.New(cors.Config{
-		AllowOrigins:  origins,
-		AllowMethods:  []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
-		AllowHeaders:  []string{"Authorization", "Content-Type"},
-		ExposeHeaders: []string{ServerTimeHeader, RequestIDHeader, "Retry-After"},
-		MaxAge:        preflightMaxAge,
+	isAllowed := func(origin string) bool { return slices.Contains(origins, origin) }
+	applyCORS := cors.New(cors.Config{
+		AllowOriginFunc: isAllowed,
+		AllowMethods:    []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
+		AllowHeaders:    []string{"Authorization", "Content-Type"},
+		ExposeHeaders:   []string{ServerTimeHeader, RequestIDHeader, "Retry-After"},
+		MaxAge:          preflightMaxAge,
 	})
+	return func(c *gin.Context) {
+		switch {
+		case isAllowed(c.GetHeader("Origin")):
+			applyCORS(c)
+		case c.Request.Method == http.MethodOptions:
+			respondWithError(c, apierror.NewInvalid("Origin", "is not in the server's ALLOWED_ORIGINS"))
+		}
+	}
 }

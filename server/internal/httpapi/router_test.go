@@ -101,8 +101,16 @@ func TestPreflightAllowsTheAuthorizationHeader(t *testing.T) {
 	require.Contains(t, response.Header.Get("Access-Control-Allow-Headers"), "Authorization")
 }
 
-func TestPreflightFromAnotherOriginIsRefused(t *testing.T) {
-	response := sendFromOrigin(t, "https://other.example", http.MethodOptions, "/me").RequireStatus(http.StatusForbidden)
+func TestPreflightFromAnotherOriginIsRefusedWithItsCause(t *testing.T) {
+	response := sendFromOrigin(t, "https://other.example", http.MethodOptions, "/me")
+
+	refusal := response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+	require.Equal(t, "Origin is not in the server's ALLOWED_ORIGINS", refusal.Message)
+	require.Empty(t, response.Header.Get("Access-Control-Allow-Origin"))
+}
+
+func TestAnotherOriginGetsTheUsualResponseWithoutPermissionToReadIt(t *testing.T) {
+	response := sendFromOrigin(t, "https://other.example", http.MethodGet, "/config").RequireStatus(http.StatusOK)
 
 	require.Empty(t, response.Header.Get("Access-Control-Allow-Origin"))
 }
