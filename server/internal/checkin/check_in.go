@@ -46,9 +46,9 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, request api.Chec
 		return nil, err
 	}
 
+	// Waiting for a connection or a lock must not make the check-in seem newer than an erasure.
+	capturedAt := capturetime.Resolve(s.db.NowFunc(), request.CapturedAt, request.SentAt, request.LastServerTime)
 	return query.RunTransaction(ctx, s.db, func(tx *gorm.DB) ([]api.CheckIn, error) {
-		// Time spent waiting for the lock must not make the check-in seem newer than what held it.
-		capturedAt := capturetime.Resolve(tx.NowFunc(), request.CapturedAt, request.SentAt, request.LastServerTime)
 		user, err := query.LockCaller(tx, userID)
 		if err != nil {
 			return nil, err
@@ -126,7 +126,7 @@ func buildNamedCheckIns(tx *gorm.DB, content submission, groupIDs model.UUIDArra
 	checkIns := make([]model.CheckIn, len(memberships))
 	for index, membership := range memberships {
 		sharedLocation := content.location
-		if content.precedes(membership.LeftAt) || content.precedes(content.user.LocationsRemovedAt) {
+		if precedesErasure(content.capturedAt, membership.LeftAt) || precedesErasure(content.capturedAt, content.user.LocationsRemovedAt) {
 			sharedLocation = location{}
 		}
 		checkIns[index] = content.buildCheckIn(membership.GroupID, sharedLocation)
@@ -181,9 +181,9 @@ func findGroupCheckIn(checkIns []model.CheckIn, groupID uuid.UUID) *model.CheckI
 	return &checkIns[index]
 }
 
-// precedes reports whether the submission was captured before erasedAt, which may be nil.
-func (s submission) precedes(erasedAt *time.Time) bool {
-	return erasedAt != nil && s.capturedAt.Before(*erasedAt)
+// precedesErasure reports whether capturedAt is before erasedAt, which may be nil.
+func precedesErasure(capturedAt time.Time, erasedAt *time.Time) bool {
+	return erasedAt != nil && capturedAt.Before(*erasedAt)
 }
 
 func (s submission) buildCheckIn(groupID uuid.UUID, sharedLocation location) model.CheckIn {

@@ -4,8 +4,10 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"porchlight/server/api"
 	"porchlight/server/test"
@@ -44,4 +46,23 @@ func TestConcurrentWritesAmongMembersNeverFail(t *testing.T) {
 		writers.Wait()
 		f.Clock.Advance(checkTimeout)
 	}
+}
+
+func TestWaitForADatabaseConnectionDoesNotMakeACheckInNewer(t *testing.T) {
+	t.Parallel()
+	f := test.NewGroupFixture(t)
+	pool, err := f.DB.DB()
+	require.NoError(t, err)
+	pool.SetMaxOpenConns(1)
+	connection, err := pool.Conn(t.Context())
+	require.NoError(t, err)
+	request, waitCount := f.NewCheckInRequest(f.Group.ID), pool.Stats().WaitCount
+	responses := make(chan *test.Response, 1)
+	go func() { responses <- f.Ana.Post("/checkins", request) }()
+	f.WaitUntil("the request waits for a connection", func() bool { return pool.Stats().WaitCount > waitCount })
+
+	f.Clock.Advance(10 * time.Second)
+	require.NoError(t, connection.Close())
+
+	require.Equal(t, request.CapturedAt, test.Decode[api.CheckInList](<-responses, http.StatusCreated).CheckIns[0].CreatedAt)
 }

@@ -86,14 +86,8 @@ func shareLocation(tx *gorm.DB, checkIns []model.CheckIn) error {
 
 	for source, groupIDs := range groupIDsBySource {
 		pin := query.Pin{Lat: *first.Lat, Lng: *first.Lng, AccuracyM: first.AccuracyM, At: first.CreatedAt, Source: source}
-		movedPins, err := query.MovePin(tx, first.UserID, groupIDs, pin)
-		if err != nil {
+		if err := query.MovePin(tx, first.UserID, groupIDs, pin); err != nil {
 			return err
-		}
-		for _, movedPin := range movedPins {
-			if err := event.PublishToGroups(tx, event.NameLastLocation, movedPin, movedPin.GroupID); err != nil {
-				return err
-			}
 		}
 	}
 	return nil

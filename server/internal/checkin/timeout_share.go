@@ -13,8 +13,8 @@ import (
 )
 
 // ShareAfterTimeout resolves a waiting check with the target's one location, or with none.
-// Coordinates are discarded if the target's switch is off for the group, which the requester
-// cannot tell from a report without them.
+// Coordinates are discarded if the target's switch is off for the group, or if they have removed
+// their pins since the timeout. The requester cannot tell that from a report without them.
 //
 // Anyone but the target gets not_found. The other refusals are not_main_phone,
 // location_check_pending and timeout_share_closed.
@@ -39,7 +39,7 @@ func (s *Service) ShareAfterTimeout(ctx context.Context, caller model.Caller, ch
 
 		now := tx.NowFunc()
 		var share *model.CheckIn
-		if sharedLocation.lat != nil && membership.IsTimeoutShareEnabled {
+		if sharedLocation.lat != nil && membership.IsTimeoutShareEnabled && !precedesErasure(check.ExpiresAt, target.LocationsRemovedAt) {
 			content := submission{user: target, requestID: uuid.New(), capturedAt: now}
 			share = new(content.buildCheckIn(check.GroupID, sharedLocation))
 			share.Kind = api.CheckInKindTimeoutShare

@@ -176,3 +176,15 @@ func TestSwitchOffNeitherShortensTheWaitNorSkipsTheWakeUp(t *testing.T) {
 	require.Empty(t, f.listOutcomeTexts())
 	require.Len(t, f.Ana.ListPushes(api.PushTypeLocationCheckExpired), 1)
 }
+
+func TestTimeoutShareThatArrivesAfterThePinsWereRemovedStoresNoCoordinates(t *testing.T) {
+	t.Parallel()
+	f := newTimedOutCheckFixture(t)
+	f.Clock.Advance(time.Second)
+	f.Ana.Delete("/me/locations").RequireStatus(http.StatusNoContent)
+
+	f.Ana.PostTimeoutShare(f.check.ID, 51.5, -0.1).RequireStatus(http.StatusOK)
+
+	f.requireCheck(api.LocationCheckStateTimedOut, api.LocationCheckOutcomeNoLocation)
+	require.Nil(t, f.Ben.GetMember(f.Group.ID, f.Ana).LastLocation)
+}

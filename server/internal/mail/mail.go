@@ -4,6 +4,8 @@ package mail
 import (
 	"context"
 	"errors"
+
+	"github.com/google/uuid"
 )
 
 // ErrUnknownRecipient reports that the mail server says the address does not exist.
@@ -26,4 +28,6 @@ type Message struct {
 	Footnote string `json:"footnote,omitempty"`
 	// IsUrgent marks an SOS, which is drawn in red and sent first.
 	IsUrgent bool `json:"isUrgent,omitempty"`
+	// ID is the alert that an urgent message is about. It is not rendered.
+	ID uuid.UUID `json:"id,omitzero"`
 }

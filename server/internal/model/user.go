@@ -31,11 +31,6 @@ func (u User) GetDisplayName() string {
 	return *u.DisplayName
 }
 
-// ToPerson returns what fellow members may see of the user.
-func (u User) ToPerson() api.Person {
-	return api.Person{UserID: u.ID, DisplayName: u.GetDisplayName(), PhotoID: u.PhotoID}
-}
-
 // ToAccount returns what the user sees of their own account from session.
 func (u User) ToAccount(session Session) api.User {
 	return api.User{

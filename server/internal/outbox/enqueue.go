@@ -12,6 +12,7 @@ import (
 
 	"porchlight/server/internal/event"
 	"porchlight/server/internal/mail"
+	"porchlight/server/internal/model"
 	"porchlight/server/internal/push"
 )
 
@@ -30,6 +31,19 @@ func EnqueueMail(tx *gorm.DB, userIDs []uuid.UUID, message mail.Message, expires
 	return enqueue(tx, channelMail, userIDs, message, message.IsUrgent, expiresAt)
 }
 
+// DiscardUrgent deletes the undelivered urgent pushes and e-mail whose ID is sosID. Call it after
+// the transaction's last enqueue, which could otherwise deadlock with a recipient's account deletion.
+func DiscardUrgent(tx *gorm.DB, sosID uuid.UUID) error {
+	err := tx.Exec(`
+		DELETE FROM outbox_messages WHERE id IN (
+			SELECT id FROM outbox_messages WHERE is_urgent AND content ->> 'id' = ? FOR UPDATE SKIP LOCKED
+		)`, sosID.String()).Error
+	if err != nil {
+		return fmt.Errorf("discard urgent messages about SOS alert %s: %w", sosID, err)
+	}
+	return nil
+}
+
 func enqueue(tx *gorm.DB, channel string, userIDs []uuid.UUID, message any, isUrgent bool, expiresAt time.Time) error {
 	if len(userIDs) == 0 {
 		return nil
@@ -43,8 +57,8 @@ func enqueue(tx *gorm.DB, channel string, userIDs []uuid.UUID, message any, isUr
 	// otherwise fail the foreign key, and with it someone else's SOS.
 	err = tx.Exec(`
 		INSERT INTO outbox_messages (channel, user_id, content, is_urgent, next_attempt_at, expires_at)
-		SELECT ?, id, ?::jsonb, ?, ?, ? FROM users WHERE id IN ? FOR KEY SHARE`,
-		channel, string(content), isUrgent, tx.NowFunc(), expiresAt, userIDs).Error
+		SELECT ?, id, ?::jsonb, ?, ?, ? FROM users WHERE id = ANY (?) FOR KEY SHARE`,
+		channel, string(content), isUrgent, tx.NowFunc(), expiresAt, model.UUIDArray(userIDs)).Error
 	if err != nil {
 		return fmt.Errorf("enqueue %s message for %d users: %w", channel, len(userIDs), err)
 	}

@@ -26,9 +26,11 @@ const (
 	mailBatchSize = 5
 )
 
-// worker delivers one channel, so that a hanging SMTP server delays no push.
+// worker delivers the urgent or the other messages of one channel. A hanging SMTP server thus delays
+// no push, and no other hanging delivery delays an SOS.
 type worker struct {
 	channel   string
+	isUrgent  bool
 	batchSize int
 	deliver   deliverFunc
 	wakeUp    chan struct{}
@@ -46,14 +48,18 @@ type Sender struct {
 
 // NewSender returns a Sender that delivers through gateway and mailSender.
 func NewSender(db *gorm.DB, clock clockwork.Clock, logger *slog.Logger, registry prometheus.Registerer, gateway push.Gateway, mailSender mail.Sender) *Sender {
+	var workers []worker
+	for _, isUrgent := range []bool{true, false} {
+		workers = append(workers,
+			worker{channel: channelPush, isUrgent: isUrgent, batchSize: pushBatchSize, deliver: newPushDelivery(gateway), wakeUp: make(chan struct{}, 1)},
+			worker{channel: channelMail, isUrgent: isUrgent, batchSize: mailBatchSize, deliver: newMailDelivery(mailSender), wakeUp: make(chan struct{}, 1)},
+		)
+	}
 	return &Sender{
-		db:     db,
-		clock:  clock,
-		logger: logger,
-		workers: []worker{
-			{channel: channelPush, batchSize: pushBatchSize, deliver: newPushDelivery(gateway), wakeUp: make(chan struct{}, 1)},
-			{channel: channelMail, batchSize: mailBatchSize, deliver: newMailDelivery(mailSender), wakeUp: make(chan struct{}, 1)},
-		},
+		db:      db,
+		clock:   clock,
+		logger:  logger,
+		workers: workers,
 		deliveries: promauto.With(registry).NewCounterVec(prometheus.CounterOpts{
 			Name: "porchlight_outbox_deliveries_total",
 			Help: "Attempts to deliver a push or an e-mail.",
@@ -125,7 +131,7 @@ func (s *Sender) deliverBatch(ctx context.Context, w worker) (messageCount int, 
 	ctx, cancel := context.WithTimeout(ctx, batchTimeout)
 	defer cancel()
 
-	messages, err := claimMessages(s.db.WithContext(ctx), w.channel, w.batchSize)
+	messages, err := claimMessages(s.db.WithContext(ctx), w)
 	if err != nil {
 		return 0, err
 	}

@@ -3,6 +3,7 @@ package outbox_test
 import (
 	"context"
 	"errors"
+	"math"
 	"slices"
 	"sync"
 	"sync/atomic"
@@ -186,7 +187,7 @@ func TestTickerRetriesWithoutANotification(t *testing.T) {
 	server.DeliverOutbox()
 	server.Push.Intercept(nil)
 	server.RunInBackground(server.App.Outbox.Run)
-	const workerCount = 2
+	const workerCount = 4
 	require.NoError(t, server.Clock.BlockUntilContext(t.Context(), workerCount))
 
 	server.Clock.Advance(2 * time.Second)
@@ -236,4 +237,33 @@ func TestMailToAnUnknownRecipientIsNotRetried(t *testing.T) {
 	server.DeliverOutbox()
 
 	require.Empty(t, server.DumpTables()["outbox_messages"])
+}
+
+func TestHangingPushDoesNotDelayAnSOS(t *testing.T) {
+	server := test.NewServer(t)
+	ana := server.SignIn("Ana")
+	isHanging := make(chan struct{})
+	server.Push.Intercept(func(context.Context) error {
+		close(isHanging)
+		<-t.Context().Done()
+		return errDeliveryFailed
+	})
+	server.RunInBackground(server.App.Outbox.Run)
+	enqueuePushes(ana, api.PushTypeNudge, 1)
+	<-isHanging
+	server.Push.Intercept(nil)
+
+	enqueuePushes(ana, api.PushTypeSOSStart, 1)
+
+	waitForPushes(ana, 1)
+}
+
+func TestRecipientsCanOutnumberTheParametersOfAStatement(t *testing.T) {
+	server := test.NewServer(t)
+	ana := server.SignIn("Ana")
+	recipientIDs := append(make([]uuid.UUID, math.MaxUint16), ana.ID)
+
+	require.NoError(t, outbox.EnqueuePush(server.DB, recipientIDs, newPush(server, api.PushTypeSOSStart)))
+
+	require.Len(t, ana.ListPushes(api.PushTypeSOSStart), 1)
 }

@@ -26,22 +26,22 @@ type outboxMessage struct {
 	AttemptCount int
 }
 
-// claimMessages postpones the messages that it returns, so no transaction stays open during delivery.
-func claimMessages(db *gorm.DB, channel string, maxCount int) ([]outboxMessage, error) {
+// claimMessages postpones and returns w's next batch, so no transaction stays open during delivery.
+func claimMessages(db *gorm.DB, w worker) ([]outboxMessage, error) {
 	now := db.NowFunc()
 	var messages []outboxMessage
 	err := db.Raw(`
 		WITH due AS MATERIALIZED (
 			SELECT id FROM outbox_messages
-			WHERE channel = ? AND next_attempt_at <= ? AND expires_at > ?
-			ORDER BY is_urgent DESC, id LIMIT ? FOR UPDATE SKIP LOCKED
+			WHERE channel = ? AND is_urgent = ? AND next_attempt_at <= ? AND expires_at > ?
+			ORDER BY id LIMIT ? FOR UPDATE SKIP LOCKED
 		)
 		UPDATE outbox_messages AS message SET next_attempt_at = ?, attempt_count = attempt_count + 1
 		FROM due, users WHERE message.id = due.id AND users.id = message.user_id
 		RETURNING message.id, message.user_id, users.email, message.content, message.is_urgent, message.attempt_count`,
-		channel, now, now, maxCount, now.Add(claimDuration)).Scan(&messages).Error
+		w.channel, w.isUrgent, now, now, w.batchSize, now.Add(claimDuration)).Scan(&messages).Error
 	if err != nil {
-		return nil, fmt.Errorf("claim %s messages: %w", channel, err)
+		return nil, fmt.Errorf("claim %s messages: %w", w.channel, err)
 	}
 	return messages, nil
 }

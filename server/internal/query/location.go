@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"porchlight/server/api"
+	"porchlight/server/internal/event"
 	"porchlight/server/internal/model"
 )
 
@@ -22,11 +23,11 @@ type Pin struct {
 }
 
 // MovePin stores pin for userID in those of groupIDs that the user is in and that hold no newer
-// pin. It returns the pins that moved, and publishes nothing.
-func MovePin(tx *gorm.DB, userID uuid.UUID, groupIDs []uuid.UUID, pin Pin) ([]api.LastLocation, error) {
+// pin. It publishes each pin that moved to its group.
+func MovePin(tx *gorm.DB, userID uuid.UUID, groupIDs []uuid.UUID, pin Pin) error {
 	var memberships []model.Membership
 	err := ActiveMemberships(tx).Model(&memberships).Clauses(clause.Returning{}).
-		Where("user_id = ? AND group_id IN ?", userID, groupIDs).
+		Where("user_id = ? AND group_id = ANY (?)", userID, model.UUIDArray(groupIDs)).
 		Where("last_location_at IS NULL OR last_location_at <= ?", pin.At).
 		Updates(map[string]any{
 			"last_location_lat":        pin.Lat,
@@ -36,14 +37,15 @@ func MovePin(tx *gorm.DB, userID uuid.UUID, groupIDs []uuid.UUID, pin Pin) ([]ap
 			"last_location_source":     pin.Source,
 		}).Error
 	if err != nil {
-		return nil, fmt.Errorf("move pin of user %s in %d groups: %w", userID, len(groupIDs), err)
+		return fmt.Errorf("move pin of user %s in %d groups: %w", userID, len(groupIDs), err)
 	}
 
-	movedPins := make([]api.LastLocation, len(memberships))
-	for index, membership := range memberships {
-		movedPins[index] = *membership.LastLocation()
+	for _, membership := range memberships {
+		if err := event.PublishToGroups(tx, event.NameLastLocation, membership.LastLocation(), membership.GroupID); err != nil {
+			return err
+		}
 	}
-	return movedPins, nil
+	return nil
 }
 
 // LocationShare describes one share of a user's location. For an SOS, ID is the alert's id.
@@ -62,9 +64,9 @@ type LocationShare struct {
 func RecordLocationShare(tx *gorm.DB, share LocationShare) error {
 	err := tx.Exec(`
 		INSERT INTO location_shares (user_id, id, cause, group_names, requester_id, place_label, created_at)
-		VALUES (?, ?, ?, ARRAY(SELECT name FROM groups WHERE id IN ? ORDER BY name), ?, ?, ?)
+		VALUES (?, ?, ?, ARRAY(SELECT name FROM groups WHERE id = ANY (?) ORDER BY name), ?, ?, ?)
 		ON CONFLICT DO NOTHING`,
-		share.UserID, share.ID, share.Cause, share.GroupIDs, share.RequesterID, share.PlaceLabel, share.At).Error
+		share.UserID, share.ID, share.Cause, model.UUIDArray(share.GroupIDs), share.RequesterID, share.PlaceLabel, share.At).Error
 	if err != nil {
 		return fmt.Errorf("record location share %s of user %s: %w", share.ID, share.UserID, err)
 	}

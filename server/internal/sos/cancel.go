@@ -71,6 +71,10 @@ func endAlert(tx *gorm.DB, sender model.User, alert model.SOSAlert) error {
 	if err := notifyReceiversOfEnd(tx, sender, alert); err != nil {
 		return err
 	}
+	// A call for help that is retried later would replace the notice of the end on a lock screen.
+	if err := outbox.DiscardUrgent(tx, alert.ID); err != nil {
+		return err
+	}
 	return publishAlertEvent(tx, event.NameSOSCancel, alert)
 }
 
@@ -81,18 +85,9 @@ func storeFinalPin(tx *gorm.DB, alert model.SOSAlert) error {
 	if err != nil || !hasPoint {
 		return err
 	}
-	movedPins, err := query.MovePin(tx, alert.UserID, alert.GroupIDs, query.Pin{
+	return query.MovePin(tx, alert.UserID, alert.GroupIDs, query.Pin{
 		Lat: point.Lat, Lng: point.Lng, AccuracyM: point.AccuracyM, At: point.At, Source: api.LocationSourceSOS,
 	})
-	if err != nil {
-		return err
-	}
-	for _, movedPin := range movedPins {
-		if err := event.PublishToGroups(tx, event.NameLastLocation, movedPin, movedPin.GroupID); err != nil {
-			return err
-		}
-	}
-	return nil
 }
 
 // notifyReceiversOfEnd pushes to every receiver, and e-mails those who were alerted by e-mail.

@@ -1,6 +1,8 @@
 package sos_test
 
 import (
+	"context"
+	"errors"
 	"net/http"
 	"testing"
 	"time"
@@ -126,11 +128,46 @@ func TestPINIsComparedWithoutLockingTheAlert(t *testing.T) {
 	f := newFixture(t)
 	f.sender.SetPIN("1234")
 	sosID := f.sender.StartSOS()
-	tx := f.DB.Begin()
-	defer tx.Rollback()
-	require.NoError(t, tx.Exec("SELECT FROM sos_alerts FOR UPDATE").Error)
+	f.beginTransaction("SELECT FROM sos_alerts FOR UPDATE")
 
 	response := f.sender.PostSOSCancel(sosID, api.SOSCancelRequest{PINDigest: test.ComputePINDigest("0000")})
 
 	response.RequireError(http.StatusForbidden, api.ErrorCodePINIncorrect)
+}
+
+// failDeliveries makes one failed attempt at every due push and e-mail.
+func (f fixture) failDeliveries() {
+	failDelivery := func(context.Context) error { return errors.New("delivery failed") }
+	f.Push.Intercept(failDelivery)
+	f.Mail.Intercept(failDelivery)
+	f.DeliverOutbox()
+	f.Push.Intercept(nil)
+	f.Mail.Intercept(nil)
+}
+
+func TestCallForHelpIsNotRetriedAfterTheAlertEnds(t *testing.T) {
+	f := newFixture(t)
+	sosID := f.sender.StartSOS()
+	f.runJobsAfter(time.Minute)
+	f.failDeliveries()
+
+	f.sender.CancelSOS(sosID)
+	f.Clock.Advance(time.Minute)
+
+	require.Empty(t, f.flatmate.ListPushes(api.PushTypeSOSStart))
+	require.Len(t, f.flatmate.ListPushes(api.PushTypeSOSCancel), 1)
+	messages := f.flatmate.ListMail()
+	require.Len(t, messages, 1)
+	require.Equal(t, "The SOS from Ana has ended", messages[0].Subject)
+}
+
+func TestCancelKeepsTheUndeliveredPushesOfAnotherAlert(t *testing.T) {
+	f := newFixture(t)
+	flatmatesSOSID := f.flatmate.StartSOS()
+
+	f.sender.CancelSOS(f.sender.StartSOS())
+
+	pushes := f.sender.ListPushes(api.PushTypeSOSStart)
+	require.Len(t, pushes, 1)
+	require.Equal(t, flatmatesSOSID, pushes[0].ID)
 }

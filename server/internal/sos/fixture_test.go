@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"porchlight/server/api"
 	"porchlight/server/test"
@@ -43,13 +44,24 @@ func (f fixture) insertTrail(sosID uuid.UUID, pointCount int) {
 		sosID, f.Now(), pointCount).Error)
 }
 
-// waitForLockWaiter returns once a statement on this test's database is waiting for a row lock.
-func (f fixture) waitForLockWaiter() {
+// beginTransaction runs statement in a transaction that keeps its locks until a commit or the test's end.
+func (f fixture) beginTransaction(statement string, args ...any) *gorm.DB {
+	tx := f.DB.Begin()
+	f.T.Cleanup(func() { tx.Rollback() })
+	require.NoError(f.T, tx.Exec(statement, args...).Error)
+	return tx
+}
+
+// sendUntilBlocked calls send in the background, and returns once a statement is waiting for a lock.
+func (f fixture) sendUntilBlocked(send func() *test.Response) <-chan *test.Response {
+	responses := make(chan *test.Response, 1)
+	go func() { responses <- send() }()
 	f.WaitUntil("a statement waits for a lock", func() bool {
 		result := f.DB.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")
 		require.NoError(f.T, result.Error)
 		return result.RowsAffected > 0
 	})
+	return responses
 }
 
 func postResume(user *test.User, sosID, holdID uuid.UUID) *test.Response {

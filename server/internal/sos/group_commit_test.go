@@ -16,13 +16,8 @@ import (
 // uploadWhileLocked runs statement, which locks the sender's alert, in an open transaction and
 // starts an upload. It returns once that upload waits for the lock.
 func (f fixture) uploadWhileLocked(sosID uuid.UUID, statement string) (*gorm.DB, <-chan *test.Response) {
-	tx := f.DB.Begin()
-	f.T.Cleanup(func() { tx.Rollback() })
-	require.NoError(f.T, tx.Exec(statement, sosID).Error)
-	responses := make(chan *test.Response, 1)
-	go func() { responses <- f.sender.PostSOSPoints(sosID, f.NewSOSPoint(0, 1, 1)) }()
-	f.waitForLockWaiter()
-	return tx, responses
+	tx := f.beginTransaction(statement, sosID)
+	return tx, f.sendUntilBlocked(func() *test.Response { return f.sender.PostSOSPoints(sosID, f.NewSOSPoint(0, 1, 1)) })
 }
 
 func TestLockedAlertDoesNotStallOtherSenders(t *testing.T) {

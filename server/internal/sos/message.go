@@ -36,7 +36,7 @@ func newEndPush(sender model.User, alert model.SOSAlert, now time.Time) push.Mes
 	}
 }
 
-func newUnseenAlertMail(sender model.User) mail.Message {
+func newUnseenAlertMail(sender model.User, sosID uuid.UUID) mail.Message {
 	name := sender.GetDisplayName()
 	return mail.Message{
 		Subject: "SOS from " + name,
@@ -47,6 +47,7 @@ func newUnseenAlertMail(sender model.User) mail.Message {
 		},
 		Footnote: "Porchlight does not contact emergency services. If you think they are in danger, call your emergency number.",
 		IsUrgent: true,
+		ID:       sosID,
 	}
 }
 

@@ -19,42 +19,44 @@ const MaxTrailPoints = 1000
 
 // Get returns sosID with its trail, as viewerID may see it, or not_found.
 func (s *Service) Get(ctx context.Context, sosID, viewerID uuid.UUID) (api.SOSAlert, error) {
-	db := s.db.WithContext(ctx)
-	alert, err := findVisibleAlert(db, sosID, viewerID)
-	if err != nil {
-		return api.SOSAlert{}, err
-	}
-	responses, err := buildResponses(db, []model.SOSAlert{alert}, viewerID)
-	if err != nil {
-		return api.SOSAlert{}, err
-	}
-	response := responses[0]
-	response.Points, err = readTrail(db, sosID)
-	return response, err
+	return query.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (api.SOSAlert, error) {
+		alert, err := findVisibleAlert(tx, sosID, viewerID)
+		if err != nil {
+			return api.SOSAlert{}, err
+		}
+		responses, err := buildResponses(tx, []model.SOSAlert{alert}, viewerID)
+		if err != nil {
+			return api.SOSAlert{}, err
+		}
+		response := responses[0]
+		response.Points, err = readTrail(tx, sosID)
+		return response, err
+	})
 }
 
 // ListActive returns the active alerts that viewerID sent or received, oldest first, each with its
 // newest point only.
 func (s *Service) ListActive(ctx context.Context, viewerID uuid.UUID) (api.SOSAlertList, error) {
-	db := s.db.WithContext(ctx)
-	alerts, err := findVisibleAlerts(db, viewerID, "state = 'active'")
-	if err != nil || len(alerts) == 0 {
-		return api.SOSAlertList{Alerts: []api.SOSAlert{}}, err
-	}
-	responses, err := buildResponses(db, alerts, viewerID)
-	if err != nil {
-		return api.SOSAlertList{}, err
-	}
-	pointsBySOSID, err := query.FindNewestSOSPoints(db, model.CollectSOSIDs(alerts)...)
-	if err != nil {
-		return api.SOSAlertList{}, err
-	}
-	for index, response := range responses {
-		if point, hasPoint := pointsBySOSID[response.ID]; hasPoint {
-			responses[index].Points = []api.SOSPoint{point.ToAPI()}
+	return query.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (api.SOSAlertList, error) {
+		alerts, err := findVisibleAlerts(tx, viewerID, "state = 'active'")
+		if err != nil || len(alerts) == 0 {
+			return api.SOSAlertList{Alerts: []api.SOSAlert{}}, err
 		}
-	}
-	return api.SOSAlertList{Alerts: responses}, nil
+		responses, err := buildResponses(tx, alerts, viewerID)
+		if err != nil {
+			return api.SOSAlertList{}, err
+		}
+		pointsBySOSID, err := query.FindNewestSOSPoints(tx, model.CollectSOSIDs(alerts)...)
+		if err != nil {
+			return api.SOSAlertList{}, err
+		}
+		for index, response := range responses {
+			if point, hasPoint := pointsBySOSID[response.ID]; hasPoint {
+				responses[index].Points = []api.SOSPoint{point.ToAPI()}
+			}
+		}
+		return api.SOSAlertList{Alerts: responses}, nil
+	})
 }
 
 func findVisibleAlert(tx *gorm.DB, sosID, viewerID uuid.UUID) (model.SOSAlert, error) {

@@ -10,6 +10,7 @@ import (
 
 	"porchlight/server/api"
 	"porchlight/server/internal/sos"
+	"porchlight/server/test"
 )
 
 // longTrailPointCount is 8 hours at driving speed.
@@ -112,5 +113,25 @@ func BenchmarkGetAlertWithLongTrail(b *testing.B) {
 	for b.Loop() {
 		_, err := service.Get(b.Context(), sosID, f.flatmate.ID)
 		require.NoError(b, err)
+	}
+}
+
+func TestReadThatOverlapsALeaveHoldsNoLaterPoint(t *testing.T) {
+	for name, getPath := range map[string]func(sosID uuid.UUID) string{
+		"one alert":     func(sosID uuid.UUID) string { return "/sos/" + sosID.String() },
+		"active alerts": func(uuid.UUID) string { return "/sos" },
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t)
+			sosID := f.sender.StartSOS()
+			tx := f.beginTransaction("LOCK TABLE sos_points")
+			responses := f.sendUntilBlocked(func() *test.Response { return f.flatmate.Get(getPath(sosID)) })
+
+			f.flatmate.LeaveGroup(f.flat.ID)
+			require.NoError(t, tx.Exec("INSERT INTO sos_points (sos_id, sequence_number, lat, lng, at) VALUES (?, 0, 1, 1, now())", sosID).Error)
+			require.NoError(t, tx.Commit().Error)
+
+			require.Contains(t, string((<-responses).RequireStatus(http.StatusOK).Body), `"points":[]`)
+		})
 	}
 }

@@ -111,5 +111,5 @@ func remindReceivers(tx *gorm.DB, sender model.User, alert model.SOSAlert) error
 	if err != nil {
 		return fmt.Errorf("record mail recipients: %w", err)
 	}
-	return outbox.EnqueueMail(tx, unmailedReceiverIDs, newUnseenAlertMail(sender), now.Add(messageLifetime))
+	return outbox.EnqueueMail(tx, unmailedReceiverIDs, newUnseenAlertMail(sender, alert.ID), now.Add(messageLifetime))
 }

@@ -53,7 +53,7 @@ func TestUnseenAlertIsEmailedOnceWithoutCoordinates(t *testing.T) {
 	messages := f.flatmate.ListMail()
 	require.Len(t, messages, 1)
 	require.Equal(t, "SOS from Ana", messages[0].Subject)
-	require.NotRegexp(t, `\d`, fmt.Sprint(messages))
+	require.NotRegexp(t, `\d`, fmt.Sprint(messages[0].Heading, messages[0].Paragraphs, messages[0].Footnote))
 	require.Empty(t, f.sender.ListMail())
 }
 
@@ -70,7 +70,9 @@ func TestReceiptStopsTheRemindersOfThatViewerOnly(t *testing.T) {
 
 func TestCancelStopsTheReminders(t *testing.T) {
 	f := newFixture(t)
-	f.sender.CancelSOS(f.sender.StartSOS())
+	sosID := f.sender.StartSOS()
+	f.DeliverOutbox()
+	f.sender.CancelSOS(sosID)
 
 	f.runJobsAfter(time.Minute)
 

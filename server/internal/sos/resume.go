@@ -45,7 +45,14 @@ func (s *Service) Resume(ctx context.Context, sosID, senderID, holdID uuid.UUID)
 		if resume, err = createResume(tx, sosID, holdID); err != nil {
 			return err
 		}
-		return alertReceivers(tx, sender, alert)
+		if err := alertReceivers(tx, sender, alert); err != nil {
+			return err
+		}
+		// This is last because an account deletion also locks the receiver first, and then their receipt.
+		if err := tx.Delete(&model.SOSReceipt{}, "sos_id = ?", sosID).Error; err != nil {
+			return fmt.Errorf("delete receipts of SOS alert %s: %w", sosID, err)
+		}
+		return nil
 	})
 	if err != nil {
 		return api.SOSResumeResult{}, err
@@ -62,9 +69,6 @@ func restartAlert(tx *gorm.DB, alert model.SOSAlert) (model.SOSAlert, error) {
 	}
 	if err := recordAddedGroups(tx, alert, groupIDs); err != nil {
 		return model.SOSAlert{}, err
-	}
-	if err := tx.Delete(&model.SOSReceipt{}, "sos_id = ?", alert.ID).Error; err != nil {
-		return model.SOSAlert{}, fmt.Errorf("delete receipts of SOS alert %s: %w", alert.ID, err)
 	}
 
 	alert.GroupIDs, alert.AlertedAt = groupIDs, tx.NowFunc()

@@ -10,6 +10,7 @@ import (
 
 	"porchlight/server/api"
 	"porchlight/server/internal/event"
+	"porchlight/server/test"
 )
 
 func TestResumeAlertsEveryoneAgain(t *testing.T) {
@@ -91,4 +92,18 @@ func TestReceiverCannotResume(t *testing.T) {
 	f := newFixture(t)
 
 	postResume(f.flatmate, f.sender.StartSOS(), uuid.New()).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
+func TestResumeDoesNotDeadlockWithTheDeletionOfAViewersAccount(t *testing.T) {
+	f := newFixture(t)
+	sosID := f.sender.StartSOS()
+	f.flatmate.RecordSOSReceipt(sosID)
+	// A DELETE locks the user's row first, and cascades to their receipts afterwards.
+	deletion := f.beginTransaction("SELECT FROM users WHERE id = ? FOR UPDATE", f.flatmate.ID)
+	responses := f.sendUntilBlocked(func() *test.Response { return postResume(f.sender, sosID, uuid.New()) })
+
+	require.NoError(t, deletion.Exec("DELETE FROM users WHERE id = ?", f.flatmate.ID).Error)
+	require.NoError(t, deletion.Commit().Error)
+
+	(<-responses).RequireStatus(http.StatusOK)
 }

@@ -110,7 +110,9 @@ func TestStartIsNeverRateLimited(t *testing.T) {
 	f := newFixture(t)
 
 	for range alertCount {
-		f.sender.CancelSOS(f.sender.StartSOS())
+		sosID := f.sender.StartSOS()
+		f.DeliverOutbox()
+		f.sender.CancelSOS(sosID)
 	}
 
 	require.Len(t, f.flatmate.ListPushes(api.PushTypeSOSStart), alertCount)
