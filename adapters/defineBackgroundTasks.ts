@@ -6,7 +6,7 @@ import {
 } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
-import { SOS_LOCATION_TASK_NAME, toLocationFix } from './location';
+import { SOS_LOCATION_TASK_NAME, convertToLocationFix } from './location';
 import { parseNotificationPayload } from './notifications';
 import type { BackgroundTaskHandlers, NotificationPayload } from './types';
 
@@ -25,7 +25,7 @@ function readPushPayload(taskPayload: NotificationTaskPayload): NotificationPayl
 export function defineBackgroundTasks(handlers: BackgroundTaskHandlers): void {
   defineTask<{ locations: LocationObject[] }>(SOS_LOCATION_TASK_NAME, ({ data, error }) =>
     // An error has no fixes. The handler still runs, to retry uploads or stop a task without an SOS.
-    handlers.handleLocationFixes(error ? [] : data.locations.map(toLocationFix)),
+    handlers.handleLocationFixes(error ? [] : data.locations.map(convertToLocationFix)),
   );
 
   defineTask<NotificationTaskPayload>(PUSH_TASK_NAME, async ({ data, error }) => {

@@ -24,7 +24,7 @@ const SOS_UPDATE_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-export function toLocationFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+export function convertToLocationFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
@@ -70,7 +70,7 @@ export function createLocationAdapter(): LocationAdapter {
         accuracy: Location.Accuracy.High,
         mayShowUserSettingsDialog: isInteractive,
       });
-      return toLocationFix(location);
+      return convertToLocationFix(location);
     },
     startUpdates: () =>
       Location.startLocationUpdatesAsync(SOS_LOCATION_TASK_NAME, SOS_UPDATE_OPTIONS),

@@ -16,7 +16,7 @@ function getPayload(notification: Notifications.Notification): NotificationPaylo
   return parseNotificationPayload(notification.request.content.data);
 }
 
-function toPushToken({ data }: Notifications.DevicePushToken): PushToken {
+function convertToPushToken({ data }: Notifications.DevicePushToken): PushToken {
   return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(data) };
 }
 
@@ -81,10 +81,10 @@ export function createNotificationsAdapter(): NotificationsAdapter {
       await channelCreation;
       await Notifications.requestPermissionsAsync();
     },
-    getPushToken: async () => toPushToken(await Notifications.getDevicePushTokenAsync()),
+    getPushToken: async () => convertToPushToken(await Notifications.getDevicePushTokenAsync()),
     subscribeToPushToken(listener) {
       const subscription = Notifications.addPushTokenListener((token) =>
-        listener(toPushToken(token)),
+        listener(convertToPushToken(token)),
       );
       return () => subscription.remove();
     },

@@ -20,7 +20,7 @@ import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 import { AppNavigation } from './AppNavigation';
 import { navigationRef } from './navigationRef';
 
-const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
+const listRouteNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name);
 
 async function renderApp(app: TestApp) {
   render(

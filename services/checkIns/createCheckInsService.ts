@@ -80,7 +80,7 @@ export function createCheckInsService(context: ServiceContext, permissions: Perm
   });
 
   /** Resolves to null if the share was abandoned, or the account left, before the fix arrived. */
-  async function locate(share: CheckInShare, signal?: AbortSignal) {
+  async function takeFixForShare(share: CheckInShare, signal?: AbortSignal) {
     const abandon = () => removeShare(share.id);
     const isAbandoned = () => signal?.aborted || !listShares().includes(share);
     setShare(share);
@@ -127,7 +127,7 @@ export function createCheckInsService(context: ServiceContext, permissions: Perm
       };
       if (!isWithLocation) return checkInQueue.enqueue(checkIn);
 
-      const location = await locate({ id, groupIds, phase: 'locating' }, signal);
+      const location = await takeFixForShare({ id, groupIds, phase: 'locating' }, signal);
       if (!location) return removeShare(id);
       setShare({ id, groupIds, phase: 'sending' });
       await checkInQueue.enqueue({ ...checkIn, location });

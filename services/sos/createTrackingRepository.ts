@@ -17,7 +17,7 @@ export function createTrackingRepository({ storage }: ServiceContext) {
   const storedTracking = storage.defineValue(TRACKING_FORMAT);
   let hasReadFailed = false;
 
-  async function persist(): Promise<void> {
+  async function storeTracking(): Promise<void> {
     const tracking = getTracking();
     try {
       await (tracking ? storedTracking.write(tracking) : storedTracking.remove());
@@ -56,12 +56,12 @@ export function createTrackingRepository({ storage }: ServiceContext) {
     update(changes: Partial<Tracking>): Promise<void> {
       hasReadFailed = false;
       useSosStore.setState(changes);
-      return persist();
+      return storeTracking();
     },
 
     clear(): Promise<void> {
       useSosStore.setState(({ ownAlertId }) => ({ ...useSosStore.getInitialState(), ownAlertId }));
-      return persist();
+      return storeTracking();
     },
   };
 }

@@ -43,7 +43,7 @@ export function startRealtimeSync(dependencies: Dependencies): void {
     clearTimeout(retryTimer);
     if (!isRunning) return;
     failureCount += 1;
-    retryTimer = setTimeout(synchronize, getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS));
+    retryTimer = setTimeout(synchronizeState, getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS));
   }
 
   function handleSocketDown() {
@@ -58,13 +58,13 @@ export function startRealtimeSync(dependencies: Dependencies): void {
   const socketHandlers: SocketHandlers = {
     onConnect() {
       isSocketConnected = true;
-      synchronize();
+      synchronizeState();
     },
     onDisconnect: handleSocketDown,
     onReject() {
-      disconnect();
+      disconnectSocket();
       // The refetch gets a 401 if the session is invalid. Otherwise its retry opens a new socket.
-      runDetached('Refetching', refetch());
+      runDetached('Refetching', refetchState());
     },
     onHeartbeat: markCacheCurrent,
     onEvent(name, payload) {
@@ -72,7 +72,7 @@ export function startRealtimeSync(dependencies: Dependencies): void {
     },
   };
 
-  function disconnect() {
+  function disconnectSocket() {
     closeSocket?.();
     closeSocket = null;
     isSocketConnected = false;
@@ -80,7 +80,7 @@ export function startRealtimeSync(dependencies: Dependencies): void {
     if (getStatus() === 'online') useConnectionStore.setState({ status: 'connecting' });
   }
 
-  async function connect() {
+  async function connectSocket() {
     const token = await dependencies.getToken();
     if (isRunning) closeSocket ??= dependencies.openSocket(apiUrl, token, socketHandlers);
   }
@@ -95,7 +95,7 @@ export function startRealtimeSync(dependencies: Dependencies): void {
     }
   }
 
-  async function refetch() {
+  async function refetchState() {
     clearTimeout(retryTimer);
     const ownGeneration = (generation += 1);
     const listenerRun = lifecycle.emit('refetch', undefined);
@@ -111,33 +111,33 @@ export function startRealtimeSync(dependencies: Dependencies): void {
     else scheduleRetry();
   }
 
-  function synchronize() {
+  function synchronizeState() {
     if (!isRunning) return;
-    runDetached('Opening the socket', connect());
-    runDetached('Refetching', refetch());
+    runDetached('Opening the socket', connectSocket());
+    runDetached('Refetching', refetchState());
   }
 
   /** A suspension or a network change can kill the socket without an event, so it is replaced. */
-  function reconnect() {
-    disconnect();
+  function reconnectSocket() {
+    disconnectSocket();
     failureCount = 0;
-    synchronize();
+    synchronizeState();
   }
 
-  function stop() {
+  function stopSync() {
     isRunning = false;
     clearTimeout(retryTimer);
-    disconnect();
+    disconnectSocket();
     useConnectionStore.setState({ status: 'connecting' });
   }
 
-  function startOrStop() {
+  function startOrStopSync() {
     const { status, user } = useSessionStore.getState();
     const shouldRun = hasBeenOnScreen && status === 'signedIn' && Boolean(user?.displayName);
     if (shouldRun === isRunning) return;
-    if (!shouldRun) return stop();
+    if (!shouldRun) return stopSync();
     isRunning = true;
-    reconnect();
+    reconnectSocket();
   }
 
   let wasConnected = true;
@@ -146,18 +146,18 @@ export function startRealtimeSync(dependencies: Dependencies): void {
     wasConnected = isConnected;
     if (!isRunning) return;
     if (!isConnected) useConnectionStore.setState({ status: 'offline' });
-    reconnect();
+    reconnectSocket();
   });
-  const unsubscribeFromSession = useSessionStore.subscribe(startOrStop);
+  const unsubscribeFromSession = useSessionStore.subscribe(startOrStopSync);
 
   lifecycle.on('foreground', () => {
     hasBeenOnScreen = true;
-    if (isRunning) reconnect();
-    else startOrStop();
+    if (isRunning) reconnectSocket();
+    else startOrStopSync();
   });
   lifecycle.on('dispose', () => {
     unsubscribeFromConnectivity();
     unsubscribeFromSession();
-    stop();
+    stopSync();
   });
 }
