@@ -54,7 +54,7 @@ export function FeedList({ feed, state, rows, header, emptyState }: FeedListProp
     loaded: emptyState,
     failed: (
       <ErrorState
-        title="Can’t load your activity"
+        title="Couldn’t load your activity"
         message="Check your connection and try again."
         onRetry={feed.refresh}
       />

@@ -1,15 +1,12 @@
-import { View } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
-import { runUserAction } from '@/components/ui/runUserAction';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/useServices';
 import { useGroupsStore } from '@/store/groupsStore';
 import { usePermissionsStore } from '@/store/permissionsStore';
 
 import { AudiencePicker } from './AudiencePicker';
+import { LocationDeniedNotice } from './LocationDeniedNotice';
 import { PlacePicker } from './PlacePicker';
 import { useCheckInForm } from './useCheckInForm';
 
@@ -22,7 +19,6 @@ type CheckInSheetProps = {
 
 /** Mounts each time that the sheet opens, so no choice carries over from the last check-in. */
 function CheckInForm({ groupId, onClose }: Omit<CheckInSheetProps, 'isVisible'>) {
-  const { permissions } = useServices();
   const groups = useGroupsStore((state) => state.groups);
   const isLocationDenied = usePermissionsStore((state) => state.location?.permission === 'denied');
   const { form, progress, submitCheckIn } = useCheckInForm(groupId, onClose);
@@ -41,17 +37,7 @@ function CheckInForm({ groupId, onClose }: Omit<CheckInSheetProps, 'isVisible'>)
         isDisabled={isLocating}
       />
       {isLocationDenied && (
-        <View className="-my-1 flex-row items-center gap-3 px-1">
-          <Text variant="detail" color="muted" className="flex-1">
-            Location access is off, so your pin can’t be added.
-          </Text>
-          <Button
-            label="Open Settings"
-            variant="plain"
-            size="inline"
-            onPress={() => runUserAction(permissions.openSettings)}
-          />
-        </View>
+        <LocationDeniedNotice message="Location access is off, so your pin can’t be added." />
       )}
       {(canRetryFix || !failure?.wasWithLocation) && <FieldError message={failure?.message} />}
       <Button

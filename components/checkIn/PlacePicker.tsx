@@ -1,5 +1,5 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { TextField } from '@/components/ui/TextField';
@@ -12,9 +12,12 @@ const PLACES = [
   { label: 'School', icon: 'school' },
   { label: OTHER_PLACE, icon: 'create' },
 ] as const;
+/** In a narrower window, the four chips fit on one line only without their icons. */
+const ICONS_MIN_WINDOW_WIDTH = 375;
 
 export function PlacePicker({ form }: { form: UseFormReturn<CheckInValues> }) {
   const place = useWatch({ control: form.control, name: 'place' });
+  const hasIcons = useWindowDimensions().width >= ICONS_MIN_WINDOW_WIDTH;
 
   function togglePlace(label: string) {
     form.setValue('place', label === place ? '' : label);
@@ -28,13 +31,13 @@ export function PlacePicker({ form }: { form: UseFormReturn<CheckInValues> }) {
       <View
         role="group"
         aria-label="Place label, optional"
-        className="-my-1 flex-row flex-wrap gap-x-2"
+        className="-my-1 flex-row flex-wrap gap-x-1.5"
       >
         {PLACES.map(({ label, icon }) => (
           <ChoiceChip
             key={label}
             label={label}
-            icon={icon}
+            icon={hasIcons ? icon : undefined}
             isSelected={label === place}
             onPress={() => togglePlace(label)}
           />

@@ -1,12 +1,10 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessage';
 import type { LocationCheck } from '@/api/generated';
+import { LocationDeniedNotice } from '@/components/checkIn/LocationDeniedNotice';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
-import { runUserAction } from '@/components/ui/runUserAction';
-import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { usePermissionsStore } from '@/store/permissionsStore';
 
@@ -36,19 +34,7 @@ export function AnswerButtons({ checks }: { checks: LocationCheck[] }) {
   return (
     <>
       <FieldError message={errorMessage} />
-      {isLocationDenied && (
-        <View className="-my-1.5 flex-row items-center gap-3 px-1">
-          <Text variant="detail" color="muted" className="flex-1">
-            Location access is off.
-          </Text>
-          <Button
-            label="Open Settings"
-            variant="plain"
-            size="inline"
-            onPress={() => runUserAction(services.permissions.openSettings)}
-          />
-        </View>
-      )}
+      {isLocationDenied && <LocationDeniedNotice message="Location access is off." />}
       <Button
         label={isLocating ? 'Finding your location…' : 'Check in with location'}
         icon="location"

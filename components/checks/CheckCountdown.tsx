@@ -44,7 +44,9 @@ export function CheckCountdown({ check, requesterCount }: CheckCountdownProps) {
         <Text variant="wordmark" isTabular maxFontSizeMultiplier={RING_FONT_SCALE_LIMIT}>
           {label}
         </Text>
-        <Text color="muted">left to answer</Text>
+        <Text color="muted" maxFontSizeMultiplier={RING_FONT_SCALE_LIMIT}>
+          left to answer
+        </Text>
       </View>
     );
   }

@@ -12,6 +12,7 @@ import {
 import { useChecksStore } from '@/store/checksStore';
 import { getServerNowMs, useConnectionStore } from '@/store/connectionStore';
 import { useSessionStore } from '@/store/sessionStore';
+import { PINNED_FONT_SCALE_LIMIT } from '@/styles/theme';
 import { formatNameList } from '@/utils/names';
 
 const REASONS_BY_BLOCKER: Record<TimeoutShareBlocker, string> = {
@@ -40,8 +41,7 @@ export function TimeoutConsequence({ parties }: { parties: CheckParties[] }) {
   const sharedGroups = new Set(
     parties.filter((_, index) => !blockers[index]).map(({ group }) => group),
   );
-  // A no-break space keeps a name such as "Flat 4" on one line.
-  const groupNames = [...sharedGroups].map(({ name }) => name.replace(/ (?=\S{1,2}$)/, '\u00A0'));
+  const groupNames = [...sharedGroups].map(({ name }) => name);
   const willShare = groupNames.length > 0;
 
   function getDetail(): string | null {
@@ -57,7 +57,7 @@ export function TimeoutConsequence({ parties }: { parties: CheckParties[] }) {
       <IconTile icon={willShare ? 'bulb' : 'eye-off'} tone={willShare ? 'sharing' : 'neutral'} />
       <View className="flex-1 gap-0.5">
         {willShare ? (
-          <Text>
+          <Text maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}>
             If you don’t answer in time, your location will be{' '}
             <Text variant="bodyStrong">
               shared once with {formatNameList(groupNames, Infinity)}
@@ -65,13 +65,13 @@ export function TimeoutConsequence({ parties }: { parties: CheckParties[] }) {
             .
           </Text>
         ) : (
-          <Text>
+          <Text maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}>
             If you don’t answer in time, this phone{' '}
             <Text variant="bodyStrong">won’t share your location</Text>.
           </Text>
         )}
         {detail && (
-          <Text variant="detail" color="muted">
+          <Text variant="detail" color="muted" maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}>
             {detail}
           </Text>
         )}

@@ -26,7 +26,12 @@ export function GroupUnavailable() {
         />
       )}
       {loadStatus === 'loaded' && (
-        <EmptyState icon="people" tone="neutral" title="You’re no longer in this group">
+        <EmptyState
+          icon="people"
+          tone="neutral"
+          title="You’re no longer in this group"
+          message="To come back, ask a member for a new invite."
+        >
           <Button
             label="Back to Groups"
             variant="tinted"

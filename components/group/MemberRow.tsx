@@ -54,7 +54,7 @@ export const MemberRow = memo(function MemberRow({
         <Avatar person={member} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
-            <Text variant="bodyStrong" numberOfLines={2} className="text-left">
+            <Text variant="bodyStrong" className="text-left">
               {name}
             </Text>
             <Text variant="detail" color="muted">

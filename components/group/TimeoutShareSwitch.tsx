@@ -1,8 +1,8 @@
 import { SwitchRow } from '@/components/ui/SwitchRow';
 
 const FULL_SUBTITLES = {
-  on: 'If a location check runs out, your location goes to this group once. Only you see this setting.',
-  off: 'If a location check runs out, this group sees “No location available”. Only you see this setting.',
+  on: 'If a location check times out, your location goes to this group once. Only you see this setting.',
+  off: 'If a location check times out, this group sees “No location available”. Only you see this setting.',
 };
 const SHORT_SUBTITLES = { on: 'Shared once on timeout', off: 'Nothing is shared' };
 

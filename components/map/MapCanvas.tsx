@@ -96,10 +96,9 @@ export function MapCanvas({
         onPress={() => onSelectMember?.(null)}
       />
       <View
-        className="pointer-events-none absolute left-2.5 px-1.5"
+        className="pointer-events-none absolute left-2.5 rounded-full bg-surface px-1.5"
         style={{ bottom: viewport.bottom + 4 }}
       >
-        <View className="absolute inset-0 rounded-full bg-surface opacity-80" />
         <Text
           variant="detail"
           color="muted"

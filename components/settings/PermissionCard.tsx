@@ -32,7 +32,7 @@ export function PermissionCard({ icon, text, request }: PermissionCardProps) {
       </View>
       <Text color="muted">{text.explanation}</Text>
       <Button
-        label={request?.label ?? 'Open system settings'}
+        label={request?.label ?? 'Open phone settings'}
         variant={text.isWorking ? 'tinted' : 'primary'}
         onPress={() => runUserAction(request?.run ?? permissions.openSettings)}
       />

@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { SOS_HOLD_DURATION_MS } from '@/constants/sos';
+import { SECOND_MS } from '@/utils/time';
 
 import { useSosHold } from './useSosHold';
 
@@ -10,13 +13,16 @@ export function AlertAgainButton() {
   return (
     <GestureDetector gesture={gesture}>
       <View {...accessibilityProps} collapsable={false} className="max-w-full">
-        <View className="min-h-touch items-center justify-center rounded-full bg-danger-tint px-3.5 py-1">
-          <Text variant="label" color="danger" selectable={false}>
-            Alert again from this phone
-          </Text>
-          <Text variant="detail" color="danger" selectable={false}>
-            hold
-          </Text>
+        <View className="min-h-touch flex-row items-center gap-2 rounded-field bg-danger-tint px-3 py-1">
+          <Icon name="notifications" size={16} color="danger" />
+          <View className="shrink">
+            <Text variant="label" color="danger" selectable={false}>
+              Alert again from this phone
+            </Text>
+            <Text variant="detail" color="danger" selectable={false}>
+              Hold for {SOS_HOLD_DURATION_MS / SECOND_MS} seconds
+            </Text>
+          </View>
         </View>
       </View>
     </GestureDetector>

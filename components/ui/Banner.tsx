@@ -1,13 +1,11 @@
 import { Pressable, View } from 'react-native';
-import { tones, type Tone } from '@/styles/theme';
+import { PINNED_FONT_SCALE_LIMIT, tones, type Tone } from '@/styles/theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToneView } from './ToneView';
 import { useAnnouncement } from './useAnnouncement';
 
-// Banners are pinned, so unlimited scaling would push the screen's content out of view.
-const FONT_SCALE_LIMIT = 1.5;
 const CONTENT_CLASS_NAME = 'min-h-touch flex-1 flex-row items-center gap-3 px-4 py-2.5';
 
 type BannerProps = {
@@ -34,7 +32,7 @@ export function Banner({
 }: BannerProps) {
   useAnnouncement(announcement);
   const color = tones[tone].content;
-  const textProps = { color, maxFontSizeMultiplier: FONT_SCALE_LIMIT };
+  const textProps = { color, maxFontSizeMultiplier: PINNED_FONT_SCALE_LIMIT };
   const hasTrailingControl = Boolean(action ?? onDismiss);
   const contentClassName = `${CONTENT_CLASS_NAME} ${hasTrailingControl ? 'pr-0' : ''}`;
   const content = (

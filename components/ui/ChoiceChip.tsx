@@ -14,11 +14,11 @@ export function ChoiceChip({ label, icon, isSelected, onPress }: ChoiceChipProps
       aria-checked={isSelected}
       aria-label={label}
       onPress={onPress}
-      className="min-h-touch justify-center active:opacity-70"
+      className="min-h-touch justify-center py-1 active:opacity-70"
     >
       <ToneView tone={tone} className="flex-row items-center gap-1.5 rounded-full px-3 py-[9px]">
         {icon && <Icon name={icon} size={14} color={tones[tone].content} />}
-        <Text variant="detailStrong" color={tones[tone].content}>
+        <Text className="shrink" variant="detailStrong" color={tones[tone].content}>
           {label}
         </Text>
       </ToneView>

@@ -2,6 +2,7 @@ import { Children, useMemo, type ReactNode } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
+import { keepPhrasesTogether } from './keepPhrasesTogether';
 
 const VARIANT_CLASSES = {
   display: 'font-extrabold text-[52px] leading-[60px] tracking-[-1px]',
@@ -21,19 +22,28 @@ const VARIANT_CLASSES = {
   label: 'font-semibold text-[12px] leading-[16px]',
 };
 
+type TextVariant = keyof typeof VARIANT_CLASSES;
+
+/** As in the system's own type, headlines grow less than body text, and still stay the larger. */
+const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = { title: 1.4, heading: 1.6 };
+
 const LEFT_TO_RIGHT_MARK = '\u200E';
 /** The start of each line in which a right-to-left letter precedes every Latin letter. */
 const RIGHT_TO_LEFT_LINE_START = /^(?=[^A-Za-z\n]*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC])/gm;
 
 /** Android ignores `writingDirection`, and takes a paragraph's direction from its first letter. */
-function markLeftToRight(children: ReactNode): ReactNode {
-  return Children.map(children, (child) =>
-    typeof child === 'string' ? child.replace(RIGHT_TO_LEFT_LINE_START, LEFT_TO_RIGHT_MARK) : child,
-  );
+function markLeftToRight(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(RIGHT_TO_LEFT_LINE_START, LEFT_TO_RIGHT_MARK)
+    : text;
+}
+
+function formatChild(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? markLeftToRight(keepPhrasesTogether(child)) : child;
 }
 
 type TextProps = NativeTextProps & {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: TextVariant;
   color?: ColorName;
   /** Gives all digits one width, so that a countdown does not shift. */
   isTabular?: boolean;
@@ -65,9 +75,10 @@ export function Text({
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={textStyle}
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant]}
       {...textProps}
     >
-      {Platform.OS === 'android' ? markLeftToRight(children) : children}
+      {Array.isArray(children) ? Children.map(children, formatChild) : formatChild(children)}
     </NativeText>
   );
 }

@@ -25,6 +25,8 @@ export type PhoneState = {
   isOffline: boolean;
   isLocked: boolean;
   batteryPercent: number;
+  /** The system's text size, as layouts read it. It does not resize the text itself. */
+  fontScale: number;
   pushToken: string;
   isUpdatingLocation: boolean;
   notifications: ShownNotification[];
@@ -46,6 +48,7 @@ export const phoneStore = createStore<PhoneState>()(
         isOffline: false,
         isLocked: false,
         batteryPercent: 64,
+        fontScale: 1,
         pushToken: crypto.randomUUID(),
         isUpdatingLocation: false,
         notifications: [],

@@ -4,6 +4,7 @@ import { defineLocationTask } from '@/dev/adapters/browserLocation';
 import { definePushTask } from '@/dev/adapters/browserNotifications';
 import { createBrowserAdapters } from '@/dev/adapters/createBrowserAdapters';
 import { createServices } from '@/services/createServices';
+import { reportFontScale } from './fontScale';
 import { startMovement } from './movement';
 import { createSimulatedPhone } from './simulatedPhone';
 
@@ -13,6 +14,7 @@ export function startApp({ apiUrl, pushRelayUrl }: { apiUrl: string; pushRelayUr
   defineLocationTask(services);
   definePushTask(services, pushRelayUrl);
   startMovement();
+  reportFontScale();
   window.simulatedPhone = createSimulatedPhone(services);
   registerRootComponent(() => <App services={services} />);
 }

@@ -160,7 +160,7 @@ describe('Everything', () => {
     servePages([{}]);
     await app.setOnline(false);
     await renderActivity();
-    expect(screen.getByText('Can’t load your activity')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t load your activity')).toBeOnTheScreen();
 
     await app.setOnline(true);
 

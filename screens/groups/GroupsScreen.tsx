@@ -60,7 +60,7 @@ export function GroupsScreen() {
         {loadStatus === 'loaded' && <NoGroupsState />}
         {loadStatus === 'failed' && (
           <ErrorState
-            title="Can’t load your groups"
+            title="Couldn’t load your groups"
             message="Check your connection and try again. If you hold SOS now, it’s sent once you’re back online."
             isRetrying={isRefreshing}
             onRetry={refreshGroups}

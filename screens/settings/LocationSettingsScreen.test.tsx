@@ -24,7 +24,7 @@ test('shows the system prompt while it can still be shown', async () => {
 test('opens the system settings after a denial', async () => {
   const adapters = await renderWithAccess({ permission: 'denied', canAskAgain: false });
 
-  await pressButton('Open system settings');
+  await pressButton('Open phone settings');
 
   expect(adapters.launcher.openSystemSettings).toHaveBeenCalled();
 });

@@ -63,6 +63,6 @@ test('7. a second nudge is blocked with its time-ago label', async ({ openPhone 
 
   await leoPhone.page.getByRole('button', { name: /^Nudged (just now|1 min ago)$/ }).click();
 
-  await expect(getVisibleText(leoPhone, /You can nudge again in \d+ min/)).toBeVisible();
+  await expect(getVisibleText(leoPhone, /You can nudge again in \d+\smin/)).toBeVisible();
   expect(nudgeRequestCount).toBe(1);
 });

@@ -1,0 +1,19 @@
+const NO_BREAK_SPACE = '\u00A0';
+
+const UNBREAKABLE_PHRASES = new RegExp(
+  [
+    // An age, a duration or a distance: "3 min ago", "12 m".
+    /\d (?:s|min|h|days?|m|km)\b(?: ago)?/,
+    // A name that ends in a number: "Flat 4".
+    /[A-Z][a-z]+ \d{1,2}(?=$|[.,?]| [·a-z])(?! (?:s|min|h|days?|m|km)\b)/,
+    /just now|you’re OK| ·/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
+);
+
+/** Replaces the spaces at which a line break would separate a short phrase or lead with "·". */
+export function keepPhrasesTogether(text: string): string {
+  return text.replace(UNBREAKABLE_PHRASES, (phrase) => phrase.replace(/ /g, NO_BREAK_SPACE));
+}
