@@ -9,6 +9,7 @@ const getPortUrl = (name: string, defaultPort: number) =>
   getLocalUrl(Number(parameters.get(name) ?? defaultPort));
 
 if (parameters.get('view') === 'phone') {
+  document.documentElement.classList.toggle('in-preview-frame', window !== window.parent);
   startApp({
     apiUrl: getPortUrl('apiPort', DEV_PORTS.api),
     pushRelayUrl: getPortUrl('pushRelayPort', DEV_PORTS.pushRelay),

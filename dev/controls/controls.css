@@ -40,6 +40,11 @@
   height: 100%;
 }
 
+/* A frame has no safe area, so the element from which the app measures one is given insets. */
+.in-preview-frame body > div[style*='safe-area-inset'] {
+  padding: 24px 0 16px !important;
+}
+
 .preview-lock {
   position: absolute;
   inset: 0;
@@ -72,7 +77,7 @@
   display: flex;
   flex-direction: column;
   gap: 16px;
-  width: 380px;
+  width: 460px;
   padding: 20px;
   border-radius: 20px;
   background: var(--surface);
