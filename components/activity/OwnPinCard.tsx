@@ -1,13 +1,12 @@
-import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmDialog';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { runUserAction } from '@/components/ui/runUserAction';
 import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/hooks/useServices';
+import { useUserAction } from '@/hooks/useUserAction';
 import { assertNoActiveSos } from '@/services/sos/sosGuard';
 import { useGroupsStore } from '@/store/groupsStore';
 import { useUserId } from '@/store/sessionStore';
@@ -27,7 +26,7 @@ export function OwnPinCard() {
         .map(({ name }) => name),
     ),
   );
-  const [isRemoving, setIsRemoving] = useState(false);
+  const { runAction, isRunning } = useUserAction();
 
   async function removePin() {
     assertNoActiveSos();
@@ -40,8 +39,7 @@ export function OwnPinCard() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    setIsRemoving(true);
-    await services.groups.removeMyLocations().finally(() => setIsRemoving(false));
+    await services.groups.removeMyLocations();
     showToast('Your pin was removed', 'success');
   }
 
@@ -66,8 +64,8 @@ export function OwnPinCard() {
               label="Remove"
               variant="plain"
               size="inline"
-              isLoading={isRemoving}
-              onPress={() => runUserAction(removePin)}
+              isLoading={isRunning}
+              onPress={() => runAction(removePin)}
             />
           }
         />

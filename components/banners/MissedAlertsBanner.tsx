@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
-import { runUserAction } from '@/components/ui/runUserAction';
-import { useServices } from '@/hooks/useServices';
+import { useEnableNotifications } from '@/hooks/useEnableNotifications';
 import { useConnectionStore } from '@/store/connectionStore';
 import { usePermissionsStore } from '@/store/permissionsStore';
 
@@ -10,21 +9,19 @@ const usePushWarningStore = create(() => ({ isDismissed: false }));
 
 /** Warns when an alert cannot reach this phone while the app is closed. */
 export function MissedAlertsBanner() {
-  const { permissions } = useServices();
+  const enableNotifications = useEnableNotifications();
   const access = usePermissionsStore((state) => state.notifications);
   const isPushDisabled = useConnectionStore((state) => state.config?.isPushEnabled === false);
   const isPushWarningDismissed = usePushWarningStore((state) => state.isDismissed);
 
   if (access && access.permission !== 'granted') {
-    const enableNotifications = () =>
-      access.canAskAgain ? permissions.requestNotifications() : permissions.openSettings();
     return (
       <Banner
         tone="offline"
         icon="notifications-off"
         title="Notifications are off"
         message="You may miss alerts."
-        action={{ label: 'Turn on', onPress: () => runUserAction(enableNotifications) }}
+        action={{ label: 'Turn on', onPress: enableNotifications }}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Group } from '@/api/generated';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { ListCard } from '@/components/ui/ListCard';
@@ -9,6 +10,9 @@ import { formatCount } from '@/utils/names';
 
 import { MemberStatusChip } from './MemberStatusChip';
 
+/** The sheet is not virtualized, so any further groups are left to the list on Groups. */
+const MAX_LISTED_GROUP_COUNT = 10;
+
 function OtherGroupList({
   groupId,
   onSwitchGroup,
@@ -16,13 +20,14 @@ function OtherGroupList({
   groupId: string;
   onSwitchGroup: (groupId: string) => void;
 }) {
+  const navigation = useNavigation();
   const otherGroups = useGroupsStore((state) => state.groups).filter(({ id }) => id !== groupId);
   if (otherGroups.length === 0) return null;
   return (
     <>
       <SectionLabel>Switch group</SectionLabel>
       <ListCard>
-        {otherGroups.map(({ id, name, members }) => (
+        {otherGroups.slice(0, MAX_LISTED_GROUP_COUNT).map(({ id, name, members }) => (
           <ListRow
             key={id}
             title={name}
@@ -37,6 +42,12 @@ function OtherGroupList({
             onPress={() => onSwitchGroup(id)}
           />
         ))}
+        {otherGroups.length > MAX_LISTED_GROUP_COUNT && (
+          <ListRow
+            title="All your groups"
+            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Groups' }))}
+          />
+        )}
       </ListCard>
     </>
   );

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { UserAvatar } from '@/components/ui/UserAvatar';
 import { useSessionStore } from '@/store/sessionStore';
 
 const MAX_DIAMETER = 220;
@@ -25,12 +25,7 @@ function InviteesIllustration() {
     <View className="items-center justify-center" style={{ width: diameter, height: diameter }}>
       <View className="absolute inset-0 rounded-full bg-primary opacity-[0.08]" />
       <View className="absolute h-2/3 w-2/3 rounded-full bg-primary opacity-[0.12]" />
-      {user && (
-        <Avatar
-          person={{ userId: user.id, displayName: user.displayName ?? '', photoId: user.photoId }}
-          size={diameter / 3}
-        />
-      )}
+      {user && <UserAvatar user={user} size={diameter / 3} />}
       {INVITEE_POSITIONS.map((position) => (
         <View
           key={position.left}

@@ -64,7 +64,7 @@ export function frameCamera({
   if (positions.length === 0) return EMPTY_MAP_CAMERA;
   const centralLng = getCentralLongitude(positions);
 
-  function measureGround(zoom: number, trailMargin: number): Box {
+  function measureGeometry(zoom: number, trailMargin: number): Box {
     const { project, convertMetresToPoints } = createProjection(zoom, centralLng);
     return mergeBoxes([
       ...framedPins.map((pin) =>
@@ -78,13 +78,13 @@ export function frameCamera({
     const markerBoxes = clusterPins(pins, createProjection(zoom, centralLng))
       .filter(({ members }) => !selectedPin || members.some(({ pin }) => pin === selectedPin))
       .map(({ box }) => box);
-    const box = mergeBoxes([measureGround(zoom, TRAIL_MARGIN), ...markerBoxes]);
+    const box = mergeBoxes([measureGeometry(zoom, TRAIL_MARGIN), ...markerBoxes]);
     return { zoom, box, overflowRatio: getOverflowRatio(box, viewport) };
   }
 
   const maxZoom = framedPins.every((pin) => isCovered(pin, coverage)) ? STREET_ZOOM : TOWN_ZOOM;
-  const groundZoom = -Math.log2(getOverflowRatio(measureGround(0, 0), viewport));
-  const startZoom = Math.min(maxZoom, Math.floor(groundZoom / ZOOM_STEP) * ZOOM_STEP);
+  const geometryZoom = -Math.log2(getOverflowRatio(measureGeometry(0, 0), viewport));
+  const startZoom = Math.min(maxZoom, Math.floor(geometryZoom / ZOOM_STEP) * ZOOM_STEP);
   let bestFrame = measureFrame(Math.max(minZoom, startZoom));
   for (
     let stepCount = 1;

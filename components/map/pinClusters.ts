@@ -17,7 +17,7 @@ const DOT_RADIUS = 8;
 
 export type ProjectedPin = { pin: MemberPin; point: MapPoint };
 
-export type PinCluster = { members: ProjectedPin[]; box: Box };
+type PinCluster = { members: ProjectedPin[]; box: Box };
 
 function getPinBox({ pin, point }: ProjectedPin): Box {
   const top = point.y - PIN_SIZE.tipOffsetY;

@@ -11,7 +11,7 @@ export type MarkerPlacement = { id: string; position: Coordinates } & (
   { kind: 'pin' | 'compactPin'; pin: MemberPin } | { kind: 'overflow'; hiddenPins: MemberPin[] }
 );
 
-/** Negative if `first` has the stronger claim to a cell: an SOS, the selection, then the newest. */
+/** Negative if `first` has the higher priority for a cell: an SOS, the selection, then the newest. */
 function comparePriority(first: MemberPin, second: MemberPin, selectedUserId: string | null) {
   const getRank = (pin: MemberPin) =>
     (pin.isSos ? 2 : 0) + (pin.person.userId === selectedUserId ? 1 : 0);
@@ -26,7 +26,7 @@ function compareCellOrder(first: ProjectedPin, second: ProjectedPin): number {
   );
 }
 
-function placeCluster(
+function layOutCluster(
   members: ProjectedPin[],
   projection: Projection,
   selectedUserId: string | null,
@@ -67,6 +67,6 @@ export function layOutPins(
 ): MarkerPlacement[] {
   const projection = createProjection(zoom, getCentralLongitude(pins));
   return clusterPins(pins, projection).flatMap(({ members }) =>
-    placeCluster(members, projection, selectedUserId),
+    layOutCluster(members, projection, selectedUserId),
   );
 }

@@ -22,7 +22,7 @@ export type MemberMapProps = {
   selectedUserId?: string | null;
   /** Called with null for a tap on the map itself or on the recentre button. */
   onSelectMember?: (userId: string | null) => void;
-  /** Called for a tap on the "+12" marker that stands for the rest of a crowd. */
+  /** Called for a tap on the "+12" marker that stands for the rest of a cluster. */
   onShowAllMembers?: () => void;
   /** The heights of whatever covers the map. Pins, the button and the credit stay clear of them. */
   insets?: MapInsets;

@@ -2,12 +2,14 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { LocationSource, Member } from '@/api/generated';
+import { listMemberPins } from '@/components/group/memberPins';
 import { MemberMap } from '@/components/map/MemberMap';
 import type { MemberPin } from '@/components/map/types';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useServerNow } from '@/hooks/useServerNow';
+import { useActiveAlerts } from '@/store/alertsStore';
 
 import { describeFix, type LocatedCheckIn } from './historyEntry';
 
@@ -31,15 +33,14 @@ export function MemberLocationCard({
   onClearSelection,
 }: MemberLocationCardProps) {
   const nowMs = useServerNow();
+  const activeAlerts = useActiveAlerts();
   const checkIn = selection?.checkIn;
   useAnnouncement(selection && `The map shows: ${selection.title}`);
 
   const pins = useMemo((): MemberPin[] => {
     if (checkIn) return [{ ...checkIn, person: member, at: checkIn.createdAt }];
-    if (!member.lastLocation) return [];
-    const isSos = member.safetyStatus === 'sos' && member.lastLocation.source === 'sos';
-    return [{ ...member.lastLocation, person: member, isSos }];
-  }, [checkIn, member]);
+    return listMemberPins([member], activeAlerts);
+  }, [activeAlerts, checkIn, member]);
 
   const [pin] = pins;
   if (!pin) return null;

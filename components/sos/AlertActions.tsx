@@ -3,14 +3,13 @@ import { View } from 'react-native';
 
 import type { SosPoint } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { showToast } from '@/components/ui/Toast';
 import { useEmergencyCall } from '@/hooks/useEmergencyCall';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
 import { formatCoordinates } from '@/services/sos/helpMessage';
 import { selectNewestPoint, useAlertsStore, type AlertSummary } from '@/store/alertsStore';
-
-import { runAction } from './runAction';
 
 /** Reads the newest point at the press, so that the buttons do not re-render with each one. */
 function usePointAction(
@@ -23,7 +22,7 @@ function usePointAction(
     isDisabled: !hasPoint,
     onPress() {
       const point = selectNewestPoint(useAlertsStore.getState(), sosId);
-      if (point) runAction(run(point), failureMessage);
+      if (point) void runUserAction(() => run(point), failureMessage);
     },
   };
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { Text } from '@/components/ui/Text';
 import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
 import { useServices } from '@/hooks/useServices';
@@ -10,8 +11,6 @@ import { SOS_RECEIPT_KIND } from '@/services/alerts/alertFormats';
 import { findReceipt, type AlertSummary } from '@/store/alertsStore';
 import { useUserId } from '@/store/sessionStore';
 import { formatNameList } from '@/utils/names';
-
-import { runAction } from './runAction';
 
 /** What the sender has been told about this viewer, and who else is coming. */
 export function ReceiptStatus({ alert }: { alert: AlertSummary }) {
@@ -61,7 +60,9 @@ export function OnMyWayButton({ alert }: { alert: AlertSummary }) {
       label={isQueued ? 'Sending…' : 'I’m on my way'}
       icon="walk"
       isLoading={isQueued}
-      onPress={() => runAction(alerts.replyOnMyWay(alert.id), 'Your reply wasn’t sent. Try again.')}
+      onPress={() =>
+        runUserAction(() => alerts.replyOnMyWay(alert.id), 'Your reply wasn’t sent. Try again.')
+      }
     />
   );
 }

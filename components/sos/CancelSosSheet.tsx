@@ -4,13 +4,12 @@ import type { SosCancelReason } from '@/api/generated';
 import { PinEntry } from '@/components/pin/PinEntry';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { useConnectionStore } from '@/store/connectionStore';
 import { useSessionStore } from '@/store/sessionStore';
-
-import { runAction } from './runAction';
 
 type Step = { name: 'reason' } | { name: 'pin' | 'help'; cancelReason: SosCancelReason };
 
@@ -29,7 +28,11 @@ export function CancelSosSheet({ isOpen, onClose }: { isOpen: boolean; onClose: 
 
   function chooseReason(cancelReason: SosCancelReason): void {
     if (hasPin) setStep({ name: 'pin', cancelReason });
-    else runAction(sos.cancelWithoutPin(cancelReason), `${STILL_ON_MESSAGE} Try again.`);
+    else
+      void runUserAction(
+        () => sos.cancelWithoutPin(cancelReason),
+        `${STILL_ON_MESSAGE} Try again.`,
+      );
   }
 
   function handleClosed(): void {
@@ -89,7 +92,9 @@ export function CancelSosSheet({ isOpen, onClose }: { isOpen: boolean; onClose: 
           <Button
             label="Open phone settings"
             variant="tinted"
-            onPress={() => runAction(permissions.openSettings(), 'Couldn’t open the settings.')}
+            onPress={() =>
+              runUserAction(() => permissions.openSettings(), 'Couldn’t open the settings.')
+            }
           />
         </>
       )}

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSosStore } from '@/store/sosStore';
 
-import { runAction } from './runAction';
 import { TextLocationButton } from './TextLocationButton';
 
 /** For sign-in after a 401, below the sharing banner: what can still be done about a running SOS. */
@@ -27,7 +27,9 @@ export function SignedOutSosNotice() {
         <Button
           label="Stop sharing"
           variant="destructiveTinted"
-          onPress={() => runAction(sos.cancelWithoutPin(), 'Sharing is still on. Try again.')}
+          onPress={() =>
+            runUserAction(() => sos.cancelWithoutPin(), 'Sharing is still on. Try again.')
+          }
         />
       )}
     </View>

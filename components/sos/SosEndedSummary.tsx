@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { showToast } from '@/components/ui/Toast';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
 import { useServices } from '@/hooks/useServices';
+import { useUserAction } from '@/hooks/useUserAction';
 import { SOS_CANCEL_KIND } from '@/services/sos/sosFormats';
 
 export function SosEndedSummary() {
   const navigation = useNavigation();
   const { groups } = useServices();
   const isCancelQueued = useQueuedPayloads(SOS_CANCEL_KIND).length > 0;
-  const [removal, setRemoval] = useState<'offered' | 'removing' | 'removed'>('offered');
+  const { runAction, isRunning } = useUserAction();
+  const [isRemoved, setIsRemoved] = useState(false);
   const title = isCancelQueued ? 'Sharing has stopped' : 'Your SOS has ended';
   useAnnouncement(title);
 
@@ -29,20 +29,14 @@ export function SosEndedSummary() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    setRemoval('removing');
-    try {
-      await groups.removeMyLocations();
-      setRemoval('removed');
-    } catch (error) {
-      setRemoval('offered');
-      showToast(getErrorMessage(error), 'error');
-    }
+    await groups.removeMyLocations();
+    setIsRemoved(true);
   }
 
   const message = isCancelQueued
     ? 'Your groups will be told as soon as there’s a connection.'
     : `Everyone who was alerted has been told. ${
-        removal === 'removed'
+        isRemoved
           ? 'Your pin and trail are removed.'
           : 'Your location is no longer live, but your last pin and trail stay visible to your groups.'
       }`;
@@ -53,13 +47,13 @@ export function SosEndedSummary() {
       footer={
         <>
           <Button label="Done" onPress={() => navigation.goBack()} />
-          {removal !== 'removed' && (
+          {!isRemoved && (
             <Button
               label="Remove my pin and trail"
               variant="destructivePlain"
               isDisabled={isCancelQueued}
-              isLoading={removal === 'removing'}
-              onPress={removePinAndTrail}
+              isLoading={isRunning}
+              onPress={() => runAction(removePinAndTrail)}
             />
           )}
         </>

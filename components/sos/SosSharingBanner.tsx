@@ -1,9 +1,9 @@
 import { Banner } from '@/components/ui/Banner';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { useServices } from '@/hooks/useServices';
 import { getSharingStatus, type SharingStatus } from '@/services/sos/sharingStatus';
 import { formatDuration } from '@/utils/time';
 
-import { runAction } from './runAction';
 import { useSharingFacts } from './useSharingFacts';
 import { useSosAudience } from './useSosAudience';
 
@@ -46,7 +46,7 @@ export function SosSharingBanner({ onPress }: SosSharingBannerProps) {
 
   const createAction = (label: string, run: () => Promise<unknown>) => ({
     label,
-    onPress: () => runAction(run(), 'That didn’t work. Check location in your phone’s settings.'),
+    onPress: () => runUserAction(run, 'That didn’t work. Check location in your phone’s settings.'),
   });
   const settingsAction = createAction('Settings', () => permissions.openSettings());
   const actionsByStatus: Partial<Record<SharingStatus, typeof settingsAction>> = {

@@ -1,8 +1,8 @@
 import { Button, type ButtonVariant } from '@/components/ui/Button';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { useServices } from '@/hooks/useServices';
 import { shouldOfferText } from '@/services/sos/sharingStatus';
 
-import { runAction } from './runAction';
 import { useSharingFacts } from './useSharingFacts';
 
 /** Appears once the alert or its points are stuck. A text often gets through where data does not. */
@@ -15,7 +15,9 @@ export function TextLocationButton({ variant }: { variant: ButtonVariant }) {
       label="Text my location"
       icon="chatbubble"
       variant={variant}
-      onPress={() => runAction(sos.textLocation(), 'This phone can’t send texts. Try calling.')}
+      onPress={() =>
+        runUserAction(() => sos.textLocation(), 'This phone can’t send texts. Try calling.')
+      }
     />
   );
 }

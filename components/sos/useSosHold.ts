@@ -3,14 +3,13 @@ import { Gesture } from 'react-native-gesture-handler';
 import { create } from 'zustand';
 
 import { requestConfirmation } from '@/components/ui/ConfirmDialog';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { showToast } from '@/components/ui/Toast';
 import { SOS_HOLD_DURATION_MS } from '@/constants/sos';
 import { useServices } from '@/hooks/useServices';
 import type { SosService } from '@/services/sos/createSosService';
 import { createActivationProps } from '@/utils/accessibility';
 import { SECOND_MS } from '@/utils/time';
-
-import { runAction } from './runAction';
 
 export const SOS_HOLD_GESTURE_ID = 'sos-hold';
 
@@ -31,7 +30,7 @@ function endHold(buttonId: string): boolean {
 }
 
 function sendSos(sos: SosService): void {
-  runAction(sos.startSos(), 'The SOS couldn’t be started. Call emergency services.');
+  void runUserAction(() => sos.startSos(), 'The SOS couldn’t be started. Call emergency services.');
 }
 
 function createHoldGesture(buttonId: string, sos: SosService) {

@@ -4,8 +4,7 @@ import { getErrorMessage } from '@/api/errorMessage';
 import { useServices } from '@/hooks/useServices';
 import { useAlertsStore } from '@/store/alertsStore';
 
-export type AlertLoad =
-  { status: 'loading' | 'loaded' } | { status: 'failed'; errorMessage: string };
+type AlertLoad = { status: 'loading' | 'loaded' } | { status: 'failed'; errorMessage: string };
 
 /** Returns the cached alert at once, then reads its trail and keeps that complete. */
 export function useWatchedAlert(sosId: string | null) {

@@ -16,7 +16,7 @@ const TOAST_TYPES = {
 const GAP_ABOVE_BAR = 12;
 const MIN_ERROR_DISPLAY_MS = 2500;
 
-export type ToastType = keyof typeof TOAST_TYPES;
+type ToastType = keyof typeof TOAST_TYPES;
 
 export function showToast(message: string, type: ToastType = 'info'): void {
   ToastMessage.show({ type, text1: message, visibilityTime: TOAST_TYPES[type].durationMs });

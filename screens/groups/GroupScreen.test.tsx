@@ -193,6 +193,20 @@ test('the menu switches to another group', async () => {
   expect(queryPin('Maya')).not.toBeOnTheScreen();
 });
 
+test('the menu lists ten other groups and leads to the rest', async () => {
+  const otherGroups = Array.from({ length: 11 }, (_, index) =>
+    buildGroup({ id: `group-${index}`, name: `Club ${index}` }),
+  );
+  const { navigation } = await renderGroup([buildFlat(), ...otherGroups]);
+  await pressButton('Flat 4, group menu');
+  await advanceTime(SECOND_MS);
+  expect(screen.getAllByText(/^Club/)).toHaveLength(10);
+
+  await pressButton('All your groups');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+});
+
 test('drops the map when the user has left on another phone', async () => {
   const { app } = await renderGroup();
 

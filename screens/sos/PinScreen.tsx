@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { PinOverview, type PinTask } from '@/components/pin/PinOverview';
 import { PinSheet } from '@/components/pin/PinSheet';
 import { VerificationCodePage } from '@/components/signIn/VerificationCodePage';
 import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/hooks/useServices';
+import { useUserAction } from '@/hooks/useUserAction';
 import { useSessionStore } from '@/store/sessionStore';
 
 export function PinScreen() {
@@ -13,27 +13,21 @@ export function PinScreen() {
   const user = useSessionStore((state) => state.user);
   // The task outlives `isOpen`, so the sheet keeps its title while it slides away.
   const [sheet, setSheet] = useState({ task: 'set' as Exclude<PinTask, 'reset'>, isOpen: false });
-  const [resetStep, setResetStep] = useState<'none' | 'sendingCode' | 'enteringCode'>('none');
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
+  const { runAction, isRunning } = useUserAction();
 
   async function requestResetCode(): Promise<void> {
-    if (resetStep === 'sendingCode') return;
-    setResetStep('sendingCode');
-    try {
-      await pin.requestResetCode();
-      setResetStep('enteringCode');
-    } catch (error) {
-      setResetStep('none');
-      showToast(getErrorMessage(error), 'error');
-    }
+    await pin.requestResetCode();
+    setIsEnteringCode(true);
   }
 
   async function resetPin(code: string): Promise<void> {
     await pin.resetPin(code);
-    setResetStep('none');
+    setIsEnteringCode(false);
     showToast('PIN removed', 'success');
   }
 
-  if (user && resetStep === 'enteringCode') {
+  if (user && isEnteringCode) {
     return (
       <VerificationCodePage
         email={user.email}
@@ -48,9 +42,9 @@ export function PinScreen() {
     <>
       <PinOverview
         hasPin={Boolean(user?.pinSalt)}
-        isSendingCode={resetStep === 'sendingCode'}
+        isSendingCode={isRunning}
         onSelectTask={(task) =>
-          task === 'reset' ? requestResetCode() : setSheet({ task, isOpen: true })
+          task === 'reset' ? runAction(requestResetCode) : setSheet({ task, isOpen: true })
         }
       />
       <PinSheet {...sheet} onClose={() => setSheet((current) => ({ ...current, isOpen: false }))} />

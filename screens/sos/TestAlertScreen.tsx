@@ -1,15 +1,16 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { PageIntro } from '@/components/ui/PageIntro';
+import { runUserAction } from '@/components/ui/runUserAction';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { showToast } from '@/components/ui/Toast';
+import { useEnableNotifications } from '@/hooks/useEnableNotifications';
 import { useServices } from '@/hooks/useServices';
+import { useUserAction } from '@/hooks/useUserAction';
 import type { TestAlertRoute } from '@/services/alerts/createAlertsService';
 import { usePermissionsStore } from '@/store/permissionsStore';
 
@@ -32,24 +33,14 @@ const BANNERS_BY_ROUTE = {
 export function TestAlertScreen() {
   const { alerts, permissions } = useServices();
   const access = usePermissionsStore((state) => state.notifications);
-  const [isSending, setIsSending] = useState(false);
+  const enableNotifications = useEnableNotifications();
+  const { runAction, isRunning } = useUserAction();
   const [route, setRoute] = useState<TestAlertRoute | null>(null);
   const isAllowed = access?.permission === 'granted';
 
   async function sendTestAlert(): Promise<void> {
-    setIsSending(true);
     setRoute(null);
-    try {
-      setRoute(await alerts.sendTestAlert());
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
-    } finally {
-      setIsSending(false);
-    }
-  }
-
-  function allowNotifications() {
-    return access?.canAskAgain ? permissions.requestNotifications() : permissions.openSettings();
+    setRoute(await alerts.sendTestAlert());
   }
 
   return (
@@ -61,11 +52,11 @@ export function TestAlertScreen() {
             <Button
               label="Send a test alert"
               icon="notifications"
-              isLoading={isSending}
-              onPress={sendTestAlert}
+              isLoading={isRunning}
+              onPress={() => runAction(sendTestAlert)}
             />
           ) : (
-            <Button label="Allow notifications first" onPress={allowNotifications} />
+            <Button label="Allow notifications first" onPress={enableNotifications} />
           )}
         </>
       }
@@ -90,7 +81,7 @@ export function TestAlertScreen() {
         <ListRow
           icon="settings"
           title="Open phone settings"
-          onPress={() => permissions.openSettings()}
+          onPress={() => runUserAction(permissions.openSettings)}
         />
       </ListCard>
     </Screen>
