@@ -481,7 +481,8 @@ paths:
       tags: [check-ins]
       summary: As the target, share one location after the timeout, or report that there is none.
       description: |
-        Coordinates are discarded if timeout shares are off for the group. Refusals: 409
+        Coordinates are discarded if timeout shares are off for the group, or if the target has
+        removed their pins since `expiresAt`. Refusals: 409
         `location_check_pending` (before `expiresAt`), `not_main_phone`, `timeout_share_closed` (the
         check was answered or cancelled, has an outcome, or expired over 2 minutes ago, or the
         target has checked in since).
@@ -552,7 +553,7 @@ paths:
       operationId: resumeSos
       tags: [sos]
       summary: Continue the caller's alert from this phone, alerting everyone again and clearing the receipts.
-      description: 'Refusals: 409 `sos_cancelled`.'
+      description: 'A group joined since is added, and sees the points from `nextSequenceNumber` on. Refusals: 409 `sos_cancelled`.'
       requestBody:
         required: true
         content:
@@ -895,7 +896,7 @@ components:
         | `sos:start` | alert | receivers | `sos` (sound `sos_alarm.wav`) |
         | `sos:cancel` | alert | receivers | `updates` |
         | `sos:test` | session | that phone | `sos` |
-        | `locationCheck` | check | target | `checks` |
+        | `locationCheck` | check | target, again if it is cancelled | `checks` |
         | `locationCheck:expired` | check | target's main phone | none: a data-only wake-up |
         | `locationCheck:outcome` | check | requester | `checks` |
         | `nudge` | nudge | recipient | `checks` |

@@ -3,6 +3,8 @@ CREATE TABLE sos_alerts (
     id               uuid PRIMARY KEY,
     user_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     group_ids        uuid[] NOT NULL,
+    -- For each group that a resume added, the lowest sequence number that it may see.
+    trail_starts     jsonb NOT NULL DEFAULT '{}',
     state            text NOT NULL CHECK (state IN ('active', 'cancelled')),
     started_at       timestamptz NOT NULL,
     -- When the server received the start or the latest resume.

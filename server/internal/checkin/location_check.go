@@ -83,7 +83,10 @@ func (s *Service) CancelCheck(ctx context.Context, userID, checkID uuid.UUID) (a
 			return check.ToAPI(), nil
 		}
 		check = check.Cancel(tx.NowFunc())
-		return check.ToAPI(), query.SaveChecks(tx, check)
+		if err := query.SaveChecks(tx, check); err != nil {
+			return api.LocationCheck{}, err
+		}
+		return check.ToAPI(), pushCancellation(tx, check)
 	})
 }
 

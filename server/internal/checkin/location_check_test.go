@@ -256,3 +256,17 @@ func getPrompt(t *testing.T, phone *test.User) push.Message {
 	require.Len(t, prompts, 1)
 	return prompts[0]
 }
+
+func TestCancelReplacesThePromptOnTheTargetsPhonesOnce(t *testing.T) {
+	t.Parallel()
+	f := newPendingCheckFixture(t)
+	promptCount := len(f.Ana.ListPushes(api.PushTypeLocationCheck))
+
+	f.postCancel(f.Ben).RequireStatus(http.StatusOK)
+	f.postCancel(f.Ben).RequireStatus(http.StatusOK)
+
+	replacements := f.Ana.ListPushes(api.PushTypeLocationCheck)[promptCount:]
+	require.Len(t, replacements, 1)
+	require.Equal(t, f.check.ID, replacements[0].ID)
+	require.Equal(t, "Ben cancelled their check", replacements[0].Title)
+}

@@ -57,6 +57,22 @@ func pushPrompt(tx *gorm.DB, check model.LocationCheck, requester model.User) er
 	return outbox.EnqueuePush(tx, targetIDs, otherPrompt)
 }
 
+// pushCancellation replaces the prompt's notification, which has the same id and would otherwise
+// go on saying that a location will be shared.
+func pushCancellation(tx *gorm.DB, check model.LocationCheck) error {
+	requester, err := query.GetCaller(tx, check.RequesterID)
+	if err != nil {
+		return err
+	}
+	return outbox.EnqueuePush(tx, []uuid.UUID{check.TargetID}, push.Message{
+		Type:      api.PushTypeLocationCheck,
+		ID:        check.ID,
+		Title:     requester.GetDisplayName() + " cancelled their check",
+		Body:      "You don't need to answer it, and it won't share your location.",
+		ExpiresAt: tx.NowFunc().Add(outcomePushLifetime),
+	})
+}
+
 // describeTimeout states what the main phone, called phoneName, does if the check is not answered.
 func describeTimeout(timeout time.Duration, capability api.TimeoutShareCapability, phoneName, groupName string) string {
 	condition := "If you don't answer within " + formatTimeout(timeout)

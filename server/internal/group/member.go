@@ -104,7 +104,7 @@ func buildMember(row *memberRow, checks []model.LocationCheck, alert *query.Acti
 			member.LastCheckTimedOutAt = &check.ExpiresAt
 		}
 	}
-	if alert != nil && alert.NewestPoint != nil {
+	if alert != nil && alert.NewestPoint != nil && alert.IsPointVisible(*alert.NewestPoint, row.GroupID) {
 		if member.LastLocation == nil || !member.LastLocation.At.After(alert.NewestPoint.At) {
 			member.LastLocation = new(alert.NewestPoint.ToLastLocation(row.GroupID, row.UserID))
 		}

@@ -13,6 +13,7 @@ type SOSAlert struct {
 	ID             uuid.UUID
 	UserID         uuid.UUID
 	GroupIDs       UUIDArray `gorm:"column:group_ids"`
+	TrailStarts    TrailStarts
 	State          api.SOSState
 	StartedAt      time.Time
 	AlertedAt      time.Time
@@ -24,6 +25,11 @@ type SOSAlert struct {
 
 // TableName implements GORM's schema.Tabler.
 func (SOSAlert) TableName() string { return "sos_alerts" }
+
+// IsPointVisible reports whether groupID, one of GroupIDs, may see point.
+func (a SOSAlert) IsPointVisible(point SOSPoint, groupID uuid.UUID) bool {
+	return point.SequenceNumber >= a.TrailStarts[groupID]
+}
 
 // CollectSOSIDs returns the id of each of alerts.
 func CollectSOSIDs(alerts []SOSAlert) UUIDArray {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -85,7 +86,8 @@ func storeFinalPin(tx *gorm.DB, alert model.SOSAlert) error {
 	if err != nil || !hasPoint {
 		return err
 	}
-	return query.MovePin(tx, alert.UserID, alert.GroupIDs, query.Pin{
+	groupIDs := slices.DeleteFunc(slices.Clone(alert.GroupIDs), func(groupID uuid.UUID) bool { return !alert.IsPointVisible(*point, groupID) })
+	return query.MovePin(tx, alert.UserID, groupIDs, query.Pin{
 		Lat: point.Lat, Lng: point.Lng, AccuracyM: point.AccuracyM, At: point.At, Source: api.LocationSourceSOS,
 	})
 }

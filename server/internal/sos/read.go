@@ -4,6 +4,7 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"math"
 	"slices"
 
 	"github.com/google/uuid"
@@ -29,7 +30,7 @@ func (s *Service) Get(ctx context.Context, sosID, viewerID uuid.UUID) (api.SOSAl
 			return api.SOSAlert{}, err
 		}
 		response := responses[0]
-		response.Points, err = readTrail(tx, sosID)
+		response.Points, err = readTrail(tx, sosID, getTrailStart(alert, viewerID))
 		return response, err
 	})
 }
@@ -50,8 +51,8 @@ func (s *Service) ListActive(ctx context.Context, viewerID uuid.UUID) (api.SOSAl
 		if err != nil {
 			return api.SOSAlertList{}, err
 		}
-		for index, response := range responses {
-			if point, hasPoint := pointsBySOSID[response.ID]; hasPoint {
+		for index, alert := range alerts {
+			if point, hasPoint := pointsBySOSID[alert.ID]; hasPoint && point.SequenceNumber >= getTrailStart(alert, viewerID) {
 				responses[index].Points = []api.SOSPoint{point.ToAPI()}
 			}
 		}
@@ -90,13 +91,29 @@ func findVisibleAlerts(tx *gorm.DB, viewerID uuid.UUID, condition string, args .
 	return alerts, nil
 }
 
-// readTrail returns every point of sosID, or MaxTrailPoints of them at even steps from the first to
-// the newest. Only the sequence numbers of the other points are read, from the index.
-func readTrail(tx *gorm.DB, sosID uuid.UUID) ([]api.SOSPoint, error) {
+// getTrailStart returns the lowest sequence number that viewerID may see of alert, which
+// findVisibleAlerts found for them.
+func getTrailStart(alert model.SOSAlert, viewerID uuid.UUID) int64 {
+	if alert.UserID == viewerID {
+		return 0
+	}
+	trailStart := int64(math.MaxInt64)
+	for _, groupID := range alert.GroupIDs {
+		trailStart = min(trailStart, alert.TrailStarts[groupID])
+	}
+	return trailStart
+}
+
+// readTrail returns every point of sosID from the sequence number trailStart on, or MaxTrailPoints
+// of them at even steps from the first to the newest. Only the sequence numbers of the other points
+// are read, from the index.
+func readTrail(tx *gorm.DB, sosID uuid.UUID, trailStart int64) ([]api.SOSPoint, error) {
 	trail := []api.SOSPoint{}
 	err := tx.Raw(`
 		WITH trail AS MATERIALIZED (
-			SELECT ARRAY(SELECT sequence_number FROM sos_points WHERE sos_id = @sosID ORDER BY 1) AS numbers
+			SELECT ARRAY(
+				SELECT sequence_number FROM sos_points WHERE sos_id = @sosID AND sequence_number >= @trailStart ORDER BY 1
+			) AS numbers
 		)
 		SELECT sequence_number, lat, lng, accuracy_m, battery_percent, at
 		FROM sos_points
@@ -105,7 +122,7 @@ func readTrail(tx *gorm.DB, sosID uuid.UUID) ([]api.SOSPoint, error) {
 			FROM trail, generate_series(0::bigint, @lastStep) AS step
 		))
 		ORDER BY sequence_number`,
-		sql.Named("sosID", sosID), sql.Named("lastStep", MaxTrailPoints-1)).Find(&trail).Error
+		sql.Named("sosID", sosID), sql.Named("trailStart", trailStart), sql.Named("lastStep", MaxTrailPoints-1)).Find(&trail).Error
 	if err != nil {
 		return nil, fmt.Errorf("read trail of SOS alert %s: %w", sosID, err)
 	}

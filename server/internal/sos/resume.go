@@ -39,10 +39,10 @@ func (s *Service) Resume(ctx context.Context, sosID, senderID, holdID uuid.UUID)
 		if !errors.Is(err, gorm.ErrRecordNotFound) {
 			return fmt.Errorf("read resume %s of SOS alert %s: %w", holdID, sosID, err)
 		}
-		if alert, err = restartAlert(tx, alert); err != nil {
+		if resume, err = createResume(tx, sosID, holdID); err != nil {
 			return err
 		}
-		if resume, err = createResume(tx, sosID, holdID); err != nil {
+		if alert, err = restartAlert(tx, alert, resume.FirstSequenceNumber); err != nil {
 			return err
 		}
 		if err := alertReceivers(tx, sender, alert); err != nil {
@@ -62,32 +62,37 @@ func (s *Service) Resume(ctx context.Context, sosID, senderID, holdID uuid.UUID)
 }
 
 // restartAlert returns alert as if it had just been sent, to the groups that its sender is in now.
-func restartAlert(tx *gorm.DB, alert model.SOSAlert) (model.SOSAlert, error) {
+// A group that it adds sees the points from firstSequenceNumber on, and none of the earlier trail.
+func restartAlert(tx *gorm.DB, alert model.SOSAlert, firstSequenceNumber int64) (model.SOSAlert, error) {
 	groupIDs, err := query.ListActiveGroupIDs(tx, alert.UserID)
 	if err != nil {
 		return model.SOSAlert{}, err
 	}
-	if err := recordAddedGroups(tx, alert, groupIDs); err != nil {
+	var addedGroupIDs model.UUIDArray
+	for _, groupID := range groupIDs {
+		if !slices.Contains(alert.GroupIDs, groupID) {
+			addedGroupIDs = append(addedGroupIDs, groupID)
+			alert.TrailStarts[groupID] = firstSequenceNumber
+		}
+	}
+	if err := recordAddedGroups(tx, alert, addedGroupIDs); err != nil {
 		return model.SOSAlert{}, err
 	}
 
 	alert.GroupIDs, alert.AlertedAt = groupIDs, tx.NowFunc()
 	alert.ReminderCount, alert.NextReminderAt = 0, new(alert.AlertedAt.Add(ReminderInterval))
 	return alert, updateAlert(tx, alert.ID, map[string]any{
-		"group_ids": alert.GroupIDs, "alerted_at": alert.AlertedAt,
+		"group_ids": alert.GroupIDs, "trail_starts": alert.TrailStarts, "alerted_at": alert.AlertedAt,
 		"reminder_count": alert.ReminderCount, "next_reminder_at": alert.NextReminderAt,
 	})
 }
 
-// recordAddedGroups adds those of groupIDs that alert has not reached yet to the sender's record
-// of the share.
-func recordAddedGroups(tx *gorm.DB, alert model.SOSAlert, groupIDs []uuid.UUID) error {
-	addedGroupIDs := slices.DeleteFunc(slices.Clone(groupIDs),
-		func(groupID uuid.UUID) bool { return slices.Contains(alert.GroupIDs, groupID) })
+// recordAddedGroups adds addedGroupIDs to the sender's record of the share.
+func recordAddedGroups(tx *gorm.DB, alert model.SOSAlert, addedGroupIDs model.UUIDArray) error {
 	err := tx.Exec(`
 		UPDATE location_shares
 		SET group_names = group_names || ARRAY(SELECT name FROM groups WHERE id = ANY (?) ORDER BY name)
-		WHERE user_id = ? AND id = ?`, model.UUIDArray(addedGroupIDs), alert.UserID, alert.ID).Error
+		WHERE user_id = ? AND id = ?`, addedGroupIDs, alert.UserID, alert.ID).Error
 	if err != nil {
 		return fmt.Errorf("add groups to the location share of SOS alert %s: %w", alert.ID, err)
 	}
