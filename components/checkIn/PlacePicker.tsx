@@ -31,7 +31,7 @@ export function PlacePicker({ form }: { form: UseFormReturn<CheckInValues> }) {
       <View
         role="group"
         aria-label="Place label, optional"
-        className="-my-1 flex-row flex-wrap gap-x-1.5"
+        className="-my-1 flex-row flex-wrap gap-x-2"
       >
         {PLACES.map(({ label, icon }) => (
           <ChoiceChip

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { runUserAction } from '@/components/ui/runUserAction';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonList } from '@/components/ui/Skeleton';
+import { SkeletonBlock, SkeletonList } from '@/components/ui/Skeleton';
 import { useServices } from '@/hooks/useServices';
 import { useGroupsStore } from '@/store/groupsStore';
 
@@ -17,7 +17,12 @@ export function GroupUnavailable() {
 
   return (
     <Screen>
-      {loadStatus === 'loading' && <SkeletonList label="Loading the group" />}
+      {loadStatus === 'loading' && (
+        <>
+          <SkeletonBlock className="h-44 rounded-card" />
+          <SkeletonList label="Loading the group" />
+        </>
+      )}
       {loadStatus === 'failed' && (
         <ErrorState
           title="Couldn’t load this group"

@@ -12,6 +12,8 @@ import { COMPACT_PIN_SIZE, PIN_SIZE } from './pinClusters';
 
 const MARKER_SHADOW = { boxShadow: '0px 1px 4px rgba(15, 23, 42, 0.3)' };
 const LABEL_PROPS = { variant: 'label', allowFontScaling: false, numberOfLines: 1 } as const;
+// In its own direction, a right-to-left name is truncated at its end.
+const NAME_STYLE = { writingDirection: 'auto' } as const;
 
 type PinProps = PinAppearance & {
   person: Person;
@@ -70,7 +72,7 @@ export const Pin = memo(function Pin(pin: PinProps) {
         className={`mt-2 max-w-full flex-row rounded-full px-2 py-[3px] ${colors.className}`}
         style={MARKER_SHADOW}
       >
-        <Text {...LABEL_PROPS} color={colors.name} className="shrink">
+        <Text {...LABEL_PROPS} color={colors.name} style={NAME_STYLE} className="shrink">
           {pin.name}
         </Text>
         <Text {...LABEL_PROPS} color={colors.age} className="shrink-0">
@@ -91,7 +93,7 @@ export const CompactPin = memo(function CompactPin(pin: PinProps) {
         className={`-mt-1 min-w-[52px] max-w-[76px] rounded-[10px] px-1.5 py-px ${colors.className}`}
         style={MARKER_SHADOW}
       >
-        <Text {...LABEL_PROPS} color={colors.name} className="text-center">
+        <Text {...LABEL_PROPS} color={colors.name} style={NAME_STYLE} className="text-center">
           {pin.name}
         </Text>
         <Text

@@ -16,3 +16,9 @@ test('a sentence that starts with a Latin letter gets no direction mark', () => 
 
   expect(screen.getByText('Waiting for ليلى')).toBeOnTheScreen();
 });
+
+test('a number after a right-to-left label and a separator stays on its right', () => {
+  render(<Text>At العمل · 50 min ago</Text>);
+
+  expect(screen.getByText('At العمل ·\u200E 50 min ago')).toBeOnTheScreen();
+});

@@ -28,14 +28,18 @@ type TextVariant = keyof typeof VARIANT_CLASSES;
 const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = { title: 1.4, heading: 1.6 };
 
 const LEFT_TO_RIGHT_MARK = '\u200E';
+const RIGHT_TO_LEFT_LETTER = '[\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFC]';
 /** The start of each line in which a right-to-left letter precedes every Latin letter. */
-const RIGHT_TO_LEFT_LINE_START = /^(?=[^A-Za-z\n]*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC])/gm;
+const RIGHT_TO_LEFT_LINE_START = new RegExp(`^(?=[^A-Za-z\\n]*${RIGHT_TO_LEFT_LETTER})`, 'gm');
+/** Without a mark, the number or name after the "·" would move to the left of this text. */
+const RIGHT_TO_LEFT_BEFORE_SEPARATOR = new RegExp(`${RIGHT_TO_LEFT_LETTER}[^A-Za-z·\\n]*·`, 'g');
 
-/** Android ignores `writingDirection`, and takes a paragraph's direction from its first letter. */
 function markLeftToRight(text: string): string {
+  const markedText = text.replace(RIGHT_TO_LEFT_BEFORE_SEPARATOR, `$&${LEFT_TO_RIGHT_MARK}`);
+  // Android ignores `writingDirection`, and takes a paragraph's direction from its first letter.
   return Platform.OS === 'android'
-    ? text.replace(RIGHT_TO_LEFT_LINE_START, LEFT_TO_RIGHT_MARK)
-    : text;
+    ? markedText.replace(RIGHT_TO_LEFT_LINE_START, LEFT_TO_RIGHT_MARK)
+    : markedText;
 }
 
 function formatChild(child: ReactNode): ReactNode {

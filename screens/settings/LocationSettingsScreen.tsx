@@ -5,6 +5,7 @@ import { GroupList } from '@/components/settings/GroupList';
 import { PermissionCard } from '@/components/settings/PermissionCard';
 import { describeLocationAccess } from '@/components/settings/permissionText';
 import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useServices } from '@/hooks/useServices';
@@ -40,12 +41,21 @@ export function LocationSettingsScreen() {
             </ListCard>
             <SectionLabel>Share once with</SectionLabel>
             <Footnote>
-              Only you see these switches. A group that is off sees “No location available”.
+              Only you see these switches. A group that you turn off sees “No location available”.
             </Footnote>
           </>
         }
         renderGroup={(group) => <GroupTimeoutShareSwitch group={group} title={group.name} />}
-        emptyState={<Footnote>Each group that you join appears here.</Footnote>}
+        emptyState={
+          <ListCard>
+            <ListRow
+              icon="people"
+              tone="neutral"
+              title="No groups yet"
+              subtitle="Each group that you join appears here."
+            />
+          </ListCard>
+        }
       />
     </Screen>
   );
