@@ -9,6 +9,7 @@ import type { Phone } from '@/test/e2e/support/phone';
 import { readActiveAlert } from '@/test/e2e/support/sos';
 
 import { captureScreen } from './captureScreen';
+import { stallRequests } from './network';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -65,12 +66,12 @@ test('activity of a busy week', async ({ openPhone }) => {
 test('activity that is loading, failed or empty', async ({ openPhone }) => {
   const phone = await openPhone(await createAccount('Maya'));
   const { page } = phone;
-  await page.route('**/activity', () => {});
+  await stallRequests(page, '/activity');
   await page.getByRole('tab', { name: 'Activity' }).click();
   await captureScreen(phone, 'activity-loading');
 
   await page.route('**/me/location-shares', (route) => route.abort());
-  await captureTab(phone, 'My location', 'Can’t load your activity', 'activity-failed');
+  await captureTab(phone, 'My location', 'Couldn’t load your activity', 'activity-failed');
 
   await page.unroute('**/me/location-shares');
   await page.getByRole('button', { name: 'Try again' }).click();

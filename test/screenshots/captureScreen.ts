@@ -7,12 +7,30 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_DURATION_MS = 500;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-async function saveScreenshot(page: Page, fileName: string) {
-  // A resize or a new colour scheme reaches React with the next frame.
+/** A resize or a new colour scheme reaches React with the next frame, and may start an animation. */
+async function waitForRender(page: Page) {
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
+/** Sets the insets first: a sheet reads them only when the height of its container changes. */
+async function resizePhone(phone: Phone, size: typeof PHONE_SIZES.regular) {
+  const { page } = phone;
+  await phone.resize({ insets: size.insets, viewport: page.viewportSize() ?? size.viewport });
+  await waitForRender(page);
+  await phone.resize(size);
+}
+
+async function setFontScale(phone: Phone, fontScale: number) {
+  await phone.setState({ fontScale });
+  await waitForRender(phone.page);
+  await phone.page.evaluate(scaleText, fontScale);
+}
+
+async function saveScreenshot(page: Page, fileName: string) {
+  await waitForRender(page);
   await expect(page.locator('[data-map-state]:not([data-map-state="idle"]):visible')).toHaveCount(
     0,
   );
@@ -37,7 +55,7 @@ async function expectNoAccessibilityViolation(page: Page, name: string) {
 export async function captureScreen(phone: Phone, name: string): Promise<void> {
   const { page } = phone;
   for (const size of [PHONE_SIZES.small, PHONE_SIZES.regular]) {
-    await phone.resize(size);
+    await resizePhone(phone, size);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, `${name}.${size.viewport.width}.${colorScheme}`);
@@ -45,7 +63,7 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
         await expectNoAccessibilityViolation(page, `${name} (${colorScheme})`);
     }
   }
-  await page.evaluate(scaleText, 2);
+  await setFontScale(phone, 2);
   await saveScreenshot(page, `${name}.390.large-text`);
-  await page.evaluate(scaleText, 1);
+  await setFontScale(phone, 1);
 }

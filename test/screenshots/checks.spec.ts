@@ -4,6 +4,7 @@ import { createLocationCheck, createNudge, leaveGroup } from '@/api/generated';
 import { PLACES } from '@/dev/demo/places';
 import { type Account, checkIn, createAccount, createGroup } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { openGroup } from '@/test/e2e/support/groupScreen';
 import {
   createFlatmates,
   getVisibleText,
@@ -13,6 +14,7 @@ import {
 import type { Phone } from '@/test/e2e/support/phone';
 
 import { captureScreen } from './captureScreen';
+import { stallRequests } from './network';
 
 const HISTORY_URL = '**/members/*/checkins';
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen 🌻🌻🌻';
@@ -74,6 +76,15 @@ test('member detail without data', async ({ openPhone }) => {
   await captureWhenVisible(phone, 'no longer in this group', 'member-left');
 });
 
+test('member detail while its history loads', async ({ openPhone }) => {
+  const { ana } = await createFlatmates();
+  const phone = await openPhone(ana);
+  await stallRequests(phone.page, '/checkins');
+  await openFlatmate(phone, 'Leo');
+  await phone.page.getByLabel('Loading check-in history').waitFor();
+  await captureScreen(phone, 'member-loading');
+});
+
 test('own member detail', async ({ openPhone }) => {
   const { ana, group } = await createFlatmates();
   await checkIn(ana, [group], {
@@ -115,6 +126,10 @@ test('a check that times out with a share', async ({ openPhone }) => {
   await requestCheck(leoPhone);
   await captureWhenVisible(leoPhone, 'shared its location once', 'member-check-shared');
   await captureWhenVisible(anaPhone, 'Your location was shared once', 'check-missed-shared');
+
+  await anaPhone.page.getByRole('button', { name: 'Not now' }).click();
+  await openGroup(anaPhone, 'Flat 4');
+  await captureWhenVisible(anaPhone, 'Your location was shared once', 'group-timeout-share-banner');
 });
 
 test('a check that times out without a share', async ({ openPhone }) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
-import { createLocationCheck, type GroupList } from '@/api/generated';
+import { createLocationCheck, leaveGroup, setPhoto } from '@/api/generated';
 import { PLACES } from '@/dev/demo/places';
 import { checkIn, createAccount, createGroup } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
@@ -8,6 +9,7 @@ import { createFlatmates, startSosAt } from '@/test/e2e/support/flatmates';
 import { checkInFromSheet, getMemberRow, getPin, openGroup } from '@/test/e2e/support/groupScreen';
 
 import { captureScreen } from './captureScreen';
+import { replaceGroups, stallRequests } from './network';
 
 const LONG_GROUP_NAME = 'Everyone who went to the lake house in summer 2026';
 const UNUSUAL_NAMES = ['Maximiliana Featherstonehaugh-Villalobos', '🦊 Fox', 'ليلى حداد'];
@@ -137,29 +139,24 @@ test('group of 200 with long names', async ({ openPhone }) => {
   const group = await createGroup(LONG_GROUP_NAME, [maya]);
   await checkIn(maya, [group], PLACES.park);
   const phone = await openPhone(maya);
-  await phone.page.route('**/groups', async (route) => {
-    const response = await route.fetch();
-    const { groups }: GroupList = await response.json();
-    const json = {
-      groups: groups.map((each) => ({
-        ...each,
-        members: each.members.flatMap((member) => [
-          member,
-          ...Array.from({ length: 199 }, (_, index) => ({
-            ...member,
-            userId: randomUUID(),
-            displayName: UNUSUAL_NAMES[index] ?? `Guest ${index}`,
-            lastLocation: member.lastLocation && {
-              ...member.lastLocation,
-              lat: PLACES.library.lat + 0.01 + 0.012 * Math.sin(index * 7),
-              lng: PLACES.library.lng + 0.025 * Math.sin(index * 11),
-            },
-          })),
-        ]),
-      })),
-    };
-    await route.fulfill({ response, json });
-  });
+  await replaceGroups(phone.page, (each) => [
+    {
+      ...each,
+      members: each.members.flatMap((member) => [
+        member,
+        ...Array.from({ length: 199 }, (_, index) => ({
+          ...member,
+          userId: randomUUID(),
+          displayName: UNUSUAL_NAMES[index] ?? `Guest ${index}`,
+          lastLocation: member.lastLocation && {
+            ...member.lastLocation,
+            lat: PLACES.library.lat + 0.01 + 0.012 * Math.sin(index * 7),
+            lng: PLACES.library.lng + 0.025 * Math.sin(index * 11),
+          },
+        })),
+      ]),
+    },
+  ]);
   await phone.restartApp();
   await phone.page.getByText('200 members').waitFor();
   await openGroup(phone, LONG_GROUP_NAME);
@@ -170,4 +167,54 @@ test('group of 200 with long names', async ({ openPhone }) => {
     .first()
     .click();
   await captureScreen(phone, 'group-large-list');
+});
+
+test('group while loading, after a failure and after leaving', async ({ openPhone }) => {
+  const { maya, sam, group } = await createFlatmates();
+  await startSosAt(sam, PLACES.home);
+  const phone = await openPhone(null);
+  const { page } = phone;
+  const goToGroupButton = page.getByRole('button', { name: 'Go to group' });
+  await stallRequests(page, '/groups');
+  await phone.signIn(maya);
+  await goToGroupButton.click();
+  await page.getByLabel('Loading the group').waitFor();
+  await captureScreen(phone, 'group-loading');
+
+  await page.route('**/groups', (route) => route.abort());
+  await phone.restartApp();
+  await page.getByRole('button', { name: /^Sam needs help/ }).click();
+  await goToGroupButton.click();
+  await page.getByText('Couldn’t load this group').waitFor();
+  await captureScreen(phone, 'group-error');
+
+  await leaveGroup({ client: maya.client, path: { id: group.id } });
+  await page.unroute('**/groups');
+  await phone.setState({ isOffline: true });
+  await phone.setState({ isOffline: false });
+  await page.getByText('You’re no longer in this group').waitFor();
+  await captureScreen(phone, 'group-left');
+});
+
+test('group with a photo and a right-to-left name, after a check-in', async ({ openPhone }) => {
+  const [maya, leo, layla] = await Promise.all([
+    createAccount('Maya'),
+    createAccount('Leo'),
+    createAccount('ليلى حداد'),
+  ]);
+  const group = await createGroup('Flat 4', [maya, leo, layla]);
+  const photo = new Blob([await readFile('assets/images/icon.png')]);
+  await setPhoto({ client: leo.client, body: { photo } });
+  await checkIn(leo, [group], { ...PLACES.home, minutesAgo: 12, placeLabel: 'Home' });
+  await checkIn(layla, [group], { ...PLACES.work, minutesAgo: 50, placeLabel: 'العمل' });
+  const phone = await openPhone(maya);
+  await openGroup(phone, 'Flat 4');
+  await expect(getMemberRow(phone, 'Leo').locator('img')).toBeAttached();
+  await captureScreen(phone, 'group-photo');
+
+  // The banner ends 5 s after delivery, which is less time than a capture takes.
+  await stallRequests(phone.page, '/checkins');
+  await checkInFromSheet(phone, 'With location');
+  await phone.page.getByText('Your check-in is on its way').waitFor();
+  await captureScreen(phone, 'group-check-in-banner');
 });

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { createLocationCheck, startSos } from '@/api/generated';
 import { PLACES } from '@/dev/demo/places';
 import { checkIn, createAccount, createGroup } from '@/test/e2e/support/accounts';
-import { test } from '@/test/e2e/support/fixtures';
+import { expect, test } from '@/test/e2e/support/fixtures';
+import { openGroup } from '@/test/e2e/support/groupScreen';
 import { captureScreen } from './captureScreen';
+import { replaceGroups, stallRequests } from './network';
 
 test('Groups with activity, an SOS and no connection', async ({ openPhone }) => {
   const [maya, leo, ana, mum] = await Promise.all([
@@ -56,12 +58,14 @@ test('Groups with long, emoji and right-to-left names, and notifications off', a
 test('Groups while loading and after a failure', async ({ openPhone }) => {
   const phone = await openPhone(null);
   const maya = await createAccount('Maya');
-  await phone.page.route('**/groups', () => {});
+  await stallRequests(phone.page, '/groups');
   await phone.signIn(maya);
   await phone.page.getByLabel('Loading your groups').waitFor();
   await captureScreen(phone, 'groups-loading');
 
-  await phone.page.getByText('Can’t load your groups').waitFor();
+  await phone.page.route('**/groups', (route) => route.abort());
+  await phone.restartApp();
+  await phone.page.getByText('Couldn’t load your groups').waitFor();
   await captureScreen(phone, 'groups-error');
 });
 
@@ -92,4 +96,64 @@ test('joining with a link whose code is not found', async ({ openPhone }) => {
   await phone.page.getByRole('button', { name: 'Join group' }).click();
   await phone.page.getByText('Code not found').waitFor();
   await captureScreen(phone, 'join-group-not-found');
+});
+
+test('joining a group twice', async ({ openPhone }) => {
+  const maya = await createAccount('Maya');
+  const { inviteCode } = await createGroup('Flat 4', [maya]);
+  const phone = await openPhone(maya);
+  await phone.openUrl(`porchlight://join/${inviteCode}`);
+  await phone.page.getByRole('button', { name: 'Join group' }).click();
+  await phone.page.getByText('Already a member').waitFor();
+  await captureScreen(phone, 'join-group-already-member');
+});
+
+test('inviting to an existing group, and renewing its code', async ({ openPhone }) => {
+  const maya = await createAccount('Maya');
+  await createGroup('Flat 4', [maya]);
+  const phone = await openPhone(maya);
+  const { page } = phone;
+  async function openInvite() {
+    await openGroup(phone, 'Flat 4');
+    await page.getByRole('button', { name: /^Invite your people/ }).click();
+  }
+  await openInvite();
+  await page.getByText('Invite to Flat 4').waitFor();
+  await captureScreen(phone, 'invite-existing-group');
+
+  await replaceGroups(page, (group) => [
+    { ...group, inviteCodeExpiresAt: new Date(0).toISOString() },
+  ]);
+  await phone.restartApp();
+  await stallRequests(page, '/invite-code/renew');
+  await openInvite();
+  await page.getByLabel('Getting a new code').waitFor();
+  await captureScreen(phone, 'invite-renewing');
+
+  await page.route('**/invite-code/renew', (route) => route.abort());
+  await phone.restartApp();
+  await openInvite();
+  await page.getByText('The last code has expired').waitFor();
+  await captureScreen(phone, 'invite-renewal-failed');
+});
+
+test('100 groups', async ({ openPhone }) => {
+  const [maya, leo] = await Promise.all([createAccount('Maya'), createAccount('Leo')]);
+  await createGroup('Flat 4', [maya, leo]);
+  const phone = await openPhone(null);
+  const { page } = phone;
+  await replaceGroups(page, (group) =>
+    Array.from({ length: 100 }, (_, index) => ({
+      ...group,
+      id: randomUUID(),
+      name: `Class ${index + 1}`,
+    })),
+  );
+  await phone.signIn(maya);
+  await expect(page.getByText('2 members').first()).toBeVisible();
+  await captureScreen(phone, 'groups-hundred');
+
+  await page.getByRole('button', { name: 'Check in', exact: true }).click();
+  await page.getByRole('switch', { name: 'All my groups' }).click();
+  await captureScreen(phone, 'check-in-hundred-groups');
 });

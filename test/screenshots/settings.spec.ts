@@ -2,6 +2,7 @@ import { createAccount, createGroup } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { openSetting } from '@/test/e2e/support/settings';
 import { captureScreen } from './captureScreen';
+import { stallRequests } from './network';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Oyelaran 🌻';
 
@@ -23,6 +24,7 @@ const PAGES = {
 };
 
 test('settings', async ({ openPhone }) => {
+  test.slow();
   const phone = await openPhone(await createMemberOfTwoGroups('Maya'));
   await phone.page.getByRole('tab', { name: 'Settings' }).click();
   await captureScreen(phone, 'settings');
@@ -53,11 +55,13 @@ test('settings with a long name, no group and denied permissions', async ({ open
 
 test('signed-in phones while loading and offline', async ({ openPhone }) => {
   const phone = await openPhone(await createAccount('Maya'));
-  await phone.page.route('**/me/sessions', () => {});
+  await stallRequests(phone.page, '/me/sessions');
   await openSetting(phone.page, PAGES['settings-phones']);
   await captureScreen(phone, 'settings-phones-loading');
 
   await phone.setState({ isOffline: true });
+  await phone.restartApp();
+  await openSetting(phone.page, PAGES['settings-phones']);
   await expect(phone.page.getByText('Couldn’t load your phones')).toBeVisible();
   await captureScreen(phone, 'settings-phones-offline');
 });
