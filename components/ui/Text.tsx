@@ -1,5 +1,11 @@
 import { Children, useMemo, type ReactNode } from 'react';
-import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import type { ColorName } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 import { keepPhrasesTogether } from './keepPhrasesTogether';
@@ -64,14 +70,16 @@ export function Text({
   ...textProps
 }: TextProps) {
   const colorValue = useThemeColors()[color];
-  // NativeWind renders a component twice whenever the identity of its `style` changes.
-  const textStyle = useMemo<NativeTextProps['style']>(
-    () => [
-      // A sentence that starts with a right-to-left name is still an English sentence.
-      { color: colorValue, writingDirection: 'ltr' },
-      isTabular && { fontVariant: ['tabular-nums'] },
-      style,
-    ],
+  // NativeWind renders a component twice whenever the identity of its `style` changes. The style
+  // is flat, since NativeWind appends the classes of each render to an array in place.
+  const textStyle = useMemo(
+    () =>
+      StyleSheet.flatten<TextStyle>([
+        // A sentence that starts with a right-to-left name is still an English sentence.
+        { color: colorValue, writingDirection: 'ltr' },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]),
     [colorValue, isTabular, style],
   );
 
