@@ -8,6 +8,10 @@ export const PIN_MAX_LENGTH = 6;
 const DECIMAL_DIGIT = /\p{Nd}/u;
 const SEPARATORS = /[\s\p{Dash}\p{Cf}\p{Cc}]/gu;
 const INVITE_LINK = /\/join\/([A-Za-z0-9]{6})(?![A-Za-z0-9])/i;
+// An invite code has no 0, O, 1, I or L, which keeps most words from matching these two.
+const LABELLED_INVITE_CODE = /\bcode(?: is)?\W+([2-9A-HJKMNP-Z]{6})\b/i;
+const UPPER_CASE_INVITE_CODE = /\b([2-9A-HJKMNP-Z]{3}[ -]?[2-9A-HJKMNP-Z]{3})\b/;
+const EMBEDDED_VERIFICATION_CODE = /\b\d{3}[\s-]?\d{3}\b/;
 
 // Unicode encodes every set of decimal digits as a contiguous run from 0 to 9.
 function convertToAsciiDigit(digit: string): string {
@@ -33,8 +37,21 @@ export function parseInviteLink(text: string): string | null {
 
 /** Accepts a code, an invite link or a whole invite message. Returns null for anything else. */
 export function parseInviteCode(text: string): string | null {
-  const code = parseInviteLink(text) ?? normalizeCode(text);
+  const embeddedCode =
+    parseInviteLink(text) ??
+    LABELLED_INVITE_CODE.exec(text)?.[1] ??
+    UPPER_CASE_INVITE_CODE.exec(text)?.[1];
+  const code = normalizeCode(embeddedCode ?? text);
   return code.length === INVITE_CODE_LENGTH && /^[A-Z0-9]+$/.test(code) ? code : null;
+}
+
+/**
+ * Returns the digits entered so far, or the code in a pasted message. Returns null for other text,
+ * whose digits may belong to a date or a duration.
+ */
+export function extractVerificationDigits(text: string): string | null {
+  const digits = normalizeCode(EMBEDDED_VERIFICATION_CODE.exec(text)?.[0] ?? text);
+  return /^\d*$/.test(digits) ? digits.slice(0, VERIFICATION_CODE_LENGTH) : null;
 }
 
 export function buildInviteLink(apiUrl: string, inviteCode: string): string {
@@ -48,10 +65,12 @@ function createDigitsSchema(minLength: number, maxLength: number, message: strin
     .regex(new RegExp(`^[0-9]{${minLength},${maxLength}}$`), message);
 }
 
+export const VERIFICATION_CODE_HINT = `Enter the ${VERIFICATION_CODE_LENGTH} digits from the e-mail.`;
+
 export const verificationCodeSchema = createDigitsSchema(
   VERIFICATION_CODE_LENGTH,
   VERIFICATION_CODE_LENGTH,
-  `Enter the ${VERIFICATION_CODE_LENGTH} digits from the e-mail.`,
+  VERIFICATION_CODE_HINT,
 );
 
 export const pinSchema = createDigitsSchema(

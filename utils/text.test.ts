@@ -31,6 +31,9 @@ test.each([
   ['K7M-2QX\n', 'K7M2QX'],
   ['porchlight://join/K7M2QX', 'K7M2QX'],
   ['Join “Family” on Porchlight: https://example.com/join/k7m2qx?from=chat', 'K7M2QX'],
+  ['Here’s the code: k7m2qx', 'K7M2QX'],
+  ['Use K7M 2QX to join us', 'K7M2QX'],
+  ['Thanks, see you there', undefined],
   ['K7M2Q', undefined],
   ['https://example.com/join/K7M2QXZ', undefined],
 ])('the invite code in %j is %s', (input, expected) => {

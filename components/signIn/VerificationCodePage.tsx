@@ -8,7 +8,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { getServerNowMs } from '@/store/connectionStore';
-import { normalizeCode, VERIFICATION_CODE_LENGTH } from '@/utils/codes';
+import {
+  extractVerificationDigits,
+  VERIFICATION_CODE_HINT,
+  VERIFICATION_CODE_LENGTH,
+} from '@/utils/codes';
 import { CodeExpiryRow } from './CodeExpiryRow';
 
 type VerificationCodePageProps = {
@@ -60,8 +64,9 @@ export function VerificationCodePage(props: VerificationCodePageProps) {
   }
 
   async function handleChangeText(text: string) {
-    const digits = normalizeCode(text).replace(/\D/g, '').slice(0, VERIFICATION_CODE_LENGTH);
+    const digits = extractVerificationDigits(text);
     if (pendingRequest || digits === code) return;
+    if (digits === null) return setErrorMessage(VERIFICATION_CODE_HINT);
     setCode(digits);
     setErrorMessage(null);
     if (digits.length === VERIFICATION_CODE_LENGTH) await verifyCode(digits);

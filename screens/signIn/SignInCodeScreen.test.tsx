@@ -14,18 +14,21 @@ async function renderCodeScreen() {
   return app;
 }
 
-test.each(['482913', '482 913', '٤٨٢٩١٣', 'Your code is 482-913. It lasts 10 minutes.'])(
-  'submits 482913 when "%s" is entered',
-  async (text) => {
-    const app = await renderCodeScreen();
+test.each([
+  '482913',
+  '482 913',
+  '٤٨٢٩١٣',
+  'Your code is 482-913. It lasts 10 minutes.',
+  '11 Jan 2027, 09:41\nYour code: 482913',
+])('submits 482913 when "%s" is entered', async (text) => {
+  const app = await renderCodeScreen();
 
-    await enterText('Sign-in code', text);
+  await enterText('Sign-in code', text);
 
-    expect(app.server.listRequests('POST /auth/verify')).toMatchObject([
-      { body: { verificationCode: '482913' } },
-    ]);
-  },
-);
+  expect(app.server.listRequests('POST /auth/verify')).toMatchObject([
+    { body: { verificationCode: '482913' } },
+  ]);
+});
 
 test('submits nothing before the sixth digit', async () => {
   const app = await renderCodeScreen();
@@ -33,6 +36,15 @@ test('submits nothing before the sixth digit', async () => {
   await enterText('Sign-in code', '48291');
 
   expect(app.server.listRequests('POST /auth/verify')).toEqual([]);
+});
+
+test('spends no attempt on pasted text whose digits are not a code', async () => {
+  const app = await renderCodeScreen();
+
+  await enterText('Sign-in code', 'Sent on 11 Jan 2027');
+
+  expect(app.server.listRequests('POST /auth/verify')).toEqual([]);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enter the 6 digits/);
 });
 
 test('clears a wrong code and says how many tries are left', async () => {
