@@ -4,6 +4,7 @@ import { getErrorMessage } from '@/api/errorMessage';
 import type { Group } from '@/api/generated';
 import { requestConfirmation } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/Toast';
+import { assertNoActiveSos } from '@/services/sos/sosGuard';
 
 import { useServices } from './useServices';
 
@@ -27,9 +28,11 @@ export function useLeaveGroup() {
 
   /** Asks first and shows any failure. Resolves to whether the user has left. */
   async function leaveGroup(group: Group): Promise<boolean> {
-    if (leavingGroupId !== null || !(await confirmLeaving(group))) return false;
-    setLeavingGroupId(group.id);
+    if (leavingGroupId !== null) return false;
     try {
+      assertNoActiveSos({ allowsLostContact: true });
+      if (!(await confirmLeaving(group))) return false;
+      setLeavingGroupId(group.id);
       await groups.leaveGroup(group.id);
       showToast(`You left ${group.name}`, 'success');
       return true;

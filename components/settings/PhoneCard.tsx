@@ -8,6 +8,7 @@ import { requestConfirmation } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/useServices';
 import { useUserAction } from '@/hooks/useUserAction';
+import { assertNoActiveSos } from '@/services/sos/sosGuard';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSignOut } from './useSignOut';
 
@@ -26,6 +27,7 @@ export function PhoneCard({
   const usage = isThisPhone ? 'This phone' : `Last used ${format(lastUsedAt, DATE_FORMAT)}`;
 
   async function signOutOtherPhone() {
+    assertNoActiveSos();
     const isConfirmed = await requestConfirmation({
       icon: 'log-out',
       title: `Sign out ${deviceName}?`,

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { GroupUpdateRequest } from '@/api/generated';
-import { buildGroup, buildMember, GROUP_ID, SAM } from '@/test/builders';
+import { buildGroup, buildMember, buildSosAlert, GROUP_ID, SAM } from '@/test/builders';
 import { buildFailure, buildSuccess } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
@@ -120,6 +120,16 @@ describe('leaving', () => {
     await pressButton('Leave');
 
     expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+  });
+
+  test('asks for no confirmation during an SOS that this phone knows of', async () => {
+    const app = await startApp({ alerts: [buildSosAlert(SAM)] });
+    await renderScreen(app, 'GroupSettings', GroupSettingsScreen, { groupId: GROUP_ID });
+
+    await pressButton(/Leave group/);
+
+    expect(screen.getByText(/while your SOS is active/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Stay' })).toBeNull();
   });
 
   test('is refused during the user’s SOS', async () => {

@@ -1,11 +1,13 @@
+import { screen } from '@testing-library/react-native';
+import { buildSosAlert, SAM } from '@/test/builders';
 import { buildSuccess } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
-import { startApp } from '@/test/startApp';
+import { startApp, type AppOptions } from '@/test/startApp';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
-async function openConfirmation() {
-  const app = await startApp();
+async function openConfirmation(options?: AppOptions) {
+  const app = await startApp(options);
   app.server.respond('DELETE /me', buildSuccess());
   await renderScreen(app, 'DeleteAccount', DeleteAccountScreen);
   await pressButton('Delete my account');
@@ -18,6 +20,13 @@ test('deletes nothing when the confirmation is cancelled', async () => {
   await pressButton('Cancel');
 
   expect(app.server.listRequests('DELETE /me')).toEqual([]);
+});
+
+test('refuses during an SOS without asking for confirmation', async () => {
+  await openConfirmation({ alerts: [buildSosAlert(SAM)] });
+
+  expect(screen.getByText(/while your SOS is active/)).toBeOnTheScreen();
+  expect(screen.queryByText('Delete your account for good?')).toBeNull();
 });
 
 test('leaves nothing of the account on the phone', async () => {

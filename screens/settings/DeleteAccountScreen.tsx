@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/hooks/useServices';
 import { useUserAction } from '@/hooks/useUserAction';
+import { assertNoActiveSos } from '@/services/sos/sosGuard';
 
 export function DeleteAccountScreen() {
   const { account, session } = useServices();
@@ -14,6 +15,7 @@ export function DeleteAccountScreen() {
   const deleteAction = useUserAction();
 
   async function deleteAccount() {
+    assertNoActiveSos({ allowsLostContact: true });
     const isConfirmed = await requestConfirmation({
       icon: 'trash',
       title: 'Delete your account for good?',

@@ -34,8 +34,9 @@ test('signs out no other phone during an SOS', async () => {
   await renderScreen(app, 'Phones', PhonesScreen);
 
   await pressButton('Sign out iPhone 13');
-  await pressButton('Sign out');
 
+  expect(screen.getByText(/while your SOS is active/)).toBeOnTheScreen();
+  expect(screen.queryByText('Sign out iPhone 13?')).toBeNull();
   expect(app.server.listRequests('DELETE /me/sessions/:id')).toEqual([]);
 });
 
