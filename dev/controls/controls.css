@@ -18,12 +18,14 @@
     14px/20px system-ui,
     sans-serif;
 }
-.dark .preview {
-  --background: #060a13;
-  --surface: #151f33;
-  --tint: #202c44;
-  --text: #f1f5f9;
-  --muted: #9fb0c8;
+@media (prefers-color-scheme: dark) {
+  .preview {
+    --background: #060a13;
+    --surface: #151f33;
+    --tint: #202c44;
+    --text: #f1f5f9;
+    --muted: #9fb0c8;
+  }
 }
 
 .preview-phone {
