@@ -5,11 +5,10 @@ import { DEV_PORTS, getLocalUrl, PHONE_METRO_PORT } from './stack/ports';
 import { requireFreePorts, requireGo, requireRedis } from './stack/prerequisites';
 import { EXPO_ENVIRONMENT, runMain, startProcess, waitForUrl } from './stack/processes';
 
-const {
-  DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/porchlight_dev?sslmode=disable',
-  REDIS_URL = 'redis://127.0.0.1:6379',
-  EXPO_PUBLIC_API_URL: lanApiUrl,
-} = process.env;
+const DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/porchlight_dev?sslmode=disable';
+const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379';
+const lanApiUrl = process.env.EXPO_PUBLIC_API_URL;
 
 runMain(async () => {
   requireGo();
