@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getServerNowMs } from '@/store/connectionStore';
+import { useSessionStore } from '@/store/sessionStore';
 import { GROUP_ID } from '@/test/builders';
 import { buildFailure } from '@/test/fakeHttpServer';
 import { enterText } from '@/test/enterText';
@@ -71,6 +72,15 @@ test('states the delay of a longer rate limit', async () => {
   await submitEmail('sam@example.com');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Try again in 30 min/);
+});
+
+test('does not fill in the address of an account that is still being signed out', async () => {
+  const app = await startApp();
+  useSessionStore.setState({ status: 'signedOut' });
+
+  await renderScreen(app, 'SignIn', SignInScreen);
+
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('');
 });
 
 describe('after a 401', () => {

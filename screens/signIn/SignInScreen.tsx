@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
-import { isRefusal } from '@/api/apiError';
 import { StatusBanners } from '@/components/banners/StatusBanners';
+import { ensureCodeSent } from '@/components/signIn/ensureCodeSent';
 import { SignInHero } from '@/components/signIn/SignInHero';
 import { SignedOutSosNotice } from '@/components/sos/SignedOutSosNotice';
 import { Button } from '@/components/ui/Button';
@@ -16,28 +16,17 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useBottomInset } from '@/components/ui/useBottomInset';
 import type { ScreenProps } from '@/constants/routes';
-import { VERIFICATION_CODE_INTERVAL_SECONDS } from '@/constants/signIn';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
-import { getServerNowMs } from '@/store/connectionStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSosStore } from '@/store/sosStore';
 import { emailSchema } from '@/utils/text';
-import { SECOND_MS } from '@/utils/time';
 
 // Keeps the button below the field above the keyboard.
 const KEYBOARD_CLEARANCE = 110;
 
 const formSchema = z.object({ email: emailSchema });
-
-/** Returns when the current code was sent, if `error` refuses a new one for following it too soon. */
-function findCodeSentAtMs(error: unknown): number | undefined {
-  if (!isRefusal(error, 'rate_limited')) return undefined;
-  const ageSeconds =
-    VERIFICATION_CODE_INTERVAL_SECONDS - (error.details.retryAfterSeconds ?? Infinity);
-  return ageSeconds >= 0 ? getServerNowMs() - ageSeconds * SECOND_MS : undefined;
-}
 
 function getIntroduction(isSessionExpired: boolean, hasInvite: boolean): string {
   if (isSessionExpired) return 'This phone was signed out. Get a new code to carry on.';
@@ -48,7 +37,8 @@ function getIntroduction(isSessionExpired: boolean, hasInvite: boolean): string 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { session } = useServices();
   const isSessionExpired = useSessionStore((state) => state.status === 'expired');
-  const previousEmail = useSessionStore((state) => state.user?.email ?? '');
+  // `user` is still set while a sign-out or a deletion clears the phone.
+  const previousEmail = useSessionStore(({ user }) => (isSessionExpired && user ? user.email : ''));
   const hasInvite = useSessionStore((state) => state.pendingInviteCode !== null);
   const isSosRunning = useSosStore((state) => state.localSos !== null);
   const isCompact = useIsCompact();
@@ -63,14 +53,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     defaultValues: { email: previousEmail },
   });
   const { submitForm, isSubmitting } = useFormSubmit(form, 'email', async ({ email }) => {
-    try {
-      await session.requestCode(email);
-      navigation.navigate('SignInCode', { email });
-    } catch (error) {
-      const sentAtMs = findCodeSentAtMs(error);
-      if (sentAtMs === undefined) throw error;
-      navigation.navigate('SignInCode', { email, sentAtMs });
-    }
+    const sentAtMs = await ensureCodeSent(() => session.requestCode(email));
+    navigation.navigate('SignInCode', { email, sentAtMs });
   });
 
   return (

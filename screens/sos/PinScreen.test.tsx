@@ -117,6 +117,16 @@ test('"Forgot PIN" removes it with a pasted e-mail code', async () => {
   expect(screen.getByRole('button', { name: 'Set a PIN' })).toBeOnTheScreen();
 });
 
+test('"Forgot PIN" continues with a code that was sent seconds ago', async () => {
+  const app = await renderPinScreen({ user: buildUserWithPin() });
+  const refusal = buildFailure(429, 'rate_limited', { retryAfterSeconds: 20 });
+  app.server.respond('POST /me/pin/:action', refusal);
+
+  await pressButton(/Forgot PIN/);
+
+  expect(screen.getByText('Expires in 9:50')).toBeOnTheScreen();
+});
+
 test('during an SOS it offers no way to change, remove or reset the PIN', async () => {
   const app = await renderPinScreen({ user: buildUserWithPin() });
 

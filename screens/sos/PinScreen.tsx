@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { PinOverview, type PinTask } from '@/components/pin/PinOverview';
 import { PinSheet } from '@/components/pin/PinSheet';
+import { ensureCodeSent } from '@/components/signIn/ensureCodeSent';
 import { VerificationCodePage } from '@/components/signIn/VerificationCodePage';
 import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/hooks/useServices';
@@ -13,24 +14,24 @@ export function PinScreen() {
   const user = useSessionStore((state) => state.user);
   // The task outlives `isOpen`, so the sheet keeps its title while it slides away.
   const [sheet, setSheet] = useState({ task: 'set' as Exclude<PinTask, 'reset'>, isOpen: false });
-  const [isEnteringCode, setIsEnteringCode] = useState(false);
+  const [codeSentAtMs, setCodeSentAtMs] = useState<number | null>(null);
   const { runAction, isRunning } = useUserAction();
 
   async function requestResetCode(): Promise<void> {
-    await pin.requestResetCode();
-    setIsEnteringCode(true);
+    setCodeSentAtMs(await ensureCodeSent(pin.requestResetCode));
   }
 
   async function resetPin(code: string): Promise<void> {
     await pin.resetPin(code);
-    setIsEnteringCode(false);
+    setCodeSentAtMs(null);
     showToast('PIN removed', 'success');
   }
 
-  if (user && isEnteringCode) {
+  if (user && codeSentAtMs !== null) {
     return (
       <VerificationCodePage
         email={user.email}
+        initialSentAtMs={codeSentAtMs}
         label="Code to remove your PIN"
         progressLabel="Removing your PIN…"
         onVerify={resetPin}
