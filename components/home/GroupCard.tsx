@@ -8,17 +8,22 @@ import { Text } from '@/components/ui/Text';
 import { useStatusContext } from '@/hooks/useStatusContext';
 import { useActiveAlerts } from '@/store/alertsStore';
 import { useUserId } from '@/store/sessionStore';
-import { getGroupStatus } from '@/utils/memberStatus';
-import { formatCount } from '@/utils/names';
+import { getGroupStatus, type MemberStatus } from '@/utils/memberStatus';
+import { formatCount, formatNameList } from '@/utils/names';
 import { formatGroupActivity } from './formatGroupActivity';
+
+const NAMED_STATUSES: MemberStatus[] = ['pendingCheck', 'noAnswer', 'resultUnknown', 'noCheckIn'];
 
 export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
   const navigation = useNavigation();
   const viewerId = useUserId();
   const activeAlerts = useActiveAlerts();
   const statusContext = useStatusContext();
-  const { status } = getGroupStatus(group, statusContext);
+  const { status, members } = getGroupStatus(group, statusContext);
   const hasSos = status === 'sos';
+  // Beside "Maya checked in", a bare "No answer" would seem to be about Maya.
+  const hasStatusNames = NAMED_STATUSES.includes(status) && members.length < group.members.length;
+  const statusNames = members.map((each) => (each.userId === viewerId ? 'You' : each.displayName));
 
   return (
     <Pressable
@@ -43,7 +48,14 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
         >
           {formatGroupActivity(group, { viewerId, activeAlerts, nowMs: statusContext.nowMs })}
         </Text>
-        <MemberStatusChip status={status} />
+        <View className="max-w-full flex-row items-center gap-2">
+          {hasStatusNames && (
+            <Text variant="detailStrong" numberOfLines={1} className="shrink">
+              {formatNameList(statusNames)}
+            </Text>
+          )}
+          <MemberStatusChip status={status} />
+        </View>
       </View>
     </Pressable>
   );

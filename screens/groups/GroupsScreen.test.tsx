@@ -80,6 +80,16 @@ test('a card shows a check-in as it arrives, and then its age', async () => {
   expect(screen.getByText('Maya checked in at Home · 3 min ago')).toBeOnTheScreen();
 });
 
+test('a card says whose status it shows when members differ', async () => {
+  const members = [
+    buildMember({ ...SAM, lastCheckInAt: buildTime() }),
+    buildMember({ ...LEO, lastCheckTimedOutAt: buildTime(-MINUTE_MS) }),
+  ];
+  await renderGroups({ groups: [buildGroup({ members })] });
+
+  expect(getCard(/Flat 4/)).toHaveTextContent(/You checked in.*Leo.*No answer/);
+});
+
 test('a group with an SOS comes first and names the sender', async () => {
   const members = [buildMember(SAM), buildMember({ ...LEO, safetyStatus: 'sos' })];
   await renderGroups({
