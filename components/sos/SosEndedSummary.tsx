@@ -38,7 +38,7 @@ export function SosEndedSummary() {
     : `Everyone who was alerted has been told. ${
         isRemoved
           ? 'Your pin and trail are removed.'
-          : 'Your location is no longer live, but your last pin and trail stay visible to your groups.'
+          : 'Your location is no longer live. Any pin and trail from this SOS stay visible to your groups.'
       }`;
 
   return (

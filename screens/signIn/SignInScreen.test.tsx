@@ -121,6 +121,14 @@ describe('after a 401 during an SOS', () => {
     expect(screen.getByRole('button', { name: 'Stop sharing' })).toBeOnTheScreen();
   });
 
+  test('says after "Stop sharing" that the groups have not been told', async () => {
+    await renderExpiredWithSos();
+
+    await pressButton('Stop sharing');
+
+    expect(screen.getByText(/Sign in again to tell your groups/)).toBeOnTheScreen();
+  });
+
   test('says that nobody has been alerted if the SOS is unsent', async () => {
     const app = await startSosApp();
     app.server.respond('POST /sos', buildFailure(401, 'unauthorized'));

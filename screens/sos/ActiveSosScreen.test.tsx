@@ -48,6 +48,14 @@ test('says that nobody has been alerted until the server has the SOS', async () 
   expect(screen.getByRole('heading', { name: 'SOS is on' })).toBeOnTheScreen();
 });
 
+test('confirms that a second hold alerted everyone again', async () => {
+  const app = await renderAfterHold();
+
+  await app.holdSos();
+
+  expect(screen.getByText('Your groups were alerted again')).toBeOnTheScreen();
+});
+
 test('does not call an unsent position live', async () => {
   const app = await renderAfterHold({}, goOffline);
 
@@ -198,6 +206,14 @@ test('after cancelling, offers to remove the pin and trail', async () => {
   await pressButton('Remove');
 
   expect(screen.getByText(/Your pin and trail are removed/)).toBeOnTheScreen();
+});
+
+test('after cancelling with no point shared, does not claim that a pin is visible', async () => {
+  await renderAfterHold();
+
+  await chooseSafe();
+
+  expect(screen.getByText(/Any pin and trail from this SOS/)).toBeOnTheScreen();
 });
 
 test('after cancelling offline, does not claim that the groups were told', async () => {

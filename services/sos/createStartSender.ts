@@ -4,6 +4,7 @@ import type { AlertsService } from '@/services/alerts/createAlertsService';
 import type { RequestOptions } from '@/services/queue/queueTypes';
 import type { ServiceContext } from '@/services/serviceContext';
 import { getLocalSos } from '@/store/sosStore';
+import { raiseToast } from '@/store/toastStore';
 import { runDetached } from '@/utils/errors';
 
 import type { TrackingRepository } from './createTrackingRepository';
@@ -32,6 +33,7 @@ export function createStartSender(context: ServiceContext, { alerts, repository 
         body: { id: start.holdId },
       });
       await markDelivered(start.holdId, sosId, data.nextSequenceNumber);
+      raiseToast({ tone: 'success', message: 'Your groups were alerted again' });
       runDetached('Reading the resumed alert', alerts.refreshAlert(sosId));
     } catch (error) {
       if (!isRefusal(error, 'sos_cancelled')) throw error;
