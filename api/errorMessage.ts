@@ -37,13 +37,17 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   verification_code_incorrect: 'That code isn’t right.',
 };
 
-function formatNextStep({ retryAfterSeconds, attemptsRemaining }: ApiError['details']): string {
+function formatNextStep({ code, details }: ApiError): string {
+  const { retryAfterSeconds, attemptsRemaining } = details;
   if (retryAfterSeconds) {
     const delay =
       retryAfterSeconds <= 60
         ? `${retryAfterSeconds} s`
         : `${Math.ceil(retryAfterSeconds / 60)} min`;
     return ` Try again in ${delay}.`;
+  }
+  if (code === 'verification_code_incorrect' && attemptsRemaining === 0) {
+    return ' No tries left, so ask for a new one.';
   }
   return attemptsRemaining ? ` ${formatCount(attemptsRemaining, 'try', 'tries')} left.` : '';
 }
@@ -55,5 +59,5 @@ export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return UNKNOWN_MESSAGE;
   if (error.code === null) return UNREACHABLE_MESSAGE;
   // A newer server can send a code that this release does not know.
-  return (MESSAGES_BY_CODE[error.code] ?? UNKNOWN_MESSAGE) + formatNextStep(error.details);
+  return (MESSAGES_BY_CODE[error.code] ?? UNKNOWN_MESSAGE) + formatNextStep(error);
 }

@@ -58,6 +58,16 @@ test('clears a wrong code and says how many tries are left', async () => {
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
 });
 
+test('says to ask for a new code after the last wrong try', async () => {
+  const app = await renderCodeScreen();
+  const refusal = buildFailure(403, 'verification_code_incorrect', { attemptsRemaining: 0 });
+  app.server.respond('POST /auth/verify', refusal);
+
+  await enterText('Sign-in code', '111111');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/No tries left, so ask for a new one/);
+});
+
 test('retries the same code after a network error', async () => {
   const app = await renderCodeScreen();
   app.server.respondOnce('POST /auth/verify', 'networkError');
