@@ -10,6 +10,7 @@ import { useServices } from '@/hooks/useServices';
 import { useUserAction } from '@/hooks/useUserAction';
 import { assertNoActiveSos } from '@/services/sos/sosGuard';
 import { useSessionStore } from '@/store/sessionStore';
+import { formatClockTime } from '@/utils/time';
 import { useSignOut } from './useSignOut';
 
 const DATE_FORMAT = 'd MMM yyyy';
@@ -24,6 +25,8 @@ export function PhoneCard({
   const signOutThisPhone = useSignOut();
   const makeMainAction = useUserAction();
   const signOutAction = useUserAction();
+  // The time tells two phones of one model apart on the day of an unexpected sign-in.
+  const signedInAt = `${format(createdAt, DATE_FORMAT)}, ${formatClockTime(createdAt)}`;
   const usage = isThisPhone ? 'This phone' : `Last used ${format(lastUsedAt, DATE_FORMAT)}`;
 
   async function signOutOtherPhone() {
@@ -43,7 +46,7 @@ export function PhoneCard({
         icon="phone-portrait"
         tone={isThisPhone ? 'accent' : 'neutral'}
         title={deviceName}
-        subtitle={`${usage} · signed in ${format(createdAt, DATE_FORMAT)}`}
+        subtitle={`${usage} · signed in ${signedInAt}`}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {isMainPhone ? (

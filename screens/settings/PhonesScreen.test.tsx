@@ -17,6 +17,22 @@ async function startWithTwoPhones(options?: AppOptions) {
   return app;
 }
 
+test('shows the time of day of each sign-in', async () => {
+  await renderScreen(await startWithTwoPhones(), 'Phones', PhonesScreen);
+
+  expect(screen.getAllByText(/signed in .+, \d+:\d\d/)).toHaveLength(2);
+});
+
+test('loads the list by itself once the phone is back online', async () => {
+  const app = await startWithTwoPhones();
+  await app.setOnline(false);
+  await renderScreen(app, 'Phones', PhonesScreen);
+
+  await app.setOnline(true);
+
+  expect(screen.getByText('iPhone 13')).toBeOnTheScreen();
+});
+
 test('removes a phone from the list after signing it out', async () => {
   const app = await startWithTwoPhones();
   await renderScreen(app, 'Phones', PhonesScreen);

@@ -38,6 +38,10 @@ export function createAccountService(
     }
     await refreshPhones();
   });
+  lifecycle.on('refetch', async () => {
+    const { sessions, hasFetchFailed } = usePhonesStore.getState();
+    if (sessions || hasFetchFailed) await refreshPhones();
+  });
   lifecycle.on('signOut', () => usePhonesStore.setState(usePhonesStore.getInitialState()));
   // An export holds every stored location of the account.
   lifecycle.on('signOut', () => adapters.share.removeSharedFiles());
