@@ -38,7 +38,7 @@ export function CheckHeader({ title, parties }: CheckHeaderProps) {
           </View>
         ))}
       </View>
-      <View className="absolute right-0 top-2">
+      <View className="absolute right-0 top-1">
         <SosButton />
       </View>
       <Text

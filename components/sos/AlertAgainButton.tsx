@@ -13,10 +13,10 @@ export function AlertAgainButton() {
   return (
     <GestureDetector gesture={gesture}>
       <View {...accessibilityProps} collapsable={false} className="max-w-full">
-        <View className="min-h-touch flex-row items-center gap-2 rounded-field bg-danger-tint px-3 py-1">
+        <View className="min-h-touch flex-row items-center gap-1.5 rounded-field bg-danger-tint px-2.5 py-1">
           <Icon name="notifications" size={16} color="danger" />
           <View className="shrink">
-            <Text variant="label" color="danger" selectable={false}>
+            <Text variant="detailStrong" color="danger" selectable={false}>
               Alert again from this phone
             </Text>
             <Text variant="detail" color="danger" selectable={false}>

@@ -11,8 +11,9 @@ import { useBottomInset } from '@/components/ui/useBottomInset';
 import { radii } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 
+const PIN_HEADER_GAP = 16;
 /** The header and the panel overlap the map by their corner radius. */
-export const SOS_MAP_INSETS = { top: radii.sheet, bottom: radii.sheet };
+export const SOS_MAP_INSETS = { top: radii.sheet + PIN_HEADER_GAP, bottom: radii.sheet };
 
 /** True inside the red header, where a red banner would not stand out. */
 export const IsOnRedContext = createContext(false);

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Banner } from '@/components/ui/Banner';
 import { runUserAction } from '@/components/ui/runUserAction';
 import { useServices } from '@/hooks/useServices';
@@ -7,6 +9,8 @@ import { formatDuration } from '@/utils/time';
 import { useSharingFacts } from './useSharingFacts';
 import { useSosAudience } from './useSosAudience';
 
+/** In a narrower window, the running age would wrap and unwrap, and resize the map each time. */
+const FULL_MESSAGE_MIN_WINDOW_WIDTH = 375;
 const NO_LOCATION_TITLE = 'No location available';
 const STALLED_TITLE = 'Your location isn’t getting through';
 
@@ -30,6 +34,7 @@ export function SosSharingBanner({ onPress }: SosSharingBannerProps) {
   const audience = useSosAudience();
   const facts = useSharingFacts();
   const status = getSharingStatus(facts);
+  const isNarrow = useWindowDimensions().width < FULL_MESSAGE_MIN_WINDOW_WIDTH;
 
   if (status === 'live') {
     const age = formatDuration(facts.nowMs - (facts.uploadedPointAtMs ?? facts.nowMs));
@@ -38,7 +43,7 @@ export function SosSharingBanner({ onPress }: SosSharingBannerProps) {
         tone="sharing"
         icon="bulb"
         title="Sharing your location live"
-        message={`with ${audience.label} · sent ${age} ago`}
+        message={`with ${audience.label} · ${isNarrow ? '' : 'sent '}${age} ago`}
         onPress={onPress}
       />
     );

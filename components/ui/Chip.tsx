@@ -17,7 +17,7 @@ export function Chip({ label, icon, tone = 'neutral', className = '' }: ChipProp
       <Text
         variant="label"
         color={color}
-        isTabular={/\d/.test(label)}
+        isTabular={/\d:\d/.test(label)}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         className="shrink"
       >

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { PINNED_FONT_SCALE_LIMIT } from '@/styles/theme';
 import { Text } from './Text';
 
 type SegmentedControlProps<Value> = {
@@ -32,6 +33,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="calloutStrong"
                 color={isSelected ? 'foreground' : 'muted'}
+                maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
                 className="text-center"
               >
                 {option.label}

@@ -7,6 +7,7 @@ import { checkIn, createAccount, createGroup } from '@/test/e2e/support/accounts
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { createFlatmates, startSosAt } from '@/test/e2e/support/flatmates';
 import { checkInFromSheet, getMemberRow, getPin, openGroup } from '@/test/e2e/support/groupScreen';
+import { PHONE_SIZES } from '@/test/e2e/support/phone';
 
 import { captureScreen } from './captureScreen';
 import { replaceGroups, stallRequests } from './network';
@@ -97,6 +98,8 @@ test('check-in sheet from the home screen', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Check in', exact: true }).click();
   await captureScreen(phone, 'check-in-denied');
 
+  // The sheet must grow to the full height of a small phone.
+  await phone.resize(PHONE_SIZES.small);
   await phone.setState({ locationPermission: 'whileInUse' });
   await page.getByRole('switch', { name: 'All my groups' }).click();
   await page.getByRole('checkbox', { name: 'Family' }).click();

@@ -4,6 +4,7 @@ import { PLACES } from '@/dev/demo/places';
 import { offsetPosition } from '@/dev/phone/movement';
 import { createAccount, createGroup, type Account } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { PHONE_SIZES } from '@/test/e2e/support/phone';
 import {
   cancelAsSafe,
   createFlatmates,
@@ -15,6 +16,7 @@ import {
   setPin,
 } from '@/test/e2e/support/sos';
 import { captureScreen } from './captureScreen';
+import { scaleText } from './scaleText';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
 
@@ -29,18 +31,31 @@ function waitForHeading(page: Page, name: string | RegExp) {
 // Each test captures several states, five times each.
 test.slow();
 
-test('the hold', async ({ openPhone }) => {
-  const { ana } = await createFlatmates();
-  const phone = await openPhone(ana);
-  await expect(phone.page.getByText('Flat 4')).toBeVisible();
-  // Pausing the page's clock keeps the hold from completing while it is captured.
-  await phone.page.clock.install();
-  await getSosButton(phone.page).hover();
-  await phone.page.clock.pauseAt(Date.now() + 5_000);
-  await phone.page.mouse.down();
-  await phone.page.clock.runFor(1_300);
-  await phone.page.screenshot({ path: 'build/screenshots/sos-hold.390.light.png' });
-});
+const HOLD_VARIANTS = {
+  '390.light': { size: PHONE_SIZES.regular, fontScale: 1 },
+  '320.light': { size: PHONE_SIZES.small, fontScale: 1 },
+  '390.large-text': { size: PHONE_SIZES.regular, fontScale: 2 },
+};
+
+// The overlay is the same in both colour schemes.
+for (const [variant, { size, fontScale }] of Object.entries(HOLD_VARIANTS)) {
+  test(`the hold, ${variant}`, async ({ openPhone }) => {
+    const { ana } = await createFlatmates();
+    const phone = await openPhone(ana);
+    const { page } = phone;
+    await phone.resize(size);
+    await phone.setState({ fontScale });
+    await expect(page.getByText('Flat 4')).toBeVisible();
+    // Pausing the page's clock keeps the hold from completing while it is captured.
+    await page.clock.install();
+    await getSosButton(page).hover();
+    await page.clock.pauseAt(Date.now() + 5_000);
+    await page.mouse.down();
+    await page.clock.runFor(1_300);
+    await page.evaluate(scaleText, fontScale);
+    await page.screenshot({ path: `build/screenshots/sos-hold.${variant}.png` });
+  });
+}
 
 test('the sender, with receipts and a PIN', async ({ openPhone }) => {
   const [maya, leo, mum] = await Promise.all([
