@@ -5,7 +5,7 @@ import { buildSosAlert, buildUser } from '@/test/builders';
 import { buildFailure, buildSuccess } from '@/test/fakeHttpServer';
 import { enterText } from '@/test/enterText';
 import { pressButton } from '@/test/pressButton';
-import { settle, startApp, type AppOptions } from '@/test/startApp';
+import { runAndFlush, startApp, type AppOptions } from '@/test/startApp';
 import { App } from './App';
 
 const INVITE_URL = 'porchlight://join/K7M2QX';
@@ -13,7 +13,7 @@ const INVITE_URL = 'porchlight://join/K7M2QX';
 async function renderApp(options?: AppOptions) {
   const app = await startApp(options);
   render(<App services={app.services} />);
-  await settle();
+  await runAndFlush();
   return app;
 }
 
@@ -40,7 +40,7 @@ test('cached groups show on a launch with no network', async () => {
   await app.restart();
 
   render(<App services={app.services} />);
-  await settle();
+  await runAndFlush();
 
   expect(screen.getByText('Flat 4')).toBeOnTheScreen();
 });
@@ -55,14 +55,14 @@ test('a revoked session returns to sign-in', async () => {
   const app = await renderApp();
 
   app.server.respond('GET /me', buildFailure(401, 'unauthorized'));
-  await settle(() => app.socket.revoke());
+  await runAndFlush(() => app.socket.revoke());
 
   expect(screen.getByText('Sign in again')).toBeOnTheScreen();
 });
 
 test('an invite link opened before sign-in fills in Join afterwards', async () => {
   const app = await renderApp({ isSignedIn: false });
-  await settle(() => app.adapters.links.openUrl(INVITE_URL));
+  await runAndFlush(() => app.adapters.links.openUrl(INVITE_URL));
 
   await app.signIn();
   await pressButton('Not now');
@@ -73,16 +73,18 @@ test('an invite link opened before sign-in fills in Join afterwards', async () =
 test('an invite link waits until the user leaves an SOS alert', async () => {
   const app = await renderApp({ alerts: [buildSosAlert()] });
 
-  await settle(() => app.adapters.links.openUrl(INVITE_URL));
+  await runAndFlush(() => app.adapters.links.openUrl(INVITE_URL));
   expect(getRouteName()).toBe('SosAlert');
 
-  await settle(() => navigationRef.goBack());
+  await runAndFlush(() => navigationRef.goBack());
   expect(getRouteName()).toBe('JoinGroup');
 });
 
 test('an incoming SOS closes an open dialog', async () => {
   const app = await renderApp();
-  await settle(() => void requestConfirmation({ title: 'Leave Flat 4?', confirmLabel: 'Leave' }));
+  await runAndFlush(
+    () => void requestConfirmation({ title: 'Leave Flat 4?', confirmLabel: 'Leave' }),
+  );
 
   app.server.data.alerts = [buildSosAlert()];
   await app.emitEvent('sos:start', { sosId: 'sos-1' });

@@ -7,7 +7,7 @@ import { useSessionStore } from '@/store/sessionStore';
 import { buildGroup, buildLastLocation, GROUP_ID } from '@/test/builders';
 import { buildFailure } from '@/test/fakeHttpServer';
 import { startSocketServer, type SocketServer } from '@/test/socketServer';
-import { settle, startApp, type TestApp } from '@/test/startApp';
+import { runAndFlush, startApp, type TestApp } from '@/test/startApp';
 
 const waitUntil = (assertion: () => void) => waitFor(assertion, { timeout: 30_000 });
 
@@ -66,7 +66,7 @@ test('reports offline when the server rejects the token but no request confirms 
 });
 
 test('closes the socket at sign-out', async () => {
-  await settle(() => app.services.session.signOut());
+  await runAndFlush(() => app.services.session.signOut());
 
   await waitUntil(() => expect(socketServer.listConnectedTokens()).toEqual([]));
 });

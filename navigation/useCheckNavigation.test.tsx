@@ -14,7 +14,7 @@ import {
 } from '@/test/fakeCheckRoutes';
 import { fireHoldStates } from '@/test/fireHoldStates';
 import { pressButton } from '@/test/pressButton';
-import { settle, startApp, type TestApp } from '@/test/startApp';
+import { runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import { AppNavigation } from './AppNavigation';
@@ -28,7 +28,7 @@ async function renderApp(app: TestApp) {
       <AppNavigation stage="main" />
     </ServicesContext>,
   );
-  await settle();
+  await runAndFlush();
 }
 
 async function startWithPrompt() {
@@ -67,7 +67,7 @@ test('restores the prompt after a restart with no network', async () => {
 test('closes only the prompt on an answer, even offline', async () => {
   const app = await startApp();
   await renderApp(app);
-  await settle(() => navigationRef.navigate('CreateGroup'));
+  await runAndFlush(() => navigationRef.navigate('CreateGroup'));
   await receiveCheck(app);
   await app.setOnline(false);
 
@@ -86,7 +86,7 @@ test('closes the prompt when the requester cancels', async () => {
 
 test('offers a way back to a prompt that the user has left', async () => {
   await startWithPrompt();
-  await settle(() => navigationRef.goBack());
+  await runAndFlush(() => navigationRef.goBack());
   expect(listRouteNames()).toEqual(['Tabs']);
 
   await pressButton(/Maya is checking that you’re OK/);
@@ -100,7 +100,7 @@ test('holds the prompt until the user leaves a received SOS', async () => {
 
   await receiveCheck(app);
   expect(listRouteNames()).toEqual(['Tabs', 'SosAlert']);
-  await settle(() => navigationRef.goBack());
+  await runAndFlush(() => navigationRef.goBack());
 
   expect(listRouteNames()).toEqual(['Tabs', 'LocationCheckPrompt']);
 });
@@ -184,7 +184,7 @@ describe('during an SOS hold', () => {
     await receiveCheck(app);
     expect(listRouteNames()).toEqual(['Tabs']);
 
-    await settle(() => useHoldStore.setState({ hold: null }));
+    await runAndFlush(() => useHoldStore.setState({ hold: null }));
 
     expect(listRouteNames()).toEqual(['Tabs', 'LocationCheckPrompt']);
   });

@@ -4,14 +4,14 @@ import { App } from '@/App';
 import { useHoldStore } from '@/components/sos/useSosHold';
 import { buildLocationCheck, buildSosAlert, buildTime, LEO, SAM } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
-import { settle } from '@/test/startApp';
+import { runAndFlush } from '@/test/startApp';
 import { startSosApp, type SosTestApp } from '@/test/startSosApp';
 
 import { navigationRef } from './navigationRef';
 
 async function renderApp(app: SosTestApp) {
   render(<App services={app.services} />);
-  await settle();
+  await runAndFlush();
 }
 
 async function receiveAlert(app: SosTestApp, alert = buildSosAlert()) {
@@ -87,11 +87,11 @@ test('an alert does not cover the user’s own SOS, and is not marked as seen th
 test('an alert waits until a hold in progress has ended', async () => {
   const app = await startSosApp();
   await renderApp(app);
-  await settle(() => useHoldStore.setState({ hold: { buttonId: 'button', x: 300, y: 700 } }));
+  await runAndFlush(() => useHoldStore.setState({ hold: { buttonId: 'button', x: 300, y: 700 } }));
   await receiveAlert(app);
   expect(getRouteName()).toBe('Groups');
 
-  await settle(() => useHoldStore.setState({ hold: null }));
+  await runAndFlush(() => useHoldStore.setState({ hold: null }));
 
   expect(getRouteName()).toBe('SosAlert');
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { settle } from './startApp';
+import { runAndFlush } from './startApp';
 
-/** Replaces the text of the field named `label`, and lets its handlers settle. */
+/** Replaces the text of the field named `label`, and flushes the promises of its handlers. */
 export function enterText(label: string, text: string): Promise<void> {
-  return settle(() => void fireEvent.changeText(screen.getByLabelText(label), text));
+  return runAndFlush(() => void fireEvent.changeText(screen.getByLabelText(label), text));
 }

@@ -4,12 +4,12 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SOS_HOLD_GESTURE_ID } from '@/components/sos/useSosHold';
 
-import { settle } from './startApp';
+import { runAndFlush } from './startApp';
 
 /** Emits what the native recognizer does. `fireGestureHandler` would always activate the gesture. */
 export function fireHoldStates(...states: State[]) {
   const { handlerTag } = getByGestureTestId(SOS_HOLD_GESTURE_ID);
-  return settle(() =>
+  return runAndFlush(() =>
     states.forEach((state, index) => {
       const oldState = states[index - 1] ?? State.UNDETERMINED;
       const event = { handlerTag, state, oldState, absoluteX: 300, absoluteY: 700 };

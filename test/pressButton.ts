@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { settle } from './startApp';
+import { runAndFlush } from './startApp';
 
-/** Presses the last matching button, which is the dialog's while one is open, and lets its action settle. */
+/** Presses the last matching button, which is the dialog's while one is open, and flushes the promises of its action. */
 export function pressButton(name: string | RegExp): Promise<void> {
   const [button] = screen.getAllByRole('button', { name }).slice(-1);
-  return settle(() => void (button && fireEvent.press(button)));
+  return runAndFlush(() => void (button && fireEvent.press(button)));
 }

@@ -7,7 +7,7 @@ import { UiProviders } from '@/components/ui/UiProviders';
 import type { RootStackParamList, ScreenProps } from '@/constants/routes';
 import { ServicesContext } from '@/hooks/useServices';
 
-import { settle, type TestApp } from './startApp';
+import { runAndFlush, type TestApp } from './startApp';
 
 type RouteName = keyof RootStackParamList;
 
@@ -72,7 +72,7 @@ export async function renderScreen<Name extends RouteName>(
       </NavigationContainer>
     </ServicesContext>,
   );
-  await settle();
+  await runAndFlush();
   return navigationRef;
 }
 

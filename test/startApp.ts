@@ -23,7 +23,7 @@ export type AppOptions = Partial<ServerData> & {
 let killActiveProcess = () => {};
 
 /** Runs `action` inside React's `act`, then every promise that does not wait for a timer. */
-export async function settle(action?: () => unknown): Promise<void> {
+export async function runAndFlush(action?: () => unknown): Promise<void> {
   await act(async () => {
     await action?.();
     await new Promise(setImmediate);
@@ -32,7 +32,7 @@ export async function settle(action?: () => unknown): Promise<void> {
 
 /** Advances the fake clock, running the timers that become due. */
 export function advanceTime(durationMs: number): Promise<void> {
-  return settle(() => jest.advanceTimersByTimeAsync(durationMs));
+  return runAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Starts one run of the app. After a kill its storage and network calls never return. */
@@ -102,11 +102,12 @@ export async function startApp(options: AppOptions = {}) {
     services: launch(),
 
     /** Signs in as `server.data.user`. */
-    signIn: () => settle(() => app.services.session.verifyCode(server.data.user.email, '123456')),
+    signIn: () =>
+      runAndFlush(() => app.services.session.verifyCode(server.data.user.email, '123456')),
 
     /** Kills the app and launches it again. Storage and the server keep their state. */
     restart: (whileKilled?: () => void): Promise<void> =>
-      settle(async () => {
+      runAndFlush(async () => {
         killActiveProcess();
         // The killed run shares the stores, so its remaining promises run before they are reset.
         await new Promise(setImmediate);
@@ -116,30 +117,31 @@ export async function startApp(options: AppOptions = {}) {
 
     /** Switches airplane mode: requests, the socket and the reported connectivity. */
     setOnline: (isOnline: boolean) =>
-      settle(() => {
+      runAndFlush(() => {
         server.isReachable = isOnline;
         if (!isOnline) socket.drop();
         adapters.network.setConnected(isOnline);
       }),
 
-    setOnScreen: (isOnScreen: boolean) => settle(() => adapters.appState.setOnScreen(isOnScreen)),
+    setOnScreen: (isOnScreen: boolean) =>
+      runAndFlush(() => adapters.appState.setOnScreen(isOnScreen)),
 
     emitEvent: <Name extends keyof SocketEvents>(name: Name, payload: SocketEvents[Name]) =>
-      settle(() => socket.emit(name, payload)),
+      runAndFlush(() => socket.emit(name, payload)),
 
     /** Runs the push task, after the OS has presented the notification unless `isSilent`. */
     receivePush: (payload: NotificationPayload, { isSilent = false } = {}): Promise<void> =>
-      settle(() => {
+      runAndFlush(() => {
         if (!isSilent)
           adapters.notifications.presented.push({ payload, presentedAtMs: Date.now() });
         return app.services.handlePush(payload);
       }),
 
     tapNotification: (payload: NotificationPayload) =>
-      settle(() => adapters.notifications.fireTap(payload)),
+      runAndFlush(() => adapters.notifications.fireTap(payload)),
   };
 
-  await settle();
+  await runAndFlush();
   if (isSignedIn) {
     await app.signIn();
     await app.services.session.completeOnboarding();

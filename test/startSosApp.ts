@@ -4,7 +4,7 @@ import type { SosAlert, SosCancelRequest, SosPointsRequest, SosRequest } from '@
 
 import { buildFix, buildSosAlert, buildTime, buildUser, MAYA, SAM } from './builders';
 import { buildFailure, buildSuccess } from './fakeHttpServer';
-import { advanceTime, settle, startApp, type AppOptions } from './startApp';
+import { advanceTime, runAndFlush, startApp, type AppOptions } from './startApp';
 
 export const PIN = '4821';
 export const PIN_SALT = '0123456789abcdef';
@@ -70,13 +70,13 @@ export async function startSosApp(options: AppOptions = {}) {
 
   return Object.assign(app, {
     buildNextFix,
-    holdSos: () => settle(() => app.services.sos.startSos()),
+    holdSos: () => runAndFlush(() => app.services.sos.startSos()),
 
     /** Runs the location task once a second, with a fix that makes a point. */
-    async walk(pointCount: number) {
+    async deliverFixes(pointCount: number) {
       for (let index = 0; index < pointCount; index += 1) {
         await advanceTime(1_000);
-        await settle(() => app.services.handleLocationFixes([buildNextFix()]));
+        await runAndFlush(() => app.services.handleLocationFixes([buildNextFix()]));
       }
     },
 

@@ -4,7 +4,7 @@ import { buildConfig, GROUP_ID } from '@/test/builders';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
-import { advanceTime, settle, startApp, type AppOptions, type TestApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp, type AppOptions, type TestApp } from '@/test/startApp';
 import { startSosApp } from '@/test/startSosApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 import { StatusBanners } from './StatusBanners';
@@ -16,7 +16,7 @@ async function renderBanners(options?: AppOptions) {
 }
 
 function checkIn(app: TestApp, isWithLocation: boolean) {
-  return settle(() => app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation }));
+  return runAndFlush(() => app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation }));
 }
 
 function createAdaptersWithoutNotifications() {
@@ -57,7 +57,7 @@ test('a check-in without location shows no sharing banner', async () => {
 test('the sharing banner of an SOS shows during onboarding, with no link to its screen', async () => {
   const app = await startSosApp();
   await app.holdSos();
-  await app.walk(1);
+  await app.deliverFixes(1);
   useSessionStore.setState({ hasCompletedOnboarding: false });
 
   await renderElement(app, <StatusBanners />);

@@ -5,7 +5,7 @@ import type { CheckInRequest } from '@/api/generated';
 import { buildFix, buildGroup, GROUP_ID } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
-import { advanceTime, settle, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { HOUR_MS, SECOND_MS } from '@/utils/time';
 
 import { CheckInSheet } from './CheckInSheet';
@@ -25,7 +25,7 @@ async function openSheet(groupId?: string) {
 }
 
 const pressControl = (role: string, name: string) =>
-  settle(() => void fireEvent.press(screen.getByRole(role, { name })));
+  runAndFlush(() => void fireEvent.press(screen.getByRole(role, { name })));
 
 /** Returns a function that delivers the fix. */
 function holdFix(app: TestApp) {
@@ -33,7 +33,7 @@ function holdFix(app: TestApp) {
   app.adapters.location.getCurrentFix.mockReturnValue(
     new Promise((resolve) => (resolveFix = resolve)),
   );
-  return () => settle(async () => resolveFix(buildFix()));
+  return () => runAndFlush(async () => resolveFix(buildFix()));
 }
 
 async function setLocationPermission(app: TestApp, permission: 'denied' | 'whileInUse') {

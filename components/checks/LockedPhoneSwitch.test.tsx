@@ -3,12 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildConfig } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
-import { type AppOptions, settle, startApp } from '@/test/startApp';
+import { type AppOptions, runAndFlush, startApp } from '@/test/startApp';
 
 import { LockedPhoneSwitch } from './LockedPhoneSwitch';
 
 const getSwitch = () => screen.getByRole('switch', { name: 'Share while locked' });
-const pressSwitch = () => settle(() => void fireEvent.press(getSwitch()));
+const pressSwitch = () => runAndFlush(() => void fireEvent.press(getSwitch()));
 
 async function renderSwitch(options?: AppOptions) {
   const app = await startApp(options);
@@ -46,7 +46,7 @@ test('says that it is not working once the permission is withdrawn', async () =>
   await pressSwitch();
   app.adapters.location.access.permission = 'whileInUse';
 
-  await settle(() => app.services.permissions.refresh());
+  await runAndFlush(() => app.services.permissions.refresh());
 
   expect(screen.getByText(/Not working yet: set location access to “Always”/)).toBeVisible();
 });

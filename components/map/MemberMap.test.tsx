@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { buildConfig, SAM } from '@/test/builders';
 import { buildPin, CITY_COVERAGE, HOME } from '@/test/mapBuilders';
 import { renderElement } from '@/test/renderScreen';
-import { advanceTime, settle, startApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import { STREET_ZOOM, TOWN_ZOOM } from './cameraFraming';
@@ -162,7 +162,7 @@ test('offers a retry when the bundled map cannot be opened', async () => {
   await renderElement(app, <MemberMap pins={[buildPin('Leo')]} />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await settle();
+  await runAndFlush();
 
   expect(screen.getByLabelText('Leo, just now')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { buildSosAlert, LEO } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
 import { openSheet } from '@/test/sheetActions';
-import { settle, type AppOptions } from '@/test/startApp';
+import { runAndFlush, type AppOptions } from '@/test/startApp';
 import { buildUserWithPin, startSosApp } from '@/test/startSosApp';
 
 import { SignedOutSosNotice } from './SignedOutSosNotice';
@@ -27,7 +27,7 @@ async function renderExpiredSos(options?: AppOptions) {
 test('the sharing banner leads back to the user’s SOS', async () => {
   const app = await startSosApp();
   await app.holdSos();
-  await app.walk(1);
+  await app.deliverFixes(1);
   const navigation = await renderElement(app, <StatusBanners />);
 
   await pressButton(/Sharing your location live/);
@@ -68,7 +68,7 @@ test('a queued cancel is marked "Sending…"', async () => {
   await app.setOnline(false);
   await renderElement(app, <StatusBanners />);
 
-  await settle(() => app.services.sos.cancelWithoutPin('safe'));
+  await runAndFlush(() => app.services.sos.cancelWithoutPin('safe'));
 
   expect(screen.getByText('Your groups don’t know yet that your SOS has ended.')).toBeOnTheScreen();
 });

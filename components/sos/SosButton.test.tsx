@@ -7,7 +7,7 @@ import { buildGroup, buildMember, SAM } from '@/test/builders';
 import { fireHoldStates } from '@/test/fireHoldStates';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
-import { advanceTime, settle, type AppOptions } from '@/test/startApp';
+import { advanceTime, runAndFlush, type AppOptions } from '@/test/startApp';
 import { startSosApp } from '@/test/startSosApp';
 
 import { SosButton } from './SosButton';
@@ -56,7 +56,7 @@ test('the overlay names the audience, and its haptics build', async () => {
 
 test('a screen reader’s action sends only after a confirmation', async () => {
   const { app } = await renderButton();
-  await settle(() => activateWithScreenReader('SOS, hold to send'));
+  await runAndFlush(() => activateWithScreenReader('SOS, hold to send'));
   expect(app.listSosWrites()).toEqual([]);
 
   await pressButton('Send SOS');

@@ -1,6 +1,6 @@
 import { BackHandler } from 'react-native';
 import { renderElement } from '@/test/renderScreen';
-import { advanceTime, settle, startApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp } from '@/test/startApp';
 import { SECOND_MS } from '@/utils/time';
 import { Sheet } from './Sheet';
 
@@ -21,7 +21,7 @@ async function renderOpenSheet() {
 
   async function pressBack(): Promise<boolean> {
     let isHandled = false;
-    await settle(() => {
+    await runAndFlush(() => {
       const event = { type: 'hardwareBackPress', timeStamp: 0 };
       isHandled = [...handlers].reverse().some((handler) => handler(event));
     });
@@ -38,7 +38,7 @@ test('an open sheet takes the back button, which would otherwise leave the app',
 
 test('a sheet leaves the back button to a screen that opens over it', async () => {
   const { navigation, pressBack } = await renderOpenSheet();
-  await settle(() => navigation.navigate('SosAlert', { sosId: 'sos-1' }));
+  await runAndFlush(() => navigation.navigate('SosAlert', { sosId: 'sos-1' }));
 
   await pressBack();
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { raiseToast } from '@/store/toastStore';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
-import { advanceTime, settle, startApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp } from '@/test/startApp';
 import { requestConfirmation } from './ConfirmDialog';
 
 async function renderOverlays() {
@@ -11,7 +11,9 @@ async function renderOverlays() {
 
 async function openDialog(title: string) {
   const onAnswer = jest.fn();
-  await settle(() => void requestConfirmation({ title, confirmLabel: 'Leave' }).then(onAnswer));
+  await runAndFlush(
+    () => void requestConfirmation({ title, confirmLabel: 'Leave' }).then(onAnswer),
+  );
   return onAnswer;
 }
 
@@ -48,9 +50,9 @@ test('a message raised before the UI existed is shown', async () => {
 
 test('a message waits until the error before it has been readable', async () => {
   await renderOverlays();
-  await settle(() => raiseToast({ tone: 'error', message: 'Your nudge wasn’t sent.' }));
+  await runAndFlush(() => raiseToast({ tone: 'error', message: 'Your nudge wasn’t sent.' }));
 
-  await settle(() => raiseToast({ tone: 'success', message: 'Checked in' }));
+  await runAndFlush(() => raiseToast({ tone: 'success', message: 'Checked in' }));
   expect(screen.getByText('Your nudge wasn’t sent.')).toBeOnTheScreen();
 
   await advanceTime(3000);

@@ -16,7 +16,7 @@ import {
 import { buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
-import { settle, startApp, type TestApp } from '@/test/startApp';
+import { runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 import { ActivityScreen } from './ActivityScreen';
@@ -28,7 +28,7 @@ beforeEach(async () => {
 
 const renderActivity = () => renderElement(app, <ActivityScreen />);
 const scrollToEnd = () =>
-  settle(() => void fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'));
+  runAndFlush(() => void fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'));
 
 function servePages(...pages: Partial<ActivityEntry>[][]) {
   app.server.respond('GET /activity', ({ query }) => {
@@ -47,7 +47,7 @@ async function openMyLocation(...shares: LocationShare[]) {
   app.server.respond('GET /me/location-shares', buildSuccess({ shares, nextCursor: null }));
   await renderActivity();
   fireEvent.press(screen.getByRole('tab', { name: 'My location' }));
-  await settle();
+  await runAndFlush();
 }
 
 describe('Everything', () => {

@@ -6,7 +6,7 @@ import { createFakeAdapters } from '@/test/fakeAdapters';
 import { advanceToExpiry, receiveCheck } from '@/test/fakeCheckRoutes';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
-import { advanceTime, type AppOptions, settle, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, type AppOptions, runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import { LocationCheckPromptScreen } from './LocationCheckPromptScreen';
@@ -44,7 +44,7 @@ function listCheckIns(app: TestApp) {
 test('counts down on server time when the phone’s clock is 10 minutes slow', async () => {
   const app = await startApp();
   app.server.clockOffsetMs = 10 * MINUTE_MS;
-  await settle(() => app.services.groups.refresh());
+  await runAndFlush(() => app.services.groups.refresh());
   await receiveCheck(app, {
     createdAt: buildTime(10 * MINUTE_MS),
     expiresAt: buildTime(15 * MINUTE_MS),
@@ -81,7 +81,7 @@ describe('the consequence', () => {
   test('has no condition after the locked-phone opt-in', async () => {
     const app = await openPrompt();
 
-    await settle(() => app.services.checks.setLockedPhoneShareEnabled(true));
+    await runAndFlush(() => app.services.checks.setLockedPhoneShareEnabled(true));
 
     expect(screen.queryByText('Only if Porchlight is still open.')).toBeNull();
   });

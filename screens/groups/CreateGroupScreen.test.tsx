@@ -4,7 +4,7 @@ import { buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
 import { enterText } from '@/test/enterText';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
-import { settle, startApp } from '@/test/startApp';
+import { runAndFlush, startApp } from '@/test/startApp';
 import { CreateGroupScreen } from './CreateGroupScreen';
 
 async function renderFilledForm(name = 'Flat 4') {
@@ -75,9 +75,9 @@ test('an SOS alert that opened during the request stays on top', async () => {
   const { responder, release } = createHeldResponse();
   app.server.respond('POST /groups', responder);
   await pressButton('Create group');
-  await settle(() => navigation.navigate('SosAlert', { sosId: 'sos-1' }));
+  await runAndFlush(() => navigation.navigate('SosAlert', { sosId: 'sos-1' }));
 
-  await settle(() => release(buildSuccess(buildGroup())));
+  await runAndFlush(() => release(buildSuccess(buildGroup())));
 
   const routeNames = navigation.getRootState().routes.map((route) => route.name);
   expect(routeNames).toEqual(['Tabs', 'Invite', 'SosAlert']);

@@ -15,7 +15,7 @@ import {
 } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
-import { advanceTime, settle, startApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import { GroupScreen } from './GroupScreen';
@@ -160,7 +160,7 @@ describe('offline', () => {
     const { app } = await renderGroup();
     await app.setOnline(false);
 
-    await settle(() =>
+    await runAndFlush(() =>
       app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: false }),
     );
     expect(getRow('You')).toHaveAccessibleName('You. Sending…. Waiting for a connection');

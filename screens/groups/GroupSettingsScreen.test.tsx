@@ -5,7 +5,7 @@ import { buildGroup, buildMember, buildSosAlert, GROUP_ID, SAM } from '@/test/bu
 import { buildFailure, buildSuccess } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
-import { settle, startApp } from '@/test/startApp';
+import { runAndFlush, startApp } from '@/test/startApp';
 
 import { GroupSettingsScreen } from './GroupSettingsScreen';
 
@@ -25,8 +25,8 @@ async function renderSettings(group = buildGroup()) {
 }
 
 const typeName = (name: string) =>
-  settle(() => void fireEvent.changeText(screen.getByLabelText('Group name'), name));
-const toggleSwitch = () => settle(() => void fireEvent.press(screen.getByRole('switch')));
+  runAndFlush(() => void fireEvent.changeText(screen.getByLabelText('Group name'), name));
+const toggleSwitch = () => runAndFlush(() => void fireEvent.press(screen.getByRole('switch')));
 
 describe('renaming', () => {
   test('saves the trimmed name', async () => {

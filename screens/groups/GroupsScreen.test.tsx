@@ -13,7 +13,7 @@ import {
 import { createHeldResponse } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
-import { advanceTime, settle, startApp, type AppOptions } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp, type AppOptions } from '@/test/startApp';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 import { GroupsScreen } from './GroupsScreen';
 
@@ -119,7 +119,7 @@ test('the hero reads "Sending…" while a check-in is queued', async () => {
   const { app } = await renderGroups();
   await app.setOnline(false);
 
-  await settle(() =>
+  await runAndFlush(() =>
     app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: false }),
   );
 

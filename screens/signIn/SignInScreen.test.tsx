@@ -6,7 +6,7 @@ import { buildFailure } from '@/test/fakeHttpServer';
 import { enterText } from '@/test/enterText';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
-import { settle, startApp, type AppOptions } from '@/test/startApp';
+import { runAndFlush, startApp, type AppOptions } from '@/test/startApp';
 import { buildUserWithPin, startSosApp } from '@/test/startSosApp';
 import { SECOND_MS } from '@/utils/time';
 import { SignInScreen } from './SignInScreen';
@@ -87,7 +87,7 @@ describe('after a 401', () => {
   async function renderExpiredWithCheckIn() {
     const app = await startApp();
     app.server.respond('POST /checkins', buildFailure(401, 'unauthorized'));
-    await settle(() =>
+    await runAndFlush(() =>
       app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: false }),
     );
     await renderScreen(app, 'SignIn', SignInScreen);

@@ -59,7 +59,7 @@ test('confirms that a second hold alerted everyone again', async () => {
 test('does not call an unsent position live', async () => {
   const app = await renderAfterHold({}, goOffline);
 
-  await app.walk(1);
+  await app.deliverFixes(1);
 
   expect(screen.getByLabelText('You, not sent yet')).toBeOnTheScreen();
   expect(screen.queryByText('Sharing your location live')).toBeNull();
@@ -69,7 +69,7 @@ test('shows the unsent position again after a restart', async () => {
   const app = await startSosApp();
   await goOffline(app);
   await app.holdSos();
-  await app.walk(2);
+  await app.deliverFixes(2);
   await app.restart();
 
   await renderScreen(app, 'ActiveSos', ActiveSosScreen);
@@ -79,7 +79,7 @@ test('shows the unsent position again after a restart', async () => {
 
 test('offers a text with the coordinates and their time after 10 s unsent', async () => {
   const app = await renderAfterHold({}, goOffline);
-  await app.walk(1);
+  await app.deliverFixes(1);
   const fixTime = formatClockTime(Date.now());
   await skipTime(8_000);
   expect(queryTextButton()).toBeNull();
@@ -94,9 +94,9 @@ test('offers a text with the coordinates and their time after 10 s unsent', asyn
 
 test('says that the location is not getting through after 60 s without an upload', async () => {
   const app = await renderAfterHold();
-  await app.walk(1);
+  await app.deliverFixes(1);
   await goOffline(app);
-  await app.walk(1);
+  await app.deliverFixes(1);
   await skipTime(57_000);
   expect(screen.getByText('with Flat 4 · sent 58 s ago')).toBeOnTheScreen();
 
@@ -162,11 +162,11 @@ test('lists who has seen it with the time and reply, and who has not', async () 
 test('a new point moves the trail without re-rendering the receipts', async () => {
   const renderReceipts = jest.spyOn(ReceiptListModule, 'ReceiptList');
   const app = await renderAfterHold();
-  await app.walk(1);
+  await app.deliverFixes(1);
   const { markers } = app.adapters.map.getViewProps();
   const renderCount = renderReceipts.mock.calls.length;
 
-  await app.walk(3);
+  await app.deliverFixes(3);
 
   expect(app.adapters.map.getViewProps().markers).not.toBe(markers);
   expect(renderCount).toBeGreaterThan(0);
@@ -180,7 +180,7 @@ test('keeps its buttons when the map fails to render', async () => {
     throw new Error('No graphics context');
   };
 
-  await app.walk(1);
+  await app.deliverFixes(1);
 
   expect(screen.getByText('The map couldn’t be shown')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Cancel SOS' })).toBeOnTheScreen();

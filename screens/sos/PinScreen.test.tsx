@@ -5,7 +5,7 @@ import { buildFailure, buildSuccess } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { BEHIND_SHEET, enterPin, openSheet } from '@/test/sheetActions';
-import { settle, type AppOptions } from '@/test/startApp';
+import { runAndFlush, type AppOptions } from '@/test/startApp';
 import { buildUserWithPin, computePinDigest, PIN, PIN_SALT, startSosApp } from '@/test/startSosApp';
 
 import { PinScreen } from './PinScreen';
@@ -107,7 +107,7 @@ test('"Forgot PIN" removes it with a pasted e-mail code', async () => {
   const app = await renderPinScreen({ user: buildUserWithPin() });
   await pressButton(/Forgot PIN/);
 
-  await settle(() =>
+  await runAndFlush(() =>
     fireEvent.changeText(screen.getByLabelText('Code to remove your PIN'), '482 913'),
   );
 

@@ -1,7 +1,7 @@
 import { useActivityFeedStore } from '@/store/activityStore';
 import { buildActivityEntry, buildCheckIn } from '@/test/builders';
 import { buildSuccess } from '@/test/fakeHttpServer';
-import { settle, startApp, type TestApp } from '@/test/startApp';
+import { runAndFlush, startApp, type TestApp } from '@/test/startApp';
 
 const PAGE_SIZE = 2;
 
@@ -22,8 +22,8 @@ beforeEach(async () => {
     const nextCursor = startIndex + PAGE_SIZE < entryIds.length ? ids.at(-1) : null;
     return buildSuccess({ entries: ids.map((id) => buildActivityEntry({ id })), nextCursor });
   });
-  await settle(app.services.activity.everything.watch);
-  await settle(app.services.activity.everything.loadNextPage);
+  await runAndFlush(app.services.activity.everything.watch);
+  await runAndFlush(app.services.activity.everything.loadNextPage);
 });
 
 function receiveCheckIns(...ids: string[]) {
@@ -42,7 +42,7 @@ test('a check-in reloads the first page only', async () => {
 test('a check-in keeps the older pages, and paging continues after them', async () => {
   await receiveCheckIns('g');
 
-  await settle(app.services.activity.everything.loadNextPage);
+  await runAndFlush(app.services.activity.everything.loadNextPage);
 
   expect(listLoadedIds()).toEqual(entryIds);
 });
@@ -56,7 +56,7 @@ test('more new entries than a page holds leave no gap', async () => {
 test('a check-in repeats a full reload that failed', async () => {
   app.server.respondOnce('GET /activity', 'networkError');
   entryIds = entryIds.filter((id) => id !== 'd');
-  await settle(app.services.activity.everything.refresh);
+  await runAndFlush(app.services.activity.everything.refresh);
 
   await receiveCheckIns('g');
 

@@ -9,7 +9,7 @@ import {
   MAYA,
 } from '@/test/builders';
 import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
-import { settle } from '@/test/startApp';
+import { runAndFlush } from '@/test/startApp';
 import { buildOwnAlert, startSosApp, type SosTestApp } from '@/test/startSosApp';
 
 const sosId = 'sos-1';
@@ -96,10 +96,12 @@ test('a point that arrives during a refetch survives it', async () => {
   const app = await startSosApp({ alerts: [buildSosAlert({ points: buildPoints(0) })] });
   const response = createHeldResponse();
   app.server.respondOnce('GET /sos/:id', response.responder);
-  await settle(() => void app.services.alerts.refreshAlert(sosId));
+  await runAndFlush(() => void app.services.alerts.refreshAlert(sosId));
 
   await emitPoint(app, 1);
-  await settle(() => response.release(buildSuccess(buildSosAlert({ points: buildPoints(0) }))));
+  await runAndFlush(() =>
+    response.release(buildSuccess(buildSosAlert({ points: buildPoints(0) }))),
+  );
 
   expect(listTrailNumbers()).toEqual([0, 1]);
 });
@@ -158,7 +160,7 @@ test('an ended trail is kept only while its screen is open', async () => {
   await app.emitEvent('sos:cancel', { sosId });
   expect(listTrailNumbers()).toEqual([0]);
 
-  await settle(stopWatching);
+  await runAndFlush(stopWatching);
 
   expect(listTrailNumbers()).toEqual([]);
 });
@@ -174,9 +176,9 @@ test('a 401 drops received alerts from storage', async () => {
 test('an offline receipt is queued once, and its reply carries no location', async () => {
   const app = await startSosApp({ alerts: [buildSosAlert()] });
   await app.setOnline(false);
-  await settle(() => app.services.alerts.recordReceipt(sosId));
-  await settle(() => app.services.alerts.recordReceipt(sosId));
-  await settle(() => app.services.alerts.replyOnMyWay(sosId));
+  await runAndFlush(() => app.services.alerts.recordReceipt(sosId));
+  await runAndFlush(() => app.services.alerts.recordReceipt(sosId));
+  await runAndFlush(() => app.services.alerts.replyOnMyWay(sosId));
 
   await app.setOnline(true);
 

@@ -5,7 +5,7 @@ import { useQueueStore } from '@/store/queueStore';
 import { takeToasts } from '@/store/toastStore';
 import { buildFix, buildGroup, buildTime, GROUP_ID } from '@/test/builders';
 import { buildFailure, createHeldResponse } from '@/test/fakeHttpServer';
-import { advanceTime, settle, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import type { CheckInInput } from './createCheckInsService';
@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 const startCheckIn = (input: Partial<CheckInInput> = {}) =>
   app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: true, ...input });
-const checkIn = (input?: Partial<CheckInInput>) => settle(() => startCheckIn(input));
+const checkIn = (input?: Partial<CheckInInput>) => runAndFlush(() => startCheckIn(input));
 const listBodies = () =>
   app.server.listRequests<CheckInRequest>('POST /checkins').map(({ body }) => body);
 const listPhases = () => useCheckInStore.getState().locationShares.map(({ phase }) => phase);
@@ -28,7 +28,7 @@ function holdFix() {
   app.adapters.location.getCurrentFix.mockReturnValue(
     new Promise((resolve) => (release = () => resolve(buildFix()))),
   );
-  return () => settle(release);
+  return () => runAndFlush(release);
 }
 
 describe('with location', () => {

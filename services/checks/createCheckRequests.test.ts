@@ -1,12 +1,12 @@
 import { takeToasts } from '@/store/toastStore';
 import { GROUP_ID, MAYA } from '@/test/builders';
-import { advanceTime, settle, startApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp } from '@/test/startApp';
 import { MINUTE_MS } from '@/utils/time';
 
 test('drops a request that is still queued after 5 minutes, with a message', async () => {
   const app = await startApp();
   await app.setOnline(false);
-  await settle(() => app.services.checks.requestCheck(GROUP_ID, MAYA.userId));
+  await runAndFlush(() => app.services.checks.requestCheck(GROUP_ID, MAYA.userId));
 
   await advanceTime(5 * MINUTE_MS + 1);
   await app.setOnline(true);
@@ -20,7 +20,7 @@ test('sends one request for a double tap', async () => {
   const app = await startApp();
   const requestCheck = () => app.services.checks.requestCheck(GROUP_ID, MAYA.userId);
 
-  await settle(() => Promise.all([requestCheck(), requestCheck()]));
+  await runAndFlush(() => Promise.all([requestCheck(), requestCheck()]));
 
   expect(app.server.listRequests('POST /location-checks')).toHaveLength(1);
 });

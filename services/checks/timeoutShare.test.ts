@@ -12,7 +12,7 @@ import {
   TIMEOUT_SHARE_ROUTE,
 } from '@/test/fakeCheckRoutes';
 import { buildFailure } from '@/test/fakeHttpServer';
-import { advanceTime, type AppOptions, settle, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, type AppOptions, runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 const SHARE = { lat: -34.9, lng: -56.16, accuracyM: 12 };
@@ -23,14 +23,14 @@ const listNotices = () => useChecksStore.getState().shareNotices;
 async function startWithPrompt(options?: AppOptions) {
   const app = await startApp(options);
   const check = await receiveCheck(app);
-  await settle(() => app.services.checks.setPromptFocused(true));
+  await runAndFlush(() => app.services.checks.setPromptFocused(true));
   return { app, check };
 }
 
 async function startLockedWithNotification({ isOptedIn }: { isOptedIn: boolean }) {
   const app = await startApp();
   app.adapters.location.access.permission = 'always';
-  await settle(() => app.services.checks.setLockedPhoneShareEnabled(isOptedIn));
+  await runAndFlush(() => app.services.checks.setLockedPhoneShareEnabled(isOptedIn));
   await app.setOnScreen(false);
   app.socket.drop();
   const check = await receiveCheck(app);
@@ -48,7 +48,7 @@ function holdFix(app: TestApp) {
   app.adapters.location.getCurrentFix.mockReturnValueOnce(
     new Promise((resolve) => (resolveFix = resolve)),
   );
-  return () => settle(() => resolveFix(buildFix()));
+  return () => runAndFlush(() => resolveFix(buildFix()));
 }
 
 describe('with the app on screen', () => {
@@ -73,12 +73,12 @@ describe('with the app on screen', () => {
   test('shares at the server’s expiry when the phone’s clock is 10 minutes slow', async () => {
     const app = await startApp();
     app.server.clockOffsetMs = 10 * MINUTE_MS;
-    await settle(() => app.services.groups.refresh());
+    await runAndFlush(() => app.services.groups.refresh());
     await receiveCheck(app, {
       createdAt: buildTime(10 * MINUTE_MS),
       expiresAt: buildTime(15 * MINUTE_MS),
     });
-    await settle(() => app.services.checks.setPromptFocused(true));
+    await runAndFlush(() => app.services.checks.setPromptFocused(true));
 
     await advanceTime(5 * MINUTE_MS);
 
@@ -89,7 +89,7 @@ describe('with the app on screen', () => {
     const app = await startApp();
     const check = await receiveCheck(app);
     await advanceToExpiry(check, -MINUTE_MS);
-    await settle(() => app.services.checks.setPromptFocused(true));
+    await runAndFlush(() => app.services.checks.setPromptFocused(true));
 
     await advanceToExpiry(check);
 
@@ -100,7 +100,7 @@ describe('with the app on screen', () => {
     const app = await startApp();
     const check = await receiveCheck(app);
     await advanceToExpiry(check, -59 * SECOND_MS);
-    await settle(() => app.services.checks.setPromptFocused(true));
+    await runAndFlush(() => app.services.checks.setPromptFocused(true));
 
     await advanceToExpiry(check);
 
@@ -111,7 +111,7 @@ describe('with the app on screen', () => {
     const app = await startApp();
     await app.setOnScreen(false);
     const check = await receiveCheck(app);
-    await settle(() => app.services.checks.setPromptFocused(true));
+    await runAndFlush(() => app.services.checks.setPromptFocused(true));
     await advanceToExpiry(check, -10 * SECOND_MS);
     await app.setOnScreen(true);
 
@@ -181,7 +181,7 @@ describe('with the app on screen', () => {
     const { app, check } = await startWithPrompt();
     app.server.respond('POST /checkins', 'networkError');
     await advanceTime(SECOND_MS);
-    await settle(() =>
+    await runAndFlush(() =>
       app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: false }),
     );
 
@@ -196,7 +196,7 @@ describe('with the app on screen', () => {
     const deliverFix = holdFix(app);
     await advanceToExpiry(check);
 
-    await settle(() => app.services.checks.answerChecks([check], false));
+    await runAndFlush(() => app.services.checks.answerChecks([check], false));
     await deliverFix();
 
     expect(listTimeoutShares(app)).not.toContainEqual(SHARE);
@@ -340,7 +340,7 @@ describe('after a share', () => {
     const { app, check } = await startWithPrompt();
     await advanceToExpiry(check);
 
-    await settle(() => app.services.checks.dismissShareNotices([check.id]));
+    await runAndFlush(() => app.services.checks.dismissShareNotices([check.id]));
     await app.restart();
 
     expect(listNotices()).toEqual([]);
@@ -403,10 +403,10 @@ describe('after a share', () => {
 
   test('forgets the banner and the opt-in at sign-out', async () => {
     const { app, check } = await startWithPrompt();
-    await settle(() => app.services.checks.setLockedPhoneShareEnabled(true));
+    await runAndFlush(() => app.services.checks.setLockedPhoneShareEnabled(true));
     await advanceToExpiry(check);
 
-    await settle(() => app.services.session.signOut());
+    await runAndFlush(() => app.services.session.signOut());
 
     expect(useChecksStore.getState()).toMatchObject({
       shareNotices: [],

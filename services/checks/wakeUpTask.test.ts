@@ -11,7 +11,7 @@ import {
 import { runTask } from '@/test/expo/fakeTaskManager';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { advanceToExpiry, listTimeoutShares, receiveCheck } from '@/test/fakeCheckRoutes';
-import { settle, startApp } from '@/test/startApp';
+import { runAndFlush, startApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 jest.mock('expo-location', () => jest.requireActual('@/test/expo/fakeLocation'));
@@ -26,7 +26,7 @@ async function runWakeUpTask({ shownBeforeExpiryMs }: { shownBeforeExpiryMs: num
   Object.assign(adapters.location, createLocationAdapter());
   Object.assign(adapters.notifications, createNotificationsAdapter());
   const app = await startApp({ adapters });
-  await settle(() => app.services.checks.setLockedPhoneShareEnabled(true));
+  await runAndFlush(() => app.services.checks.setLockedPhoneShareEnabled(true));
   await app.restart(() => adapters.appState.setOnScreen(false));
 
   const check = await receiveCheck(app);
@@ -42,7 +42,7 @@ async function runWakeUpTask({ shownBeforeExpiryMs }: { shownBeforeExpiryMs: num
   await app.restart();
   defineBackgroundTasks(app.services);
   const dataString = JSON.stringify({ type: 'locationCheck:expired', id: check.id });
-  await settle(() =>
+  await runAndFlush(() =>
     runTask(PUSH_TASK_NAME, { data: { notification: null, data: { dataString } } }),
   );
   return app;

@@ -13,7 +13,7 @@ import {
   SAM,
 } from '@/test/builders';
 import { buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
-import { settle, startApp, type TestApp } from '@/test/startApp';
+import { runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 const PIN_LAT = -34.123456;
@@ -125,9 +125,9 @@ describe('an event during a refetch', () => {
   async function refetchAroundPinEvent(snapshot: ReturnType<typeof buildGroup>) {
     const heldRead = createHeldResponse();
     app.server.respondOnce('GET /groups', heldRead.responder);
-    await settle(() => void app.services.groups.refresh());
+    await runAndFlush(() => void app.services.groups.refresh());
     await app.emitEvent('lastLocation', buildLastLocation({ lat: 1 }));
-    await settle(() => heldRead.release(buildSuccess({ groups: [snapshot] })));
+    await runAndFlush(() => heldRead.release(buildSuccess({ groups: [snapshot] })));
   }
 
   test('wins over an older record in the response', async () => {
@@ -209,7 +209,7 @@ describe('in 100 groups of 200 members', () => {
       buildGroup({ id: `group-${index}`, members }),
     );
     app.server.data.groups = [...largeGroups, buildGroup()];
-    await settle(app.services.groups.refresh);
+    await runAndFlush(app.services.groups.refresh);
   });
 
   test('the cache leaves three quarters of Android’s storage to an offline SOS', () => {
@@ -228,7 +228,7 @@ describe('in 100 groups of 200 members', () => {
 });
 
 test('a first load that fails is not shown as an empty list', async () => {
-  await settle(() => app.services.session.signOut());
+  await runAndFlush(() => app.services.session.signOut());
   app.server.respond('GET /groups', 'networkError');
 
   await app.signIn();

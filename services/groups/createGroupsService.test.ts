@@ -3,7 +3,7 @@ import type { GroupRequest } from '@/api/generated';
 import { findGroup } from '@/store/groupsStore';
 import { buildGroup, buildLastLocation, GROUP_ID, SAM } from '@/test/builders';
 import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
-import { settle, startApp, type TestApp } from '@/test/startApp';
+import { runAndFlush, startApp, type TestApp } from '@/test/startApp';
 
 let app: TestApp;
 beforeEach(async () => {
@@ -52,10 +52,10 @@ describe('createGroup', () => {
   test('keeps the group when an older refetch arrives after it', async () => {
     const heldRead = createHeldResponse();
     app.server.respondOnce('GET /groups', heldRead.responder);
-    await settle(() => void app.services.groups.refresh());
+    await runAndFlush(() => void app.services.groups.refresh());
 
     const group = await app.services.groups.createGroup({ name: 'Family' });
-    await settle(() => heldRead.release(buildSuccess({ groups: [] })));
+    await runAndFlush(() => heldRead.release(buildSuccess({ groups: [] })));
 
     expect(findGroup(group.id)?.name).toBe('Family');
   });
@@ -106,7 +106,7 @@ describe('leaveGroup', () => {
   ])('removes the group from the store and storage when the request %s', async (_, response) => {
     app.server.respond('POST /groups/:id/leave', response);
 
-    await settle(() => app.services.groups.leaveGroup(GROUP_ID));
+    await runAndFlush(() => app.services.groups.leaveGroup(GROUP_ID));
 
     expect(findGroup(GROUP_ID)).toBeUndefined();
     expect(app.adapters.storage.dumpContents()).not.toContain('Flat 4');
@@ -135,7 +135,7 @@ test.each(['leaveGroup', 'removeMyLocations'] as const)(
   '%s is refused during an unsent SOS',
   async (method) => {
     await app.setOnline(false);
-    await settle(() => app.services.sos.startSos());
+    await runAndFlush(() => app.services.sos.startSos());
 
     await expect(app.services.groups[method](GROUP_ID)).rejects.toThrow('SOS is active');
   },

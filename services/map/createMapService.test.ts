@@ -1,5 +1,5 @@
 import { useSessionStore } from '@/store/sessionStore';
-import { settle, startApp } from '@/test/startApp';
+import { runAndFlush, startApp } from '@/test/startApp';
 
 test('leaves the renderer alone until a map is needed', async () => {
   const app = await startApp();
@@ -21,7 +21,7 @@ test('signing out withdraws the token and clears the cached tiles', async () => 
   const app = await startApp();
   await app.services.map.loadSourceUrls();
 
-  await settle(() => app.services.session.signOut());
+  await runAndFlush(() => app.services.session.signOut());
 
   expect(app.adapters.map).toMatchObject({ tileToken: null, clearCacheCount: 1 });
 });

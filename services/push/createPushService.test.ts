@@ -13,7 +13,7 @@ import {
 } from '@/test/builders';
 import { buildTimedOutCheck, publishCheck, receiveCheck, storeCheck } from '@/test/fakeCheckRoutes';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { advanceTime, settle, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { MINUTE_MS } from '@/utils/time';
 
 const REGISTER_ROUTE = 'PUT /me/push-registration';
@@ -41,7 +41,7 @@ describe('registration', () => {
   test('reports `background` after the locked-phone opt-in', async () => {
     const app = await startApp();
 
-    await settle(() => app.services.checks.setLockedPhoneShareEnabled(true));
+    await runAndFlush(() => app.services.checks.setLockedPhoneShareEnabled(true));
 
     expect(listRegistrations(app).at(-1)?.timeoutShareCapability).toBe('background');
   });
@@ -58,7 +58,9 @@ describe('registration', () => {
   test('sends a token that the OS has replaced', async () => {
     const app = await startApp();
 
-    await settle(() => app.adapters.notifications.firePushToken({ platform: 'ios', token: 'new' }));
+    await runAndFlush(() =>
+      app.adapters.notifications.firePushToken({ platform: 'ios', token: 'new' }),
+    );
 
     expect(listRegistrations(app).at(-1)?.token).toBe('new');
   });
@@ -85,7 +87,7 @@ describe('registration', () => {
 
   test('registers again for a new session', async () => {
     const app = await startApp();
-    await settle(() => app.services.session.signOut());
+    await runAndFlush(() => app.services.session.signOut());
     app.server.data.user = buildUser({ sessionId: 'session-2' });
 
     await app.signIn();
@@ -146,7 +148,7 @@ describe('a push', () => {
     const app = await startApp();
     await app.receivePush({ type: 'nudge', id: 'nudge-1' });
 
-    await settle(() => app.services.session.signOut());
+    await runAndFlush(() => app.services.session.signOut());
 
     expect(app.adapters.notifications.presented).toEqual([]);
   });

@@ -10,7 +10,7 @@ import {
   createHeldResponse,
   type FakeResponse,
 } from '@/test/fakeHttpServer';
-import { advanceTime, settle } from '@/test/startApp';
+import { advanceTime, runAndFlush } from '@/test/startApp';
 import { startSosApp, type SosTestApp } from '@/test/startSosApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 const checkIn = (placeLabel?: string) =>
-  settle(() =>
+  runAndFlush(() =>
     app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: false, placeLabel }),
   );
 const listQueuedTypes = () => useQueueStore.getState().entries.map(({ type }) => type);
@@ -42,7 +42,7 @@ async function addPoints(count: number) {
     app.buildNextFix(Date.now() + (index + 1) * SECOND_MS),
   );
   jest.setSystemTime(Date.now() + count * SECOND_MS);
-  await settle(() => app.services.handleLocationFixes(fixes));
+  await runAndFlush(() => app.services.handleLocationFixes(fixes));
 }
 
 describe('durability', () => {
@@ -134,7 +134,7 @@ describe('retries', () => {
   });
 
   test('sends while NetInfo wrongly reports no connection', async () => {
-    await settle(() => app.adapters.network.setConnected(false));
+    await runAndFlush(() => app.adapters.network.setConnected(false));
 
     await checkIn();
 
@@ -163,7 +163,7 @@ describe('retries', () => {
   });
 
   test('abandons a hanging attempt when the network returns', async () => {
-    await settle(() => app.adapters.network.setConnected(false));
+    await runAndFlush(() => app.adapters.network.setConnected(false));
     app.server.respondOnce('POST /sos', 'timeout');
     await app.holdSos();
 
@@ -223,7 +223,7 @@ describe('order', () => {
     app.server.respondOnce('POST /sos', 'timeout');
     await app.holdSos();
 
-    await settle(() => app.services.sos.cancelWithoutPin('mistake'));
+    await runAndFlush(() => app.services.sos.cancelWithoutPin('mistake'));
 
     expect(listWrites()).toEqual(['sos', 'cancel']);
   });
@@ -236,7 +236,7 @@ describe('an entry that keeps failing', () => {
     app.server.data.alerts.push(buildSosAlert());
     await app.emitEvent('sos:start', { sosId: 'sos-1' });
     app.server.respond('POST /sos/:id/receipts', response);
-    await settle(() => app.services.alerts.recordReceipt('sos-1'));
+    await runAndFlush(() => app.services.alerts.recordReceipt('sos-1'));
   }
 
   function failCheckInsLabelled(failingLabel: string) {
@@ -306,10 +306,10 @@ describe('point batches', () => {
     await app.holdSos();
     for (const lat of [-34.91, -34.92]) {
       await advanceTime(SECOND_MS);
-      await settle(() => void app.services.handleLocationFixes([buildFix({ lat })]));
+      await runAndFlush(() => void app.services.handleLocationFixes([buildFix({ lat })]));
     }
 
-    await settle(() => heldResponse.release(buildSuccess()));
+    await runAndFlush(() => heldResponse.release(buildSuccess()));
 
     expect(listBatches()).toMatchObject([[{ sequenceNumber: 0 }], [{ sequenceNumber: 1 }]]);
   });
@@ -333,7 +333,7 @@ describe('point batches', () => {
 describe('expiry', () => {
   async function queueNudge() {
     await app.setOnline(false);
-    await settle(() => app.services.nudges.sendNudge(GROUP_ID, MAYA.userId));
+    await runAndFlush(() => app.services.nudges.sendNudge(GROUP_ID, MAYA.userId));
     takeToasts();
   }
 

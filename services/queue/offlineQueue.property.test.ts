@@ -11,7 +11,7 @@ import {
   type FakeRequest,
   type FakeResponse,
 } from '@/test/fakeHttpServer';
-import { advanceTime, settle, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { SECOND_MS } from '@/utils/time';
 
 const SEED = 20270110;
@@ -88,7 +88,7 @@ function installFaultyServer({ server }: TestApp, faults: Fault[]) {
 /** Runs `steps` during an SOS. Returns the writes that must arrive: all but those killed unstored. */
 async function runSteps(app: TestApp, steps: Step[]) {
   const expected = { labels: [] as string[], latitudes: [] as number[] };
-  await settle(() => app.services.sos.startSos());
+  await runAndFlush(() => app.services.sos.startSos());
 
   for (const [index, { action, killDelayStepCount }] of steps.entries()) {
     await advanceTime(action === 'wait' ? 11 * SECOND_MS : SECOND_MS);
@@ -114,7 +114,7 @@ async function runSteps(app: TestApp, steps: Step[]) {
         .join();
       wasStored ||= storedEntries.includes(`"${label}"`) || storedEntries.includes(`,${lat},`);
     }
-    await (killDelayStepCount === null ? settle() : app.restart());
+    await (killDelayStepCount === null ? runAndFlush() : app.restart());
 
     if (killDelayStepCount !== null && !wasStored) continue;
     if (action === 'checkIn') expected.labels.push(label);

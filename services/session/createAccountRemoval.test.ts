@@ -3,7 +3,7 @@ import { useSessionStore } from '@/store/sessionStore';
 import { isSosActive } from '@/store/sosStore';
 import { GROUP_ID } from '@/test/builders';
 import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
-import { settle, type TestApp } from '@/test/startApp';
+import { runAndFlush, type TestApp } from '@/test/startApp';
 import { startSosApp } from '@/test/startSosApp';
 
 const getSession = () => useSessionStore.getState();
@@ -22,11 +22,11 @@ describe.each([
   test('removes the account from the stores and both storages', async () => {
     const app = await startSosApp();
     app.server.respond(route, buildSuccess());
-    await settle(() =>
+    await runAndFlush(() =>
       app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: true }),
     );
 
-    await settle(() => app.services.session[method]());
+    await runAndFlush(() => app.services.session[method]());
 
     expectNoAccountData(app);
   });
@@ -37,11 +37,11 @@ describe.each([
     app.server.respond(route, heldResponse.responder);
     app.server.respond('GET /groups', buildFailure(401, 'unauthorized'));
     const completion = app.services.session[method]();
-    await settle();
-    await settle(app.socket.revoke);
+    await runAndFlush();
+    await runAndFlush(app.socket.revoke);
 
     heldResponse.release(buildSuccess());
-    await settle(() => completion);
+    await runAndFlush(() => completion);
 
     expectNoAccountData(app);
   });
@@ -83,7 +83,7 @@ describe.each([
     const app = await startSosApp();
     app.server.respond(route, buildSuccess());
 
-    await settle(() => app.services.session[method]());
+    await runAndFlush(() => app.services.session[method]());
 
     expect(app.adapters.share.removeSharedFiles).toHaveBeenCalled();
   });
@@ -110,7 +110,7 @@ test('signOut succeeds if the session is already revoked', async () => {
   const app = await startSosApp();
   app.server.respond('POST /auth/sign-out', buildFailure(401, 'unauthorized'));
 
-  await settle(() => app.services.session.signOut());
+  await runAndFlush(() => app.services.session.signOut());
 
   expectNoAccountData(app);
 });
@@ -121,11 +121,11 @@ test('signOut keeps an SOS that was raised while its request was in flight', asy
   app.server.respond('POST /auth/sign-out', heldResponse.responder);
   app.server.respond('POST /sos', 'timeout');
   const completion = app.services.session.signOut();
-  await settle();
+  await runAndFlush();
   await app.holdSos();
 
   heldResponse.release(buildSuccess());
-  await settle(() => completion);
+  await runAndFlush(() => completion);
 
   expect(getSession().status).toBe('expired');
   expect(isSosActive()).toBe(true);
@@ -135,7 +135,7 @@ test('signOut is refused if an SOS was raised while it sent the queue', async ()
   const app = await startSosApp();
   app.server.respondOnce('POST /checkins', 'timeout');
   app.server.respond('POST /sos', 'networkError');
-  await settle(() =>
+  await runAndFlush(() =>
     app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: false }),
   );
   const refusal = expect(app.services.session.signOut()).rejects.toThrow('SOS is active');

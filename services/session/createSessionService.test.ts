@@ -9,7 +9,7 @@ import {
   CAPTIVE_PORTAL,
   createHeldResponse,
 } from '@/test/fakeHttpServer';
-import { advanceTime, settle, type TestApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, type TestApp } from '@/test/startApp';
 import { buildUserWithPin, startSosApp } from '@/test/startSosApp';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
 
@@ -23,7 +23,7 @@ const getSession = () => useSessionStore.getState();
 const listQueuedTypes = () => useQueueStore.getState().entries.map(({ type }) => type);
 
 function checkIn(app: TestApp) {
-  return settle(() =>
+  return runAndFlush(() =>
     app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: true }),
   );
 }
@@ -38,7 +38,7 @@ describe('sign-in', () => {
     const app = await startSosApp({ isSignedIn: false });
 
     await app.services.session.requestCode(' Sam@Example.COM ');
-    await settle(() => app.services.session.verifyCode('sam@example.com', '١٢٣ - 456'));
+    await runAndFlush(() => app.services.session.verifyCode('sam@example.com', '١٢٣ - 456'));
 
     expect(app.server.listRequests().slice(0, 2)).toMatchObject([
       { body: { email: 'sam@example.com' } },
@@ -74,7 +74,7 @@ describe('sign-in', () => {
     app.server.data.user = buildUser();
     app.server.respond('PATCH /me', buildSuccess(buildUser()));
 
-    await settle(() => app.services.session.setDisplayName(' Sam '));
+    await runAndFlush(() => app.services.session.setDisplayName(' Sam '));
 
     expect(app.socket.getToken()).toBe('token-1');
     expect(useGroupsStore.getState().groups).toHaveLength(1);
@@ -88,7 +88,7 @@ describe('sign-in', () => {
     await app.emitEvent('account', {});
 
     await app.services.session.setDisplayName('Samira');
-    await settle(() => heldRead.release(buildSuccess(buildUser())));
+    await runAndFlush(() => heldRead.release(buildSuccess(buildUser())));
 
     expect(getSession().user?.displayName).toBe('Samira');
   });
@@ -143,7 +143,7 @@ describe('launch', () => {
     await app.holdSos();
     await app.restart(() => (app.adapters.secureStorage.error = new Error('Keychain is locked')));
 
-    await settle(() => app.services.handleLocationFixes([buildFix()]));
+    await runAndFlush(() => app.services.handleLocationFixes([buildFix()]));
     expect(getSession().status).toBe('signedIn');
     app.adapters.secureStorage.error = null;
     await advanceTime(5 * SECOND_MS);
@@ -180,7 +180,7 @@ describe('a 401', () => {
     await app.expireSession();
 
     await app.restart();
-    await settle(() => app.services.handleLocationFixes([buildFix()]));
+    await runAndFlush(() => app.services.handleLocationFixes([buildFix()]));
 
     expect(getSession()).toMatchObject({ status: 'expired', user: { id: SAM.userId } });
     expect(app.adapters.location.isUpdating).toBe(true);
@@ -214,7 +214,7 @@ describe('a 401', () => {
     await app.expireSession();
     await app.signIn();
 
-    await settle(() => heldRead.release(buildFailure(401, 'unauthorized')));
+    await runAndFlush(() => heldRead.release(buildFailure(401, 'unauthorized')));
 
     expect(getSession().status).toBe('signedIn');
   });
@@ -243,12 +243,12 @@ describe('another account’s sign-in', () => {
     const heldRead = createHeldResponse();
     app.server.respondOnce('GET /groups/:id', heldRead.responder);
     await app.emitEvent('group', { groupId: GROUP_ID });
-    await settle(() => app.services.session.signOut());
+    await runAndFlush(() => app.services.session.signOut());
     await signInAsOtherUser(app);
     const onGroupsChange = jest.fn();
     useGroupsStore.subscribe(({ groups }) => groups.length > 0 && onGroupsChange());
 
-    await settle(() => heldRead.release(buildSuccess(buildGroup())));
+    await runAndFlush(() => heldRead.release(buildSuccess(buildGroup())));
 
     expect(onGroupsChange).not.toHaveBeenCalled();
     expect(app.socket.getToken()).toBe('token-2');
@@ -271,7 +271,7 @@ describe('another account’s sign-in', () => {
     await app.holdSos();
     await app.expireSession();
 
-    await settle(() => app.services.session.verifyCode(' SAM@example.com', '123456'));
+    await runAndFlush(() => app.services.session.verifyCode(' SAM@example.com', '123456'));
 
     expect(getSession().status).toBe('signedIn');
   });
@@ -280,7 +280,7 @@ describe('another account’s sign-in', () => {
 describe('an invite link', () => {
   test('survives an app kill and sign-in, and joins nothing by itself', async () => {
     const app = await startSosApp({ isSignedIn: false });
-    await settle(() => app.adapters.links.openUrl('porchlight://join/k7m2qx'));
+    await runAndFlush(() => app.adapters.links.openUrl('porchlight://join/k7m2qx'));
 
     await app.restart();
     await app.signIn();
@@ -291,9 +291,9 @@ describe('an invite link', () => {
 
   test('does not return after it has been shown', async () => {
     const app = await startSosApp();
-    await settle(() => app.adapters.links.openUrl('porchlight://join/K7M2QX'));
+    await runAndFlush(() => app.adapters.links.openUrl('porchlight://join/K7M2QX'));
 
-    await settle(app.services.session.clearPendingInvite);
+    await runAndFlush(app.services.session.clearPendingInvite);
     await app.restart();
 
     expect(getSession().pendingInviteCode).toBeNull();

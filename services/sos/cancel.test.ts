@@ -2,7 +2,7 @@ import { useQueueStore } from '@/store/queueStore';
 import { getLocalSos, isSosActive } from '@/store/sosStore';
 import { takeToasts } from '@/store/toastStore';
 import { buildUser } from '@/test/builders';
-import { settle } from '@/test/startApp';
+import { runAndFlush } from '@/test/startApp';
 import {
   buildOwnAlert,
   buildUserWithPin,
@@ -14,7 +14,7 @@ import {
 } from '@/test/startSosApp';
 
 const cancelWithoutPin = (app: SosTestApp) =>
-  settle(() => app.services.sos.cancelWithoutPin('safe'));
+  runAndFlush(() => app.services.sos.cancelWithoutPin('safe'));
 
 describe('without a PIN', () => {
   test('cancelling sends the reason and stops location updates', async () => {
@@ -33,7 +33,7 @@ describe('without a PIN', () => {
     const app = await startSosApp();
     await app.setOnline(false);
     await app.holdSos();
-    await app.walk(3);
+    await app.deliverFixes(3);
 
     await cancelWithoutPin(app);
 
@@ -67,11 +67,11 @@ describe('without a PIN', () => {
   test('a refused cancel brings the SOS back and continues its numbering', async () => {
     const app = await startSosApp();
     await app.holdSos();
-    await app.walk(1);
+    await app.deliverFixes(1);
     app.server.data.user = buildUserWithPin();
 
     await cancelWithoutPin(app);
-    await app.walk(1);
+    await app.deliverFixes(1);
 
     expect(takeToasts()).toMatchObject([{ message: expect.stringContaining('still on') }]);
     expect(app.adapters.location.isUpdating).toBe(true);
@@ -98,7 +98,7 @@ describe('without a PIN', () => {
     await app.holdSos();
     await cancelWithoutPin(app);
 
-    await settle(finishStart);
+    await runAndFlush(finishStart);
 
     expect(location.isUpdating).toBe(false);
   });
@@ -114,7 +114,7 @@ describe('with a PIN', () => {
   test('the right PIN ends the SOS, and only its salted digest is sent', async () => {
     const app = await startProtectedSos();
 
-    await settle(() => app.services.sos.cancelWithPin(PIN, 'mistake'));
+    await runAndFlush(() => app.services.sos.cancelWithPin(PIN, 'mistake'));
 
     expect(app.server.listRequests('POST /sos/:id/cancel')[0]?.body).toEqual({
       pinDigest: computePinDigest(PIN_SALT, PIN),
@@ -155,7 +155,7 @@ describe('with a PIN', () => {
     const app = await startProtectedSos();
     app.server.data.user = buildUser({ pinSalt: 'another-salt' });
 
-    await settle(() => app.services.sos.cancelWithPin(PIN, 'safe'));
+    await runAndFlush(() => app.services.sos.cancelWithPin(PIN, 'safe'));
 
     expect(isSosActive()).toBe(false);
   });
@@ -165,11 +165,11 @@ test('409 sos_cancelled ends the SOS and deletes its queued points', async () =>
   const app = await startSosApp();
   await app.holdSos();
   app.server.isReachable = false;
-  await app.walk(3);
+  await app.deliverFixes(3);
   app.server.data.alerts = [buildOwnAlert({ id: getLocalSos()?.sosId, state: 'cancelled' })];
   app.server.isReachable = true;
 
-  await app.walk(1);
+  await app.deliverFixes(1);
 
   expect(app.adapters.location.isUpdating).toBe(false);
   expect(useQueueStore.getState().entries).toEqual([]);

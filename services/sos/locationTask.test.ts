@@ -11,7 +11,7 @@ import {
 } from '@/test/expo/fakeLocation';
 import { runTask } from '@/test/expo/fakeTaskManager';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { advanceTime, settle } from '@/test/startApp';
+import { advanceTime, runAndFlush } from '@/test/startApp';
 import { startSosApp, type SosTestApp } from '@/test/startSosApp';
 import { MINUTE_MS } from '@/utils/time';
 
@@ -31,7 +31,7 @@ function startWithPhoneAdapters() {
 function deliverFix(app: SosTestApp) {
   defineBackgroundTasks(app.services);
   const data = { locations: [buildLocationObject(buildFix())] };
-  return settle(() => runTask(SOS_LOCATION_TASK_NAME, { data }));
+  return runAndFlush(() => runTask(SOS_LOCATION_TASK_NAME, { data }));
 }
 
 const isTaskRegistered = () => locationState.optionsByTaskName.has(SOS_LOCATION_TASK_NAME);
@@ -40,7 +40,9 @@ const restoreTaskByOs = () => locationState.optionsByTaskName.set(SOS_LOCATION_T
 test('a check-in, a timed-out check, a received SOS and a restart start no location updates', async () => {
   const app = await startWithPhoneAdapters();
 
-  await settle(() => app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: true }));
+  await runAndFlush(() =>
+    app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: true }),
+  );
   await app.emitEvent('locationCheck', buildLocationCheck());
   await advanceTime(6 * MINUTE_MS);
   app.server.data.alerts.push(buildSosAlert());
@@ -99,7 +101,7 @@ test('launch stops a restored task before it delivers anything', async () => {
 test('a fix delivered after the cancel is neither stored nor sent', async () => {
   const app = await startWithPhoneAdapters();
   await app.holdSos();
-  await settle(() => app.services.sos.cancelWithoutPin('safe'));
+  await runAndFlush(() => app.services.sos.cancelWithoutPin('safe'));
 
   await deliverFix(app);
 

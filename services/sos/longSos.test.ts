@@ -2,7 +2,7 @@ import { MAX_TRAIL_POINT_COUNT, SOS_POINT_BATCH_SIZE } from '@/constants/sos';
 import { selectTrail, useAlertsStore } from '@/store/alertsStore';
 import { getLocalSos, useSosStore } from '@/store/sosStore';
 import { buildSuccess } from '@/test/fakeHttpServer';
-import { advanceTime, settle } from '@/test/startApp';
+import { advanceTime, runAndFlush } from '@/test/startApp';
 import { startSosApp } from '@/test/startSosApp';
 
 const DRIVING_POINT_INTERVAL_MS = 720;
@@ -48,7 +48,7 @@ test('the newest of 2,000 queued points is uploaded within 5 s of reconnecting',
     await new Promise((resolve) => setTimeout(resolve, MOBILE_ROUND_TRIP_MS));
     return buildSuccess();
   });
-  await settle();
+  await runAndFlush();
 
   await app.setOnline(true);
   await advanceTime(5_000);

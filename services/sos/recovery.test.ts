@@ -2,7 +2,7 @@ import { useSessionStore } from '@/store/sessionStore';
 import { isSosActive } from '@/store/sosStore';
 import { buildSosPoint, buildTime, buildUser, GROUP_ID } from '@/test/builders';
 import { buildSuccess } from '@/test/fakeHttpServer';
-import { settle } from '@/test/startApp';
+import { runAndFlush } from '@/test/startApp';
 import { buildOwnAlert, buildUserWithPin, startSosApp, type SosTestApp } from '@/test/startSosApp';
 import { HOUR_MS } from '@/utils/time';
 
@@ -15,7 +15,7 @@ describe('after a kill', () => {
     await app.setOnline(false);
     await app.holdSos();
     const expectedTimes = [1_000, 2_000, 3_000].map(buildTime);
-    await app.walk(3);
+    await app.deliverFixes(3);
 
     await app.restart(() => (app.server.isReachable = true));
 
@@ -35,10 +35,10 @@ describe('after a kill', () => {
   test('a task with no UI continues the numbering from storage', async () => {
     const app = await startSosApp();
     await app.holdSos();
-    await app.walk(2);
+    await app.deliverFixes(2);
 
     await app.restart(() => app.adapters.appState.setOnScreen(false));
-    await app.walk(1);
+    await app.deliverFixes(1);
 
     expect(listSequenceNumbers(app)).toEqual([0, 1, 2]);
   });
@@ -64,10 +64,10 @@ describe('after a kill', () => {
       app.adapters.appState.setOnScreen(false);
       app.adapters.secureStorage.error = new Error('Keychain is locked');
     });
-    await app.walk(2);
+    await app.deliverFixes(2);
 
     app.adapters.secureStorage.error = null;
-    await app.walk(1);
+    await app.deliverFixes(1);
 
     expect(useSessionStore.getState().status).toBe('signedIn');
     expect(listSequenceNumbers(app)).toEqual([0, 1, 2]);
@@ -87,7 +87,7 @@ test('queued points survive a launch at which the stored SOS is unreadable', asy
   const app = await startSosApp();
   await app.setOnline(false);
   await app.holdSos();
-  await app.walk(2);
+  await app.deliverFixes(2);
   const { storage } = app.adapters;
   const { getItem } = storage;
   storage.getItem = (key) =>
@@ -95,7 +95,7 @@ test('queued points survive a launch at which the stored SOS is unreadable', asy
   await app.restart(() => (app.server.isReachable = true));
   storage.getItem = getItem;
 
-  await app.walk(1);
+  await app.deliverFixes(1);
 
   expect(app.listUploadedPoints().map((point) => point.sequenceNumber)).toEqual([0, 1, 2]);
 });
@@ -116,7 +116,7 @@ test('overlapping task invocations give each point its own number', async () => 
   await app.holdSos();
   const fixes = [1, 2, 3].map((offsetMs) => app.buildNextFix(Date.now() + offsetMs));
 
-  await settle(() => Promise.all(fixes.map((fix) => app.services.handleLocationFixes([fix]))));
+  await runAndFlush(() => Promise.all(fixes.map((fix) => app.services.handleLocationFixes([fix]))));
 
   expect(listSequenceNumbers(app)).toEqual([0, 1, 2]);
 });
@@ -137,7 +137,7 @@ describe('after a 401', () => {
     const app = await startSosApp();
     await app.holdSos();
     await app.expireSession();
-    await app.walk(2);
+    await app.deliverFixes(2);
     expect(listSequenceNumbers(app)).toEqual([]);
 
     await app.signIn();
@@ -149,7 +149,7 @@ describe('after a 401', () => {
     const app = await startSosApp();
     await app.holdSos();
     await app.expireSession();
-    await app.walk(2);
+    await app.deliverFixes(2);
     app.server.data.user = buildUser({ id: 'user-carla', email: 'carla@example.com' });
     app.server.data.alerts = [];
 
@@ -203,7 +203,7 @@ describe('the guard', () => {
     const app = await startWithSilentAlert(73 * HOUR_MS);
     app.server.respond('POST /groups/:id/leave', buildSuccess());
 
-    await settle(() => app.services.groups.leaveGroup(GROUP_ID));
+    await runAndFlush(() => app.services.groups.leaveGroup(GROUP_ID));
 
     expect(app.server.listRequests('POST /groups/:id/leave')).toHaveLength(1);
   });

@@ -2,7 +2,7 @@ import type { SosRequest } from '@/api/generated';
 import { getLocalSos, isSosActive } from '@/store/sosStore';
 import { buildFix } from '@/test/builders';
 import { buildFailure, CAPTIVE_PORTAL } from '@/test/fakeHttpServer';
-import { advanceTime, settle } from '@/test/startApp';
+import { advanceTime, runAndFlush } from '@/test/startApp';
 import { buildOwnAlert, RESUMED_SEQUENCE_NUMBER, startSosApp } from '@/test/startSosApp';
 
 describe('a hold', () => {
@@ -43,7 +43,7 @@ describe('a hold', () => {
     app.adapters.storage.error = new Error('Disk full');
 
     await app.holdSos();
-    await app.walk(1);
+    await app.deliverFixes(1);
 
     expect(app.listSosWrites()).toEqual(['sos', 'points']);
   });
@@ -92,7 +92,7 @@ describe('a hold', () => {
     app.server.data.alerts = [buildOwnAlert({ id: sosId })];
 
     await app.emitEvent('sos:start', { sosId });
-    await app.walk(1);
+    await app.deliverFixes(1);
 
     expect(app.listSosWrites()).toEqual(['sos', 'points']);
   });
@@ -123,11 +123,11 @@ describe('a hold', () => {
   test('goes ahead of an earlier check-in', async () => {
     const app = await startSosApp();
     await app.setOnline(false);
-    await settle(() =>
+    await runAndFlush(() =>
       app.services.checkIns.checkIn({ groupIds: ['group-flat'], isWithLocation: false }),
     );
     await app.holdSos();
-    await app.walk(2);
+    await app.deliverFixes(2);
 
     await app.setOnline(true);
 
@@ -140,7 +140,7 @@ describe('a hold', () => {
     const app = await startSosApp();
     await app.holdSos();
 
-    await settle(() => app.services.handleLocationFixes([buildFix({ accuracyM: 2_000 })]));
+    await runAndFlush(() => app.services.handleLocationFixes([buildFix({ accuracyM: 2_000 })]));
 
     expect(app.listUploadedPoints()).toMatchObject([{ accuracyM: 2_000, batteryPercent: 80 }]);
   });
@@ -158,7 +158,7 @@ describe('an alert from another phone', () => {
     const app = await startSosApp();
     await app.setOnline(false);
     await app.holdSos();
-    await app.walk(2);
+    await app.deliverFixes(2);
     app.server.data.alerts.push(buildOwnAlert());
 
     await app.setOnline(true);

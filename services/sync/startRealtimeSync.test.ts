@@ -3,7 +3,7 @@ import { findGroup, useGroupsStore } from '@/store/groupsStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { buildConfig, buildGroup, buildUser, GROUP_ID } from '@/test/builders';
 import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
-import { advanceTime, settle, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 let app: TestApp;
@@ -23,7 +23,7 @@ describe('refetches', () => {
     app.socket.drop();
     renameGroupUnannounced();
 
-    await settle(app.socket.attemptConnection);
+    await runAndFlush(app.socket.attemptConnection);
 
     expect(getGroupName()).toBe('Flat 5');
   });
@@ -89,7 +89,7 @@ describe('the connection status', () => {
     app.server.respondOnce('GET /groups', buildFailure(503, 'service_unavailable'));
     app.socket.drop();
 
-    await settle(app.socket.attemptConnection);
+    await runAndFlush(app.socket.attemptConnection);
     expect(getConnection().status).toBe('offline');
     await advanceTime(2 * SECOND_MS);
 
@@ -106,7 +106,7 @@ describe('the connection status', () => {
   });
 
   test('recovers from a rejected socket if the session is still valid', async () => {
-    await settle(app.socket.revoke);
+    await runAndFlush(app.socket.revoke);
 
     await advanceTime(SECOND_MS);
 
@@ -178,7 +178,7 @@ test('a response that waited while the app was suspended does not set the clock'
   // The response carries the server time of an hour ago.
   app.server.clockOffsetMs = -HOUR_MS;
 
-  await settle(() => heldResponse.release(buildSuccess(buildUser())));
+  await runAndFlush(() => heldResponse.release(buildSuccess(buildUser())));
 
   expect(getServerNowMs()).toBe(Date.now());
 });
