@@ -33,7 +33,7 @@ runMain(async () => {
   // Playwright waits for this port, so it opens last.
   startProcess(
     'preview',
-    ['expo', 'serve', './dev', `--port=${TEST_PORTS.preview}`],
+    ['expo', 'serve', './dev/dist', `--port=${TEST_PORTS.preview}`],
     EXPO_ENVIRONMENT,
   );
 });
