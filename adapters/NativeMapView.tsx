@@ -76,8 +76,13 @@ export function NativeMapView(props: MapViewProps) {
 
   async function reportMissingStreetTiles() {
     const layers = Object.values(STREET_BASE_LAYER_IDS);
-    const features = await mapRef.current?.queryRenderedFeatures({ layers });
-    if (features?.length === 0) props.onStreetTilesMissing();
+    const map = mapRef.current;
+    if (!map) return;
+    const [zoom, features] = await Promise.all([
+      map.getZoom(),
+      map.queryRenderedFeatures({ layers }),
+    ]);
+    if (features.length === 0) props.onStreetTilesMissing(zoom);
   }
 
   return (

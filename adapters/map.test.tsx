@@ -23,6 +23,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     jest.fn(function NativeComponent({ ref, children }) {
       useImperativeHandle(ref, () => ({
         easeTo: mockEaseTo,
+        getZoom: async () => 15,
         queryRenderedFeatures: mockQueryRenderedFeatures,
       }));
       return children ?? null;

@@ -43,8 +43,8 @@ export type MapViewProps = {
   onUserMove(): void;
   /** Called when the camera stops, whatever moved it. */
   onMoveEnd(zoom: number): void;
-  /** Called when drawing has finished with no street tile in view. */
-  onStreetTilesMissing(): void;
+  /** Called when drawing at `zoom` has finished with no street tile in view. */
+  onStreetTilesMissing(zoom: number): void;
   /** Called for a tap outside every marker. */
   onPress(): void;
 };

@@ -118,11 +118,19 @@ describe('the camera', () => {
     expect(getView().camera.center.lng).toBeCloseTo(WORK.lng, 3);
   });
 
+  test('stays at street zoom when a wider view had no street tiles', async () => {
+    const { getView } = await renderMap(() => [buildPin('Leo')]);
+
+    act(() => getView().onStreetTilesMissing(TOWN_ZOOM));
+
+    expect(getView().camera.zoom).toBe(STREET_ZOOM);
+  });
+
   test('widens to the world map while street tiles are missing, until the phone is back online', async () => {
     const { app, getView } = await renderMap(() => [buildPin('Leo')]);
     await app.setOnline(false);
 
-    act(() => getView().onStreetTilesMissing());
+    act(() => getView().onStreetTilesMissing(STREET_ZOOM));
     expect(getView().camera.zoom).toBe(TOWN_ZOOM);
 
     await app.setOnline(true);

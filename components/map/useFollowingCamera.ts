@@ -54,8 +54,9 @@ export function useFollowingCamera({
     handleUserMove: () => setManualView((view) => view ?? { camera, zoom: camera.zoom }),
     handleMoveEnd: (zoom: number) => setManualView((view) => view && { ...view, zoom }),
     /** Offline, the streets may not be cached. The wide frame avoids a blank view. */
-    handleStreetTilesMissing() {
-      const expectsStreets = camera.zoom > TOWN_ZOOM && camera.zoom >= (coverage?.minZoom ?? 0);
+    /** `drawnZoom` lags behind `camera` while the map moves. */
+    handleStreetTilesMissing(drawnZoom: number) {
+      const expectsStreets = drawnZoom > TOWN_ZOOM && drawnZoom >= (coverage?.minZoom ?? 0);
       if (expectsStreets && !manualView) setAreStreetsMissing(true);
     },
     recenter() {

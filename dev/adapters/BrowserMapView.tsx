@@ -89,7 +89,9 @@ export function BrowserMapView(props: BrowserMapViewProps) {
   });
   const handleIdle = useEffectEvent((idleMap: Map) => {
     const layers = Object.values(STREET_BASE_LAYER_IDS).filter((id) => idleMap.getLayer(id));
-    if (idleMap.queryRenderedFeatures({ layers }).length === 0) props.onStreetTilesMissing();
+    if (idleMap.queryRenderedFeatures({ layers }).length === 0) {
+      props.onStreetTilesMissing(idleMap.getZoom());
+    }
   });
 
   useEffect(() => {
