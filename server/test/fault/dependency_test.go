@@ -113,7 +113,12 @@ func (s *inProcessServer) restart() {
 
 func (s *inProcessServer) replaceListener() net.Listener {
 	s.stop()
-	listener, err := listenOnPort(s.t, s.port)
-	require.NoError(s.t, err)
+	// A process that a parallel test has just forked holds the closed listener until it calls exec.
+	var listener net.Listener
+	waitForRecovery(s.t, "port "+s.port+" is free", func() bool {
+		var err error
+		listener, err = listenOnPort(s.t, s.port)
+		return err == nil
+	})
 	return listener
 }

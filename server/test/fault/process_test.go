@@ -41,6 +41,9 @@ var (
 
 // allocatePort returns a free port that no other test of this run receives.
 func allocatePort(t *testing.T) string {
+	// A process forked during the probe would inherit its listener and keep the port busy.
+	syscall.ForkLock.RLock()
+	defer syscall.ForkLock.RUnlock()
 	for {
 		index := int(allocatedPortCount.Add(1))
 		require.Less(t, index, portCount, "no free port from %d to %d", firstPort, firstPort+portCount)
