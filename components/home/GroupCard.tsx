@@ -44,7 +44,7 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
         <Text
           variant={hasSos ? 'detailStrong' : 'detail'}
           color={hasSos ? 'danger' : 'muted'}
-          className="max-w-full"
+          className="min-w-[130px] flex-1"
         >
           {formatGroupActivity(group, { viewerId, activeAlerts, nowMs: statusContext.nowMs })}
         </Text>
