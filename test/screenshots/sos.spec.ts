@@ -172,6 +172,16 @@ test('the receiver, with several alerts and no news', async ({ openPhone }) => {
   await captureScreen(phone, 'sos-alert-no-location');
 });
 
+test('the receiver, while the alert cannot be read', async ({ openPhone }) => {
+  const { ana, leo } = await createFlatmates();
+  const phone = await openPhone(leo, { isLocked: true });
+  await phone.page.route(/\/sos(\/[^/]+)?$/, (route) => route.abort());
+  await raiseSos(ana);
+  await phone.tapNotification('sos:start');
+  await waitForHeading(phone.page, 'Couldn’t load this SOS');
+  await captureScreen(phone, 'sos-alert-error');
+});
+
 test('the PIN and the test alert', async ({ openPhone }) => {
   const phone = await openPhone(await createAccount('Ana'));
   const { page } = phone;

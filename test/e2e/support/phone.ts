@@ -33,6 +33,13 @@ async function signIn(page: Page, { email, token, client }: Account) {
   await page.unroute('**/auth/verify');
 }
 
+function waitForPushRegistration(page: Page) {
+  return page.waitForResponse(
+    (response) =>
+      response.url().endsWith('/me/push-registration') && response.request().method() === 'PUT',
+  );
+}
+
 export async function createPhone(
   context: BrowserContext,
   account: Account | null,
@@ -82,7 +89,10 @@ export async function createPhone(
   );
   const { isOffline = false, isLocked = false, ...stateBeforeSignIn } = initialState;
   await phone.setState(stateBeforeSignIn);
-  if (account) await signIn(page, account);
+  if (account) {
+    const canReceivePush = initialState.notificationPermission !== 'denied';
+    await Promise.all([canReceivePush && waitForPushRegistration(page), signIn(page, account)]);
+  }
   await phone.setState({ isOffline, isLocked });
   return phone;
 }
