@@ -9,6 +9,7 @@ import type {
   PresentedNotification,
   PushToken,
 } from '@/adapters/types';
+import { createChannel } from '@/dev/phone/channel';
 
 import { buildFix } from './builders';
 import { createFakeMapAdapter } from './fakeMapAdapter';
@@ -21,23 +22,6 @@ function createListeners<Value>() {
       return () => void listeners.delete(listener);
     },
     notify: (value: Value) => listeners.forEach((listener) => listener(value)),
-    hasListener: () => listeners.size > 0,
-  };
-}
-
-/** Holds a value that arrives before any subscriber, as the OS does for one that launches the app. */
-function createLaunchListeners<Value>() {
-  const listeners = createListeners<Value>();
-  const heldValues: Value[] = [];
-  return {
-    subscribe(listener: (value: Value) => void) {
-      heldValues.splice(0).forEach(listener);
-      return listeners.subscribe(listener);
-    },
-    notify(value: Value) {
-      if (listeners.hasListener()) listeners.notify(value);
-      else heldValues.push(value);
-    },
   };
 }
 
@@ -97,7 +81,7 @@ function createFakeLocation() {
 }
 
 function createFakeNotifications() {
-  const taps = createLaunchListeners<NotificationPayload>();
+  const taps = createChannel<NotificationPayload>();
   const pushTokens = createListeners<PushToken>();
   const notifications = {
     access: { permission: 'granted', canAskAgain: true } as NotificationAccess,
@@ -105,7 +89,7 @@ function createFakeNotifications() {
     shown: [] as LocalNotification[],
     /** What the notification centre holds now. */
     presented: [] as PresentedNotification[],
-    fireTap: taps.notify,
+    fireTap: taps.emit,
     firePushToken: pushTokens.notify,
     subscribeToTaps: taps.subscribe,
     subscribeToPushToken: pushTokens.subscribe,
@@ -164,8 +148,8 @@ function createFakeNetwork() {
 
 /** A phone that is on screen and connected, with location and notifications granted. */
 export function createFakeAdapters() {
-  const urls = createLaunchListeners<string>();
-  const links = { subscribeToUrls: urls.subscribe, openUrl: urls.notify };
+  const urls = createChannel<string>();
+  const links = { subscribeToUrls: urls.subscribe, openUrl: urls.emit };
   return {
     appState: createFakeAppState(),
     crypto: {
