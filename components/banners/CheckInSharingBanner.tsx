@@ -2,6 +2,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useCheckInStore } from '@/store/checkInStore';
 import { useGroupsStore } from '@/store/groupsStore';
 import { formatNameList } from '@/utils/names';
+import { areSharesDelivered, getCheckInShareTitle } from './useSharingLabel';
 
 /** The amber banner for check-ins with location. Overlapping check-ins share one banner. */
 export function CheckInSharingBanner() {
@@ -9,7 +10,6 @@ export function CheckInSharingBanner() {
   const groups = useGroupsStore((state) => state.groups);
   if (shares.length === 0) return null;
 
-  const isDelivered = shares.every((share) => share.phase === 'delivered');
   const groupIds = new Set(shares.flatMap((share) => share.groupIds));
   const groupNames = groups.filter(({ id }) => groupIds.has(id)).map(({ name }) => name);
   const audience = `with ${formatNameList(groupNames) || 'your groups'}`;
@@ -18,8 +18,8 @@ export function CheckInSharingBanner() {
     <Banner
       tone="sharing"
       icon="bulb"
-      title={isDelivered ? 'Your location was shared once' : 'Sharing your location once'}
-      message={isDelivered ? audience : `${audience} · Sending…`}
+      title={getCheckInShareTitle(shares)}
+      message={areSharesDelivered(shares) ? audience : `${audience} · Sending…`}
     />
   );
 }

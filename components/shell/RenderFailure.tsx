@@ -1,17 +1,15 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner } from '@/components/ui/Banner';
+import { SharingStrip } from '@/components/banners/SharingStrip';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useEmergencyCall } from '@/hooks/useEmergencyCall';
-import { useSosStore } from '@/store/sosStore';
 
 type RenderFailureProps = { onRetry: () => void; onBack?: () => void };
 
 /** Replaces a screen that failed to render. It avoids `Screen`, whose banners may be the cause. */
 export function RenderFailure({ onRetry, onBack }: RenderFailureProps) {
   const { top, bottom } = useSafeAreaInsets();
-  const isSharingLocation = useSosStore((state) => state.localSos !== null);
   const { callEmergencyServices } = useEmergencyCall();
 
   return (
@@ -21,14 +19,7 @@ export function RenderFailure({ onRetry, onBack }: RenderFailureProps) {
       style={{ paddingTop: top, paddingBottom: bottom }}
     >
       <ScrollView contentContainerClassName="grow p-gutter">
-        {isSharingLocation && (
-          <Banner
-            tone="sharing"
-            icon="bulb"
-            title="Your SOS is still on"
-            message="Your location is still being shared."
-          />
-        )}
+        <SharingStrip className="rounded-full" />
         <EmptyState
           icon="construct"
           tone="neutral"

@@ -10,8 +10,10 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { HapticEffect } from '@/adapters/types';
+import { SharingStrip } from '@/components/banners/SharingStrip';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { SOS_HOLD_DURATION_MS } from '@/constants/sos';
@@ -56,6 +58,7 @@ function getCircleFrame({ x, y }: Hold, size: number) {
 function HoldProgress({ hold }: { hold: Hold }) {
   const colors = useThemeColors();
   const { width, height } = useWindowDimensions();
+  const { top: topInset } = useSafeAreaInsets();
   const audience = useSosAudience();
   const isLocationDenied = usePermissionsStore((state) => state.location?.permission === 'denied');
   const reveal = useSharedValue(0);
@@ -118,6 +121,9 @@ function HoldProgress({ hold }: { hold: Hold }) {
           <Text variant="button" {...textProps}>
             Let go to stop
           </Text>
+        </View>
+        <View className="absolute inset-x-0 items-center px-gutter pt-2" style={{ top: topInset }}>
+          <SharingStrip className="rounded-full" />
         </View>
       </Animated.View>
       <View className="bg-white opacity-25" style={getCircleFrame(hold, THUMB_HALO_SIZE)} />

@@ -1,5 +1,6 @@
 import { Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
+import { SharingStrip } from '@/components/banners/SharingStrip';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -51,7 +52,8 @@ export function ConfirmDialog() {
       onRequestClose={cancelConfirmation}
     >
       <View className="flex-1 items-center justify-center bg-backdrop px-gutter py-16">
-        <View className="max-h-full w-full max-w-[340px] rounded-sheet border border-border bg-surface">
+        <View className="max-h-full w-full max-w-[340px] overflow-hidden rounded-sheet border border-border bg-surface">
+          <SharingStrip />
           <ScrollView contentContainerClassName="items-center gap-3 p-6">
             {icon && (
               <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size="large" />

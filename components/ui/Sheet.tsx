@@ -10,6 +10,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Pressable, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SharingStrip } from '@/components/banners/SharingStrip';
 import { SheetHandle } from './SheetHandle';
 import { SheetContainer } from './SheetHost';
 import { Text } from './Text';
@@ -37,6 +38,16 @@ function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View className="rounded-t-sheet bg-surface" style={style} />;
+}
+
+/** The handle does not scroll, so the strip stays in view on a sheet of any height. */
+function ModalSheetHandle() {
+  return (
+    <View>
+      <SharingStrip className="rounded-t-sheet" />
+      <SheetHandle />
+    </View>
+  );
 }
 
 type SheetProps = {
@@ -89,7 +100,7 @@ export function Sheet({ isOpen, onClose, title, isTitleCentered, children }: She
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
+      handleComponent={ModalSheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
