@@ -1,13 +1,12 @@
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { Group } from '@/api/generated';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { FieldError } from '@/components/ui/FieldError';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { formatNameList } from '@/utils/names';
 
 import type { CheckInValues } from './checkInForm';
+import { GroupChooser } from './GroupChooser';
 
 type AudiencePickerProps = {
   control: Control<CheckInValues>;
@@ -25,23 +24,14 @@ export function AudiencePicker({
   isDisabled,
 }: AudiencePickerProps) {
   const { field: allGroupsField } = useController({ control, name: 'isForAllGroups' });
-  const { field: chosenField, fieldState } = useController({ control, name: 'chosenGroupIds' });
   const isForAllGroups = allGroupsField.value;
-  const chosenIds = chosenField.value;
+  const chosenIds = useWatch({ control, name: 'chosenGroupIds' });
 
   function formatAudience(): string {
     const audience = groups.filter(({ id }) => isForAllGroups || chosenIds.includes(id));
     const names = formatNameList(audience.map(({ name }) => name));
     if (isForAllGroups) return names;
     return audience.length > 0 ? `Only ${names}` : 'Choose the groups below';
-  }
-
-  function toggleGroup(groupId: string) {
-    chosenField.onChange(
-      chosenIds.includes(groupId)
-        ? chosenIds.filter((id) => id !== groupId)
-        : [...chosenIds, groupId],
-    );
   }
 
   return (
@@ -54,21 +44,7 @@ export function AudiencePicker({
         isDisabled={isDisabled}
       />
       {!isForAllGroups && canChooseGroups && !isDisabled && (
-        <View className="gap-1 pb-3">
-          <View role="group" aria-label="Groups" className="flex-row flex-wrap gap-x-2">
-            {groups.map(({ id, name }) => (
-              <View key={id} className="max-w-full">
-                <ChoiceChip
-                  label={name}
-                  icon={chosenIds.includes(id) ? 'checkmark' : 'add'}
-                  isSelected={chosenIds.includes(id)}
-                  onPress={() => toggleGroup(id)}
-                />
-              </View>
-            ))}
-          </View>
-          <FieldError message={fieldState.error?.message} />
-        </View>
+        <GroupChooser control={control} groups={groups} />
       )}
     </View>
   );

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { LocationFix } from '@/adapters/types';
-import type { CheckInRequest } from '@/api/generated';
+import type { CheckInRequest, Group } from '@/api/generated';
 import { buildFix, buildGroup, GROUP_ID } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
@@ -12,9 +12,9 @@ import { CheckInSheet } from './CheckInSheet';
 
 const FAMILY_ID = 'group-family';
 
-async function openSheet(groupId?: string) {
+async function openSheet(groupId?: string, otherGroups: Group[] = []) {
   const app = await startApp({
-    groups: [buildGroup(), buildGroup({ id: FAMILY_ID, name: 'Family' })],
+    groups: [buildGroup(), buildGroup({ id: FAMILY_ID, name: 'Family' }), ...otherGroups],
   });
   const onClose = jest.fn();
   await renderElement(app, <CheckInSheet isVisible groupId={groupId} onClose={onClose} />);
@@ -129,6 +129,45 @@ describe('with "All my groups" off', () => {
     await pressButton('With location');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Choose at least one group/);
+  });
+});
+
+describe('choosing among 100 groups', () => {
+  async function openChooser() {
+    const otherGroups = Array.from({ length: 98 }, (_, index) =>
+      buildGroup({ id: `group-cafe-${index}`, name: `Café ${index}` }),
+    );
+    const sheet = await openSheet(undefined, otherGroups);
+    await pressControl('switch', 'All my groups');
+    return sheet;
+  }
+  const searchGroups = (query: string) =>
+    fireEvent.changeText(screen.getByLabelText('Find a group'), query);
+
+  test('offers only the first few', async () => {
+    await openChooser();
+
+    expect(screen.getAllByRole('checkbox', { name: /Café/ })).toHaveLength(4);
+  });
+
+  test('finds a group whatever the case, accents and outer spaces', async () => {
+    const { listCheckIns } = await openChooser();
+
+    searchGroups(' CAFE 97 ');
+    await pressControl('checkbox', 'Café 97');
+    await pressButton('Without location');
+
+    expect(listCheckIns()).toMatchObject([{ groupIds: ['group-cafe-97'] }]);
+  });
+
+  test('keeps a chosen group in view when the search changes', async () => {
+    await openChooser();
+    await pressControl('checkbox', 'Family');
+
+    searchGroups('Choir');
+
+    expect(screen.getByRole('checkbox', { name: 'Family' })).toBeChecked();
+    expect(screen.getByText('None of your groups has that name.')).toBeOnTheScreen();
   });
 });
 

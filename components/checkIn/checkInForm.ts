@@ -11,6 +11,7 @@ export const checkInFormSchema = z
     customLabel: placeLabelSchema,
     isForAllGroups: z.boolean(),
     chosenGroupIds: z.array(z.string()),
+    groupQuery: z.string(),
   })
   .refine(({ isForAllGroups, chosenGroupIds }) => isForAllGroups || chosenGroupIds.length > 0, {
     path: ['chosenGroupIds'],

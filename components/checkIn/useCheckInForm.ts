@@ -24,6 +24,7 @@ export function useCheckInForm(groupId: string | undefined, onQueued: () => void
       customLabel: '',
       isForAllGroups: true,
       chosenGroupIds: groupId ? [groupId] : [],
+      groupQuery: '',
     },
   });
 
