@@ -29,6 +29,7 @@ export type RootStackParamList = {
   SosAlert: { sosId: string };
   TestAlert: undefined;
   Pin: undefined;
+  PinReset: { sentAtMs: number };
 
   Profile: undefined;
   LocationSettings: undefined;

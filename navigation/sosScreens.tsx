@@ -1,4 +1,5 @@
 import { ActiveSosScreen } from '@/screens/sos/ActiveSosScreen';
+import { PinResetScreen } from '@/screens/sos/PinResetScreen';
 import { PinScreen } from '@/screens/sos/PinScreen';
 import { SosAlertScreen } from '@/screens/sos/SosAlertScreen';
 import { TestAlertScreen } from '@/screens/sos/TestAlertScreen';
@@ -20,6 +21,7 @@ export function renderSosScreens() {
         options={{ ...MAP_SCREEN_OPTIONS, animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="Pin" component={PinScreen} />
+      <Stack.Screen name="PinReset" component={PinResetScreen} />
       <Stack.Screen name="TestAlert" component={TestAlertScreen} />
     </Stack.Group>
   );

@@ -31,6 +31,7 @@ const ROUTES: Record<RouteName, true> = {
   PermissionIntro: true,
   Phones: true,
   Pin: true,
+  PinReset: true,
   Profile: true,
   SignIn: true,
   SignInCode: true,

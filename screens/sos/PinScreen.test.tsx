@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { PinRequest } from '@/api/generated';
 import { buildFailure, buildSuccess } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { BEHIND_SHEET, enterPin, openSheet } from '@/test/sheetActions';
-import { runAndFlush, type AppOptions } from '@/test/startApp';
+import type { AppOptions } from '@/test/startApp';
 import { buildUserWithPin, computePinDigest, PIN, PIN_SALT, startSosApp } from '@/test/startSosApp';
 
 import { PinScreen } from './PinScreen';
@@ -14,9 +14,9 @@ async function renderPinScreen(options?: AppOptions) {
   const app = await startSosApp(options);
   app.server.respond('PUT /me/pin', buildSuccess());
   app.server.respond('POST /me/pin/:action', buildSuccess());
-  await renderScreen(app, 'Pin', PinScreen);
+  const navigation = await renderScreen(app, 'Pin', PinScreen);
   const getSavedPin = () => app.server.listRequests<PinRequest>('PUT /me/pin').at(-1)?.body;
-  return Object.assign(app, { getSavedPin });
+  return Object.assign(app, { getSavedPin, navigation });
 }
 
 async function changePin(currentPin: string, newPin: string) {
@@ -103,20 +103,6 @@ test('removing takes the current PIN', async () => {
   expect(screen.getByText('Set a PIN', BEHIND_SHEET)).toBeOnTheScreen();
 });
 
-test('"Forgot PIN" removes it with a pasted e-mail code', async () => {
-  const app = await renderPinScreen({ user: buildUserWithPin() });
-  await pressButton(/Forgot PIN/);
-
-  await runAndFlush(() =>
-    fireEvent.changeText(screen.getByLabelText('Code to remove your PIN'), '482 913'),
-  );
-
-  expect(app.server.listRequests('POST /me/pin/reset')).toMatchObject([
-    { body: { verificationCode: '482913' } },
-  ]);
-  expect(screen.getByRole('button', { name: 'Set a PIN' })).toBeOnTheScreen();
-});
-
 test('"Forgot PIN" continues with a code that was sent seconds ago', async () => {
   const app = await renderPinScreen({ user: buildUserWithPin() });
   const refusal = buildFailure(429, 'rate_limited', { retryAfterSeconds: 20 });
@@ -124,7 +110,10 @@ test('"Forgot PIN" continues with a code that was sent seconds ago', async () =>
 
   await pressButton(/Forgot PIN/);
 
-  expect(screen.getByText('Expires in 9:50')).toBeOnTheScreen();
+  expect(app.navigation.getCurrentRoute()).toMatchObject({
+    name: 'PinReset',
+    params: { sentAtMs: Date.now() - 10_000 },
+  });
 });
 
 test('during an SOS it offers no way to change, remove or reset the PIN', async () => {
