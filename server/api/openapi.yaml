@@ -174,6 +174,20 @@ paths:
       responses:
         '204': { description: The PIN is set. }
         default: { $ref: '#/components/responses/Failure' }
+  /me/pin/verify:
+    post:
+      operationId: verifyPin
+      tags: [account]
+      summary: Check the current PIN without changing it. A wrong one counts towards the lock.
+      description: 'Refusals: 403 `pin_incorrect`; 409 `sos_active`; 429 `pin_locked`.'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PinVerificationRequest' }
+      responses:
+        '204': { description: 'The PIN is right, or none is set.' }
+        default: { $ref: '#/components/responses/Failure' }
   /me/pin/remove:
     post:
       operationId: removePin
@@ -853,6 +867,11 @@ components:
         pinSalt: { type: string, pattern: '^[!-~]{8,128}$' }
         pinDigest: { $ref: '#/components/schemas/PinDigest' }
         currentPinDigest: { $ref: '#/components/schemas/PinDigest' }
+    PinVerificationRequest:
+      type: object
+      required: [pinDigest]
+      properties:
+        pinDigest: { $ref: '#/components/schemas/PinDigest' }
     PinRemovalRequest:
       type: object
       required: [currentPinDigest]

@@ -8,6 +8,12 @@ func (s *Server) SetPIN(c context.Context, request SetPINRequestObject) (SetPINR
 	return SetPIN204Response{}, s.PINs.Set(ctx, caller.UserID, *request.Body)
 }
 
+// VerifyPIN handles POST /me/pin/verify.
+func (s *Server) VerifyPIN(c context.Context, request VerifyPINRequestObject) (VerifyPINResponseObject, error) {
+	ctx, caller := unwrapContext(c)
+	return VerifyPIN204Response{}, s.PINs.Verify(ctx, caller.UserID, request.Body.PINDigest)
+}
+
 // RemovePIN handles POST /me/pin/remove.
 func (s *Server) RemovePIN(c context.Context, request RemovePINRequestObject) (RemovePINResponseObject, error) {
 	ctx, caller := unwrapContext(c)

@@ -38,6 +38,10 @@ func postRemoval(user *test.User, currentPIN string) *test.Response {
 	return user.Post("/me/pin/remove", api.PINRemovalRequest{CurrentPINDigest: *test.ComputePINDigest(currentPIN)})
 }
 
+func postVerification(user *test.User, pin string) *test.Response {
+	return user.Post("/me/pin/verify", api.PINVerificationRequest{PINDigest: *test.ComputePINDigest(pin)})
+}
+
 func requireIncorrect(response *test.Response) api.Error {
 	return response.RequireError(http.StatusForbidden, api.ErrorCodePINIncorrect)
 }

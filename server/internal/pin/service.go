@@ -49,6 +49,15 @@ func (s *Service) Set(ctx context.Context, userID uuid.UUID, request api.PINRequ
 	})
 }
 
+// Verify returns pin_incorrect or pin_locked unless digest matches the PIN of userID or none is set.
+func (s *Service) Verify(ctx context.Context, userID uuid.UUID, digest string) error {
+	if err := query.RequireNoActiveSOS(s.db.WithContext(ctx), userID); err != nil {
+		return err
+	}
+	_, err := s.verifyDigest(ctx, userID, &digest)
+	return err
+}
+
 // Remove deletes the PIN of userID. It succeeds if none is set.
 func (s *Service) Remove(ctx context.Context, userID uuid.UUID, currentDigest string) error {
 	if err := query.RequireNoActiveSOS(s.db.WithContext(ctx), userID); err != nil {

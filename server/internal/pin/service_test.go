@@ -54,6 +54,14 @@ func TestRightPINCancelsAnSOS(t *testing.T) {
 	require.Equal(t, api.SOSStateCancelled, user.GetSOS(sosID).State)
 }
 
+func TestVerificationAcceptsTheRightPINAndKeepsIt(t *testing.T) {
+	user := newUserWithPIN(t)
+
+	postVerification(user, rightPIN).RequireStatus(http.StatusNoContent)
+
+	requireIncorrect(postVerification(user, wrongPIN))
+}
+
 func TestChangeReplacesThePIN(t *testing.T) {
 	user := newUserWithPIN(t)
 

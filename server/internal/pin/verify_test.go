@@ -82,12 +82,14 @@ func TestMissingDigestIsNotAnAttempt(t *testing.T) {
 	}
 }
 
-func TestOneCounterCoversCancelChangeAndRemoval(t *testing.T) {
+func TestOneCounterCoversCancelVerificationChangeAndRemoval(t *testing.T) {
 	user := newUserWithPIN(t)
-	enterWrongPINs(user, uuid.New(), pin.MaxAttempts-2)
+	enterWrongPINs(user, uuid.New(), pin.MaxAttempts-3)
+	requireIncorrect(postVerification(user, wrongPIN))
 	requireIncorrect(putNewPIN(user, wrongPIN))
 	requireIncorrect(postRemoval(user, wrongPIN))
 
+	requireLocked(postVerification(user, rightPIN))
 	requireLocked(putNewPIN(user, rightPIN))
 	requireLocked(postRemoval(user, rightPIN))
 	requireLocked(postCancel(user, user.StartSOS(), rightPIN))

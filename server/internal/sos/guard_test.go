@@ -20,6 +20,7 @@ func (f fixture) sendGuardedRequests(otherSessionID uuid.UUID) []*test.Response 
 	changeRequest.CurrentPINDigest = test.ComputePINDigest("1234")
 	return []*test.Response{
 		f.sender.Put("/me/pin", changeRequest),
+		f.sender.Post("/me/pin/verify", api.PINVerificationRequest{PINDigest: *test.ComputePINDigest("1234")}),
 		f.sender.Post("/me/pin/remove", api.PINRemovalRequest{CurrentPINDigest: *test.ComputePINDigest("1234")}),
 		f.sender.Post("/me/pin/request-reset-code", nil),
 		f.sender.Post("/me/pin/reset", api.PINResetRequest{VerificationCode: strings.Repeat("1", 6)}),
