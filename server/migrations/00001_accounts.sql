@@ -34,7 +34,7 @@ CREATE TABLE sessions (
 CREATE INDEX ON sessions (user_id);
 CREATE UNIQUE INDEX ON sessions (user_id) WHERE is_main_phone;
 
--- The record that Activity shows; it outlives the session.
+-- A sign-in to an existing account, which Activity shows. It outlives the session.
 CREATE TABLE sign_ins (
     id          uuid PRIMARY KEY,
     user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,

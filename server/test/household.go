@@ -43,6 +43,7 @@ func (u *User) GetPushToken() string {
 
 func (u *User) useEveryFeature(groupID uuid.UUID, other *User, lat, lng float64) {
 	server := u.Server
+	u.SignInAgain().Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
 	u.SetPhoto()
 	u.RegisterPush(api.PushPlatformIos, u.GetPushToken())
 	u.CheckInAt(lat, lng, groupID)

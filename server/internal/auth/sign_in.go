@@ -41,7 +41,7 @@ func (s *Service) RequestCode(ctx context.Context, clientIP string, request api.
 }
 
 // SignIn exchanges a code for a session, which becomes the main phone. It creates the account on
-// first use, and otherwise announces the sign-in to the account's other phones and by e-mail.
+// first use, and otherwise announces the sign-in in Activity, to the other phones and by e-mail.
 func (s *Service) SignIn(ctx context.Context, clientIP string, request api.SignInRequest) (api.SignInResult, error) {
 	email, err := text.ParseEmail(request.Email)
 	if err != nil {
@@ -125,14 +125,14 @@ func insertMainSession(tx *gorm.DB, userID uuid.UUID, deviceName string) (model.
 	if err := tx.Create(&session).Error; err != nil {
 		return model.Session{}, fmt.Errorf("insert session for user %s: %w", userID, err)
 	}
-	signIn := model.SignIn{ID: session.ID, UserID: userID, DeviceName: deviceName, CreatedAt: now}
-	if err := tx.Create(&signIn).Error; err != nil {
-		return model.Session{}, fmt.Errorf("record sign-in of session %s: %w", session.ID, err)
-	}
 	return session, nil
 }
 
 func announceSignIn(tx *gorm.DB, session model.Session) error {
+	signIn := model.SignIn{ID: session.ID, UserID: session.UserID, DeviceName: session.DeviceName, CreatedAt: session.CreatedAt}
+	if err := tx.Create(&signIn).Error; err != nil {
+		return fmt.Errorf("record sign-in of session %s: %w", session.ID, err)
+	}
 	accountEvent := api.AccountEvent{NewSession: new(session.ToAPI())}
 	if err := event.PublishToUser(tx, event.NameAccount, accountEvent, session.UserID); err != nil {
 		return err

@@ -39,7 +39,7 @@ func (s Session) ToAPI() api.Session {
 	}
 }
 
-// SignIn is the record of a sign-in that Activity shows. It outlives the session.
+// SignIn is the record of a sign-in to an existing account, which Activity shows. It outlives the session.
 type SignIn struct {
 	ID         uuid.UUID
 	UserID     uuid.UUID
