@@ -1,7 +1,11 @@
 import { isRefusal } from '@/api/apiError';
 import { getSosAlert, listActiveSosAlerts, type SosPoint } from '@/api/generated';
 import type { ServiceContext } from '@/services/serviceContext';
-import { createSnapshotSync } from '@/services/sync/createSnapshotSync';
+import {
+  createSnapshotSync,
+  type RefetchOptions,
+  type Update,
+} from '@/services/sync/createSnapshotSync';
 import {
   selectActiveAlerts,
   selectNewestPoint,
@@ -9,6 +13,7 @@ import {
   useAlertsStore,
   type AlertsState,
 } from '@/store/alertsStore';
+import { isSignedIn } from '@/store/sessionStore';
 import { runDetached } from '@/utils/errors';
 import { hasSequenceGap } from '@/utils/trail';
 
@@ -20,7 +25,10 @@ import { notifyAlertChange } from './notifyAlertChange';
 export function createAlertCache(context: ServiceContext) {
   const { adapters, client, groupCache, lifecycle, storage } = context;
   const storedAlerts = storage.defineValue(ALERT_CACHE_FORMAT);
-  const sync = createSnapshotSync(useAlertsStore.getState, commitState);
+  const sync = createSnapshotSync(useAlertsStore.getState, (state) => {
+    // A 401 can end the session between a response and its update.
+    if (isSignedIn()) commitState(state);
+  });
   /** The alerts that a screen shows. Only their trails are fetched in full. */
   const watchers = new Set<{ sosId: string }>();
 
@@ -43,17 +51,19 @@ export function createAlertCache(context: ServiceContext) {
     runDetached('Caching alerts', storedAlerts.write(alerts));
   }
 
+  async function loadAlert(sosId: string): Promise<Update<AlertsState>> {
+    try {
+      const { data: alert } = await getSosAlert({ client, path: { id: sosId } });
+      return (state) => putAlert(removeTrail(state, sosId), alert);
+    } catch (error) {
+      if (!isRefusal(error, 'not_found')) throw error;
+      return (state) => removeAlert(state, sosId);
+    }
+  }
+
   /** Reads the alert with its trail. An alert that the user may no longer see is removed. */
-  function refreshAlert(sosId: string): Promise<void> {
-    return sync.refetch(sosId, async () => {
-      try {
-        const { data: alert } = await getSosAlert({ client, path: { id: sosId } });
-        return (state) => putAlert(removeTrail(state, sosId), alert);
-      } catch (error) {
-        if (!isRefusal(error, 'not_found')) throw error;
-        return (state) => removeAlert(state, sosId);
-      }
-    });
+  function refreshAlert(sosId: string, options?: RefetchOptions): Promise<void> {
+    return sync.refetch(sosId, () => loadAlert(sosId), options);
   }
 
   function refreshOnGap(sosId: string, firstNewPoint: SosPoint | undefined): void {
@@ -63,17 +73,18 @@ export function createAlertCache(context: ServiceContext) {
     }
   }
 
-  async function refreshActiveAlerts(): Promise<void> {
+  async function refreshActiveAlerts(options?: RefetchOptions): Promise<void> {
     let unlistedIds: string[] = [];
-    await sync.refetch('active', async () => {
+    async function loadActiveAlerts(): Promise<Update<AlertsState>> {
       const knownIds = selectActiveAlerts(useAlertsStore.getState()).map((alert) => alert.id);
       const { alerts } = (await listActiveSosAlerts({ client })).data;
       unlistedIds = knownIds.filter((id) => !alerts.some((alert) => alert.id === id));
       alerts.forEach((alert) => refreshOnGap(alert.id, alert.points[0]));
       return (state) => alerts.reduce(putAlert, state);
-    });
+    }
+    await sync.refetch('active', loadActiveAlerts, options);
     // Only the alert itself says whether it has ended or the user has left its groups.
-    await Promise.all(unlistedIds.map(refreshAlert));
+    await Promise.all(unlistedIds.map((sosId) => refreshAlert(sosId)));
   }
 
   function moveGroupPins(sosId: string): void {
@@ -99,9 +110,9 @@ export function createAlertCache(context: ServiceContext) {
     refreshAlert,
     refreshActiveAlerts,
 
-    async refreshAll(): Promise<void> {
+    async refreshAll(options?: RefetchOptions): Promise<void> {
       await Promise.all([
-        refreshActiveAlerts(),
+        refreshActiveAlerts(options),
         ...[...watchers].map((watcher) => refreshAlert(watcher.sosId)),
       ]);
     },

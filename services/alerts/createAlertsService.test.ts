@@ -2,6 +2,8 @@ import { selectActiveAlerts, selectTrail, useAlertsStore } from '@/store/alertsS
 import { findGroup } from '@/store/groupsStore';
 import {
   buildConfig,
+  buildGroup,
+  buildMember,
   buildSosAlert,
   buildSosPoint,
   buildTime,
@@ -11,6 +13,7 @@ import {
 import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
 import { runAndFlush } from '@/test/startApp';
 import { buildOwnAlert, startSosApp, type SosTestApp } from '@/test/startSosApp';
+import { MINUTE_MS } from '@/utils/time';
 
 const sosId = 'sos-1';
 
@@ -51,6 +54,53 @@ test.each([
   expect(app.adapters.notifications.shown.map(({ title }) => title)).toEqual(
     example.expectedTitles,
   );
+});
+
+describe('while an earlier read hangs', () => {
+  async function startWithHangingReads() {
+    const app = await startSosApp();
+    const alertsResponse = createHeldResponse();
+    app.server.respondOnce('GET /sos', alertsResponse.responder);
+    app.server.respondOnce('GET /groups/:id', 'timeout');
+    await app.emitEvent('sos:receipt', { sosId: 'sos-earlier' });
+    await app.emitEvent('group', { groupId: GROUP_ID });
+    app.server.data.alerts = [buildSosAlert()];
+    return { app, releaseAlerts: alertsResponse.release };
+  }
+
+  test.each<[string, (app: SosTestApp) => Promise<void>]>([
+    ['an event', (app) => app.emitEvent('sos:start', { sosId })],
+    [
+      'a push',
+      (app) => runAndFlush(() => void app.services.handlePush({ type: 'sos:start', id: sosId })),
+    ],
+    ['opening the app', (app) => app.setOnScreen(true)],
+  ])('%s shows a new alert at once', async (_, announceAlert) => {
+    const { app } = await startWithHangingReads();
+
+    await announceAlert(app);
+
+    expect(listActiveIds()).toEqual([sosId]);
+  });
+
+  test('an event shows the sender’s status in the group at once', async () => {
+    const { app } = await startWithHangingReads();
+    app.server.data.groups = [buildGroup({ members: [buildMember({ safetyStatus: 'sos' })] })];
+
+    await app.emitEvent('sos:start', { sosId });
+
+    expect(findGroup(GROUP_ID)?.members).toMatchObject([{ safetyStatus: 'sos' }]);
+  });
+
+  test('the older response does not overwrite the newer one', async () => {
+    const { app, releaseAlerts } = await startWithHangingReads();
+    await app.emitEvent('sos:start', { sosId });
+
+    const earlierHold = buildSosAlert({ alertedAt: buildTime(-MINUTE_MS) });
+    await runAndFlush(() => releaseAlerts(buildSuccess({ alerts: [earlierHold] })));
+
+    expect(useAlertsStore.getState().alertsById[sosId]?.alertedAt).toBe(buildTime());
+  });
 });
 
 test('a point reveals an alert whose first read failed', async () => {

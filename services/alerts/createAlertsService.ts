@@ -43,9 +43,11 @@ export function createAlertsService(context: ServiceContext) {
     cache.applyUpdate((state) => markCancelled(state, sosId));
   }
 
-  lifecycle.on('refetch', cache.refreshAll);
-  events.on('sos:start', cache.refreshActiveAlerts);
-  events.on('sos:receipt', cache.refreshActiveAlerts);
+  const refreshAlert = (sosId: string) => cache.refreshAlert(sosId, { isUrgent: true });
+
+  lifecycle.on('refetch', () => cache.refreshAll({ isUrgent: true }));
+  events.on('sos:start', () => cache.refreshActiveAlerts({ isUrgent: true }));
+  events.on('sos:receipt', () => cache.refreshActiveAlerts());
   events.on('sos:point', ({ sosId, point }) => {
     cache.applyPoints(sosId, [point]);
     // The read after `sos:start` may have failed, and an alert must not stay hidden.
@@ -62,7 +64,7 @@ export function createAlertsService(context: ServiceContext) {
   });
 
   return {
-    refreshAlert: cache.refreshAlert,
+    refreshAlert,
     watchAlert: cache.watchAlert,
     applyPoints: cache.applyPoints,
     applyAlert: (alert: SosAlert) => cache.applyUpdate((state) => putAlert(state, alert)),
@@ -80,7 +82,7 @@ export function createAlertsService(context: ServiceContext) {
     async handlePush({ type, id }: NotificationPayload): Promise<void> {
       await context.waitUntilRestored();
       if (isSignedIn() && (type === 'sos:start' || type === 'sos:cancel')) {
-        await runLogged('Reading a pushed alert', cache.refreshAlert(id));
+        await runLogged('Reading a pushed alert', refreshAlert(id));
       }
     },
 

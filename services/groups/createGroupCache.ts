@@ -12,7 +12,11 @@ import {
 } from '@/api/generated';
 import type { LifecycleEvents } from '@/services/serviceContext';
 import type { Storage } from '@/services/storage/createStorage';
-import { createSnapshotSync, type Update } from '@/services/sync/createSnapshotSync';
+import {
+  createSnapshotSync,
+  type RefetchOptions,
+  type Update,
+} from '@/services/sync/createSnapshotSync';
 import { getServerNowMs, useConnectionStore } from '@/store/connectionStore';
 import { findGroup, useGroupsStore } from '@/store/groupsStore';
 import { isSignedIn } from '@/store/sessionStore';
@@ -70,12 +74,14 @@ export function createGroupCache({ client, events, lifecycle, storage }: Depende
     return (value: Value) => updateGroup(value.groupId, (group) => apply(group, value));
   }
 
-  async function refetchAll() {
+  async function loadAllGroups(): Promise<Update<Group[]>> {
+    const { data } = await listGroups({ client });
+    return () => data.groups.map(reuseIfUnchanged);
+  }
+
+  async function refetchAll(options?: RefetchOptions) {
     try {
-      await snapshotSync.refetch('all', async () => {
-        const { data } = await listGroups({ client });
-        return () => data.groups.map(reuseIfUnchanged);
-      });
+      await snapshotSync.refetch('all', loadAllGroups, options);
     } catch (error) {
       if (isSignedIn() && useGroupsStore.getState().loadStatus === 'loading') {
         useGroupsStore.setState({ loadStatus: 'failed' });
@@ -137,8 +143,8 @@ export function createGroupCache({ client, events, lifecycle, storage }: Depende
   events.on('nudge', cache.applyNudge);
   events.on('group', ({ groupId }) => refetchGroup(groupId));
   // These two name no group, and change the sender's `safetyStatus` in each.
-  events.on('sos:start', refetchAll);
-  events.on('sos:cancel', refetchAll);
+  events.on('sos:start', () => refetchAll({ isUrgent: true }));
+  events.on('sos:cancel', () => refetchAll());
   lifecycle.on('expire', clear);
   lifecycle.on('signOut', clear);
 
