@@ -2,9 +2,19 @@ import { create } from 'zustand';
 
 import type { NotificationPayload } from '@/adapters/types';
 
+import { useConnectionStore } from './connectionStore';
+
 type PushState = {
   /** A notification tap that navigation has not handled yet, for example during a cold start. */
   pendingTap: NotificationPayload | null;
+  /** Whether the server has acknowledged this phone's current push token for this session. */
+  isRegistered: boolean;
 };
 
-export const usePushStore = create<PushState>()(() => ({ pendingTap: null }));
+export const usePushStore = create<PushState>()(() => ({ pendingTap: null, isRegistered: false }));
+
+/** While this is false, the app posts local notifications in place of the server's pushes. */
+export function canReceivePush(): boolean {
+  const hasRelay = useConnectionStore.getState().config?.isPushEnabled !== false;
+  return hasRelay && usePushStore.getState().isRegistered;
+}

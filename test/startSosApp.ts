@@ -4,7 +4,7 @@ import type { SosAlert, SosCancelRequest, SosPointsRequest, SosRequest } from '@
 
 import { buildFix, buildSosAlert, buildTime, buildUser, MAYA, SAM } from './builders';
 import { buildFailure, buildSuccess } from './fakeHttpServer';
-import { advanceTime, runAndFlush, startApp, type AppOptions } from './startApp';
+import { advanceTime, runAndFlush, startApp, type AppOptions, type TestApp } from './startApp';
 
 export const PIN = '4821';
 export const PIN_SALT = '0123456789abcdef';
@@ -22,6 +22,13 @@ export const buildUserWithPin = () => buildUser({ pinSalt: PIN_SALT });
 /** Sam's alert, which Maya received. */
 export function buildOwnAlert(overrides: Partial<SosAlert> = {}): SosAlert {
   return buildSosAlert({ ...SAM, id: 'sos-own', recipients: [MAYA], ...overrides });
+}
+
+/** Stores Maya's alert on the server and sends its socket event. */
+export function receiveAlert(app: TestApp): Promise<void> {
+  const alert = buildSosAlert();
+  app.server.data.alerts = [...app.server.data.alerts.filter(({ id }) => id !== alert.id), alert];
+  return app.emitEvent('sos:start', { sosId: alert.id });
 }
 
 /** Jumps the clock and runs only the last second's timers, not each frame of a pulsing pin. */

@@ -12,7 +12,7 @@ import {
 } from '@/test/builders';
 import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
 import { runAndFlush } from '@/test/startApp';
-import { buildOwnAlert, startSosApp, type SosTestApp } from '@/test/startSosApp';
+import { buildOwnAlert, receiveAlert, startSosApp, type SosTestApp } from '@/test/startSosApp';
 import { MINUTE_MS } from '@/utils/time';
 
 const sosId = 'sos-1';
@@ -25,11 +25,6 @@ const buildPoints = (...sequenceNumbers: number[]) =>
 
 function emitPoint(app: SosTestApp, sequenceNumber: number, lat = -34.9) {
   return app.emitEvent('sos:point', { sosId, point: buildSosPoint({ sequenceNumber, lat }) });
-}
-
-async function receiveAlert(app: SosTestApp) {
-  app.server.data.alerts = [buildSosAlert()];
-  await app.emitEvent('sos:start', { sosId });
 }
 
 test('an alert that arrives twice vibrates once and records no receipt', async () => {

@@ -1,12 +1,11 @@
 import type { Adapters, LocalNotification } from '@/adapters/types';
 import { findReceipt, type AlertSummary } from '@/store/alertsStore';
-import { useConnectionStore } from '@/store/connectionStore';
+import { canReceivePush } from '@/store/pushStore';
 import { getUserId } from '@/store/sessionStore';
 import { runDetached } from '@/utils/errors';
 
-/** With a relay the server pushes the same notification. */
 function showUnlessPushed({ notifications }: Adapters, notification: LocalNotification): void {
-  if (useConnectionStore.getState().config?.isPushEnabled !== false) return;
+  if (canReceivePush()) return;
   runDetached('Showing an SOS notification', notifications.showNotification(notification));
 }
 

@@ -7,7 +7,7 @@ import { isSignedIn } from '@/store/sessionStore';
 
 import { createTapResolver } from './createTapResolver';
 import { maintainPushRegistration } from './maintainPushRegistration';
-import { notifyWithoutRelay } from './notifyWithoutRelay';
+import { notifyWithoutPush } from './notifyWithoutPush';
 
 type Dependencies = {
   alerts: AlertsService;
@@ -17,7 +17,7 @@ type Dependencies = {
 export function createPushService(context: ServiceContext, { alerts, checks }: Dependencies) {
   const { adapters, groupCache, lifecycle, queue } = context;
   maintainPushRegistration(context);
-  notifyWithoutRelay(context, checks);
+  notifyWithoutPush(context, checks);
 
   const unsubscribeFromTaps = adapters.notifications.subscribeToTaps((pendingTap) =>
     usePushStore.setState({ pendingTap }),

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { z } from 'zod';
 
 import type { PushToken } from '@/adapters/types';
 import { isRefusal } from '@/api/apiError';
@@ -7,21 +8,48 @@ import { readTimeoutShareCapability } from '@/services/checks/timeoutSharePolicy
 import type { ServiceContext } from '@/services/serviceContext';
 import { useChecksStore } from '@/store/checksStore';
 import { usePermissionsStore } from '@/store/permissionsStore';
+import { usePushStore } from '@/store/pushStore';
 import { isSignedIn, useSessionStore } from '@/store/sessionStore';
 import { logError, runDetached } from '@/utils/errors';
 import { SECOND_MS } from '@/utils/time';
 
 const RETRY_DELAY_MS = 30 * SECOND_MS;
 
+/** Stored because a launch for a push neither reads the token nor registers it. */
+const REGISTERED_TOKEN_FORMAT = {
+  key: 'registeredPushToken',
+  version: 1,
+  schema: z.object({ sessionId: z.string(), token: z.string() }),
+};
+
+type RegisteredToken = z.infer<typeof REGISTERED_TOKEN_FORMAT.schema>;
+
+const getSessionId = () => useSessionStore.getState().user?.sessionId;
+
 /** Keeps the server's copy of this phone's push token and timeout-share capability current. */
-export function maintainPushRegistration({ adapters, client, lifecycle }: ServiceContext) {
+export function maintainPushRegistration({ adapters, client, lifecycle, storage }: ServiceContext) {
+  const storedToken = storage.defineValue(REGISTERED_TOKEN_FORMAT);
   const mutex = new Mutex();
   let pushToken: PushToken | null = null;
+  let registeredToken: RegisteredToken | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   /** Identifies the session and registration that the server last acknowledged in this process. */
   let acknowledgedKey: string | null = null;
 
-  /** Returns null for no registration, and undefined while the token or the permission is still unknown. */
+  function publishRegistration() {
+    const isRegistered =
+      registeredToken !== null &&
+      registeredToken.sessionId === getSessionId() &&
+      (pushToken === null || pushToken.token === registeredToken.token);
+    usePushStore.setState({ isRegistered });
+  }
+
+  function setRegisteredToken(token: RegisteredToken | null) {
+    registeredToken = token;
+    publishRegistration();
+  }
+
+  /** Returns null for no registration, and undefined while the token or permission is unknown. */
   function getExpectedRegistration(): PushRegistration | null | undefined {
     const { location, notifications } = usePermissionsStore.getState();
     if (location === null || notifications === null) return undefined;
@@ -33,8 +61,10 @@ export function maintainPushRegistration({ adapters, client, lifecycle }: Servic
 
   async function sendRegistration() {
     const registration = getExpectedRegistration();
-    const key = JSON.stringify([useSessionStore.getState().user?.sessionId, registration]);
-    if (!isSignedIn() || registration === undefined || key === acknowledgedKey) return;
+    const sessionId = getSessionId();
+    const key = JSON.stringify([sessionId, registration]);
+    if (!sessionId || !isSignedIn() || registration === undefined || key === acknowledgedKey)
+      return;
 
     // If the response is lost, the server may hold either value.
     acknowledgedKey = null;
@@ -42,6 +72,11 @@ export function maintainPushRegistration({ adapters, client, lifecycle }: Servic
       ? registerPush({ client, body: registration })
       : unregisterPush({ client }));
     acknowledgedKey = key;
+    setRegisteredToken(registration && { sessionId, token: registration.token });
+    runDetached(
+      'Storing the push registration',
+      registeredToken ? storedToken.write(registeredToken) : storedToken.remove(),
+    );
   }
 
   /** The server words each check's notification from the registration, so a failure is retried. */
@@ -56,9 +91,12 @@ export function maintainPushRegistration({ adapters, client, lifecycle }: Servic
 
   function setPushToken(token: PushToken) {
     pushToken = token;
+    publishRegistration();
     syncRegistration();
   }
 
+  lifecycle.on('restore', async () => setRegisteredToken(await storedToken.read()));
+  lifecycle.on('authenticate', publishRegistration);
   // Detached: getPushToken has no timeout, and rejects in a build without push credentials.
   lifecycle.on('refetch', () => {
     syncRegistration();

@@ -6,6 +6,7 @@ import { useChecksStore } from '@/store/checksStore';
 import { useConnectionStore } from '@/store/connectionStore';
 import { useGroupsStore } from '@/store/groupsStore';
 import { useNudgesStore } from '@/store/nudgesStore';
+import { usePushStore } from '@/store/pushStore';
 import { useQueueStore } from '@/store/queueStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSosStore } from '@/store/sosStore';
@@ -79,6 +80,10 @@ test('restores the opt-in, the check records and the share notice', () => {
 
 test('restores the dismissed nudges', () => {
   expect(useNudgesStore.getState().dismissedNudgeIds).toEqual(['nudge-1']);
+});
+
+test('restores the push registration', () => {
+  expect(usePushStore.getState().isRegistered).toBe(true);
 });
 
 test('restores a queued write of every kind', () => {

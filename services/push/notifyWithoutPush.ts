@@ -7,13 +7,13 @@ import {
   readTimeoutShareConditions,
 } from '@/services/checks/timeoutSharePolicy';
 import type { ServiceContext } from '@/services/serviceContext';
-import { useConnectionStore } from '@/store/connectionStore';
 import { findGroup } from '@/store/groupsStore';
+import { canReceivePush } from '@/store/pushStore';
 import { getUserId } from '@/store/sessionStore';
 import { getMemberName } from '@/utils/members';
 
-/** When the server has no push relay, posts a local notification for each check, outcome and nudge. */
-export function notifyWithoutRelay(
+/** While no push reaches this phone, posts a local notification for each check, outcome and nudge. */
+export function notifyWithoutPush(
   { adapters, clock, events }: ServiceContext,
   checks: ChecksService,
 ) {
@@ -22,7 +22,7 @@ export function notifyWithoutRelay(
 
   async function showOnce(notification: Omit<LocalNotification, 'channel'>) {
     const key = `${notification.payload.type}/${notification.payload.id}`;
-    if (useConnectionStore.getState().config?.isPushEnabled !== false || shownKeys.has(key)) return;
+    if (canReceivePush() || shownKeys.has(key)) return;
     shownKeys.add(key);
     await adapters.notifications.showNotification({ ...notification, channel: 'checks' });
   }
@@ -31,7 +31,7 @@ export function notifyWithoutRelay(
     const group = findGroup(check.groupId);
     if (!group) return;
     const conditions = { ...readTimeoutShareConditions(check), shownAtMs: clock.getServerNowMs() };
-    // Without a relay there is no wake-up push, so only an open app can share.
+    // No wake-up push arrives either, so only an open app can share.
     const body = findTimeoutShareBlocker(check, conditions)
       ? 'Check in to answer. Your location won’t be shared unless you choose to.'
       : `If you don’t answer in time and Porchlight is open, your location will be shared once with ${group.name}.`;
