@@ -7,7 +7,7 @@ import {
 import { defineTask } from 'expo-task-manager';
 
 import { SOS_LOCATION_TASK_NAME, convertToLocationFix } from './location';
-import { parseNotificationPayload } from './notifications';
+import { parseNotificationPayload } from './notificationPayload';
 import type { BackgroundTaskHandlers, NotificationPayload } from './types';
 
 export const PUSH_TASK_NAME = 'push';

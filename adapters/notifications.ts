@@ -1,16 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { z } from 'zod';
 
 import { CONTENT_BY_CHANNEL, createNotificationChannels } from './notificationChannels';
+import { matchesPayload, parseNotificationPayload } from './notificationPayload';
 import type { NotificationPayload, NotificationsAdapter, PushToken } from './types';
-
-const payloadSchema = z.object({ type: z.string(), id: z.string() });
-
-/** Returns null for data that is not ours, such as that of the location service's notification. */
-export function parseNotificationPayload(data: unknown): NotificationPayload | null {
-  return payloadSchema.safeParse(data).data ?? null;
-}
 
 function getPayload(notification: Notifications.Notification): NotificationPayload | null {
   return parseNotificationPayload(notification.request.content.data);
@@ -101,11 +94,11 @@ export function createNotificationsAdapter(): NotificationsAdapter {
       const notifications = await listNotifications();
       return notifications.map(({ payload, presentedAtMs }) => ({ payload, presentedAtMs }));
     },
-    async dismissNotifications(payloadId) {
+    async dismissNotifications(payloadId, payloadType) {
       const notifications = await listNotifications();
       await Promise.all(
         notifications
-          .filter(({ payload }) => payloadId === undefined || payload.id === payloadId)
+          .filter(({ payload }) => matchesPayload(payload, payloadId, payloadType))
           .map(({ identifier }) => Notifications.dismissNotificationAsync(identifier)),
       );
     },

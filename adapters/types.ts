@@ -65,8 +65,8 @@ export type NotificationsAdapter = {
   subscribeToPushToken(listener: (pushToken: PushToken) => void): Unsubscribe;
   showNotification(notification: LocalNotification): Promise<void>;
   listPresentedNotifications(): Promise<PresentedNotification[]>;
-  /** Dismisses the notifications whose payload has `payloadId`, or all of them without it. */
-  dismissNotifications(payloadId?: string): Promise<void>;
+  /** Dismisses every notification, or only those whose payload has the given id and type. */
+  dismissNotifications(payloadId?: string, payloadType?: string): Promise<void>;
   /** Reports each tap once, starting with the tap that launched the app. */
   subscribeToTaps(listener: (payload: NotificationPayload) => void): Unsubscribe;
 };

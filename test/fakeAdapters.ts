@@ -1,5 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
+import { matchesPayload } from '@/adapters/notificationPayload';
 import type {
   Adapters,
   LocalNotification,
@@ -106,12 +107,13 @@ function createFakeNotifications() {
       ...notifications.presented,
     ],
     async showNotification(notification: LocalNotification): Promise<void> {
+      if (notifications.access.permission !== 'granted') return;
       notifications.shown.push(notification);
       notifications.presented.push({ payload: notification.payload, presentedAtMs: Date.now() });
     },
-    async dismissNotifications(payloadId?: string): Promise<void> {
+    async dismissNotifications(payloadId?: string, payloadType?: string): Promise<void> {
       notifications.presented = notifications.presented.filter(
-        ({ payload }) => payloadId !== undefined && payload.id !== payloadId,
+        ({ payload }) => !matchesPayload(payload, payloadId, payloadType),
       );
     },
   };

@@ -1,4 +1,5 @@
 import { io } from 'socket.io-client';
+import { matchesPayload } from '@/adapters/notificationPayload';
 import type {
   BackgroundTaskHandlers,
   NotificationPayload,
@@ -10,9 +11,11 @@ import type { RelayedPush } from '@/dev/stack/pushRelay';
 
 const taps = createChannel<NotificationPayload>();
 
-function removeNotifications(payloadId?: string) {
+function removeNotifications(payloadId?: string, payloadType?: string) {
   phoneStore.setState(({ notifications }) => ({
-    notifications: payloadId ? notifications.filter(({ payload }) => payload.id !== payloadId) : [],
+    notifications: notifications.filter(
+      ({ payload }) => !matchesPayload(payload, payloadId, payloadType),
+    ),
   }));
 }
 
@@ -43,7 +46,8 @@ export const browserNotifications: NotificationsAdapter = {
     ),
   showNotification: async ({ title, body, payload }) => presentNotification(title, body, payload),
   listPresentedNotifications: async () => phoneStore.getState().notifications,
-  dismissNotifications: async (payloadId) => removeNotifications(payloadId),
+  dismissNotifications: async (payloadId, payloadType) =>
+    removeNotifications(payloadId, payloadType),
   subscribeToTaps: taps.subscribe,
 };
 

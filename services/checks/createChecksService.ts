@@ -10,7 +10,6 @@ import { useConnectionStore } from '@/store/connectionStore';
 import { useGroupsStore } from '@/store/groupsStore';
 import { isLocationGranted, usePermissionsStore } from '@/store/permissionsStore';
 import { useQueueStore } from '@/store/queueStore';
-import { getUserId } from '@/store/sessionStore';
 import { runDetached } from '@/utils/errors';
 import { convertToMs } from '@/utils/time';
 
@@ -31,7 +30,7 @@ export function createChecksService(
   context: ServiceContext,
   { checkIns, permissions, session }: Dependencies,
 ) {
-  const { adapters, clock, events, groupCache, lifecycle } = context;
+  const { adapters, clock, groupCache, lifecycle } = context;
   const records = createCheckRecords(context);
   const notices = createShareNotices(context, records);
   const triggers = createExpiryTriggers(context, createTimeoutHandler(context, records, notices));
@@ -90,11 +89,6 @@ export function createChecksService(
     isRestored = false;
     clearTimeout(expiryTimer);
     unsubscribers.forEach((unsubscribe) => unsubscribe());
-  });
-  events.on('locationCheck', async ({ id, state, targetId }) => {
-    const isWithdrawn = state === 'answered' || state === 'cancelled';
-    if (isWithdrawn && targetId === getUserId())
-      await adapters.notifications.dismissNotifications(id);
   });
 
   async function updateRecords(checks: LocationCheck[], changes: Partial<CheckRecord>) {

@@ -19,15 +19,23 @@ export function findRecentNudge(
     );
 }
 
-/** Returns the nudges to `userId` after which they have not checked in to that group. */
-export function listUnansweredNudges(groups: Group[], userId: string | undefined): Nudge[] {
+/** A nudge is answered once its recipient has checked in to its group. */
+function listReceivedNudges(groups: Group[], userId: string | undefined, isAnswered: boolean) {
   return groups.flatMap((group) =>
     group.nudges.filter(
       (nudge) =>
         nudge.toId === userId &&
-        isLater(nudge.createdAt, findMember(group, userId)?.lastCheckInAt ?? null),
+        isAnswered !== isLater(nudge.createdAt, findMember(group, userId)?.lastCheckInAt ?? null),
     ),
   );
+}
+
+export function listUnansweredNudges(groups: Group[], userId: string | undefined): Nudge[] {
+  return listReceivedNudges(groups, userId, false);
+}
+
+export function listAnsweredNudges(groups: Group[], userId: string | undefined): Nudge[] {
+  return listReceivedNudges(groups, userId, true);
 }
 
 /** Returns "Nudged 3 min ago". */

@@ -5,6 +5,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import { usePushStore } from '@/store/pushStore';
 import { isSignedIn } from '@/store/sessionStore';
 
+import { createNotificationCleaner } from './createNotificationCleaner';
 import { createTapResolver } from './createTapResolver';
 import { maintainPushRegistration } from './maintainPushRegistration';
 import { notifyWithoutPush } from './notifyWithoutPush';
@@ -18,6 +19,7 @@ export function createPushService(context: ServiceContext, { alerts, checks }: D
   const { adapters, groupCache, lifecycle, queue } = context;
   maintainPushRegistration(context);
   notifyWithoutPush(context, checks);
+  const notificationCleaner = createNotificationCleaner(context, alerts);
 
   const unsubscribeFromTaps = adapters.notifications.subscribeToTaps((pendingTap) =>
     usePushStore.setState({ pendingTap }),
@@ -48,7 +50,9 @@ export function createPushService(context: ServiceContext, { alerts, checks }: D
       if (!isSignedIn()) return;
       // The queue's retry timer does not run in the background, and a push shows a network.
       const sending = queue.flush();
-      await applyPush(payload).finally(() => sending);
+      await applyPush(payload)
+        .then(notificationCleaner.dismissSettled)
+        .finally(() => sending);
     },
   };
 }
