@@ -26,9 +26,11 @@ export type LifecycleEvents = {
   refetch: void;
   foreground: void;
   background: void;
-  /** A 401 ended the session: drop other members' data, but keep the queue and a running SOS. */
+  /** The session ended, whatever the cause: drop the caches, but not the queue or a running SOS. */
+  sessionEnd: void;
+  /** A 401 ended the session. Follows `sessionEnd`. */
   expire: void;
-  /** The account leaves the phone: stop its work and reset its stores. */
+  /** The account leaves the phone: stop its work and reset its remaining stores. */
   signOut: void;
   /** Clear timers and subscriptions. */
   dispose: void;

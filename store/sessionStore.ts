@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { User } from '@/api/generated';
 
-/** `expired` follows a 401: sign-in is shown, but `user`, the queue and a running SOS are kept. */
+/** `expired` follows a 401: sign-in is shown, and `user`, the queue and a running SOS are kept. */
 type SessionStatus = 'restoring' | 'signedOut' | 'expired' | 'signedIn';
 
 type SessionState = {

@@ -42,9 +42,9 @@ export function createAccountService(
     const { sessions, hasFetchFailed } = usePhonesStore.getState();
     if (sessions || hasFetchFailed) await refreshPhones();
   });
-  lifecycle.on('signOut', () => usePhonesStore.setState(usePhonesStore.getInitialState()));
+  lifecycle.on('sessionEnd', () => usePhonesStore.setState(usePhonesStore.getInitialState()));
   // An export holds every stored location of the account.
-  lifecycle.on('signOut', () => adapters.share.removeSharedFiles());
+  lifecycle.on('sessionEnd', () => adapters.share.removeSharedFiles());
 
   return {
     refreshPhones,

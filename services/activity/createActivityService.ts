@@ -44,9 +44,7 @@ export function createActivityService({ client, events, lifecycle }: ServiceCont
     }
   });
   lifecycle.on('refetch', () => feeds.forEach(refreshIfWatched));
-  for (const name of ['expire', 'signOut'] as const) {
-    lifecycle.on(name, () => feeds.forEach((feed) => feed.clear()));
-  }
+  lifecycle.on('sessionEnd', () => feeds.forEach((feed) => feed.clear()));
 
   return { everything, myLocation };
 }

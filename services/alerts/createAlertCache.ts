@@ -102,8 +102,7 @@ export function createAlertCache(context: ServiceContext) {
     const alerts = (await storedAlerts.read()) ?? [];
     useAlertsStore.setState((state) => alerts.reduce(putAlert, state));
   });
-  lifecycle.on('expire', () => commitState(useAlertsStore.getInitialState()));
-  lifecycle.on('signOut', () => useAlertsStore.setState(useAlertsStore.getInitialState()));
+  lifecycle.on('sessionEnd', () => commitState(useAlertsStore.getInitialState()));
 
   return {
     applyUpdate: sync.applyUpdate,

@@ -212,6 +212,7 @@ test('an ended trail is kept only while its screen is open', async () => {
 
 test('a 401 drops received alerts from storage', async () => {
   const app = await startSosApp({ alerts: [buildSosAlert()] });
+  await app.holdSos();
 
   await app.expireSession();
 

@@ -145,8 +145,7 @@ export function createGroupCache({ client, events, lifecycle, storage }: Depende
   // These two name no group, and change the sender's `safetyStatus` in each.
   events.on('sos:start', () => refetchAll({ isUrgent: true }));
   events.on('sos:cancel', () => refetchAll());
-  lifecycle.on('expire', clear);
-  lifecycle.on('signOut', clear);
+  lifecycle.on('sessionEnd', clear);
 
   return cache;
 }

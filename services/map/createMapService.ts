@@ -22,7 +22,7 @@ export function createMapService({ adapters, apiUrl, lifecycle }: ServiceContext
     return { ...assetUrls, streetTileUrl: `${apiUrl}/tiles/{z}/{x}/{y}` };
   }
 
-  lifecycle.on('signOut', () => adapters.map.clearCache());
+  lifecycle.on('sessionEnd', () => adapters.map.clearCache());
   lifecycle.on('dispose', () => unsubscribeFromToken?.());
 
   return {

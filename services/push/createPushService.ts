@@ -26,7 +26,7 @@ export function createPushService(context: ServiceContext, { alerts, checks }: D
   );
   lifecycle.on('dispose', unsubscribeFromTaps);
   // The server removes the push token with the session.
-  lifecycle.on('signOut', async () => {
+  lifecycle.on('sessionEnd', async () => {
     usePushStore.setState({ pendingTap: null });
     await adapters.notifications.dismissNotifications();
   });

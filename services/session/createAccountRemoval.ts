@@ -2,6 +2,7 @@ import { ApiError } from '@/api/apiError';
 import * as api from '@/api/generated';
 import type { ServiceContext } from '@/services/serviceContext';
 import { assertNoActiveSos } from '@/services/sos/sosGuard';
+import { useQueueStore } from '@/store/queueStore';
 import { getLocalSos } from '@/store/sosStore';
 
 import type { SessionManager } from './createSessionManager';
@@ -28,9 +29,11 @@ export function createAccountRemoval(
     }
   }
 
+  // A 401 may mean that another phone deleted the account, so it stays only for what is unsent.
   lifecycle.on('expire', async () => {
-    if (!manager.isRemovalRequested()) return;
-    await (getLocalSos() ? abandonRemoval() : manager.removeAccount());
+    if (getLocalSos()) await abandonRemoval();
+    else if (manager.isRemovalRequested()) await manager.removeAccount();
+    else if (useQueueStore.getState().entries.length === 0) await manager.removeAccount('expired');
   });
   lifecycle.on('refetch', async () => {
     if (!manager.isRemovalRequested() || isRequestInFlight) return;

@@ -38,6 +38,8 @@ const SESSION_FORMAT = {
 
 type SessionRecord = z.infer<typeof SESSION_FORMAT.schema>;
 
+type EndedStatus = 'signedOut' | 'expired';
+
 type Dependencies = {
   lifecycle: Emitter<LifecycleEvents>;
   secureStorage: SecureStorageAdapter;
@@ -88,10 +90,18 @@ export function createSessionManager({
     void lifecycle.emit('authenticate', undefined);
   }
 
+  async function endSession(status: EndedStatus) {
+    sessionTokens.clear();
+    useSessionStore.setState({ status, token: null });
+    await Promise.all([
+      lifecycle.emit('sessionEnd', undefined),
+      runLogged('Removing the token', tokenStorage.remove()),
+    ]);
+  }
+
   function expireSession() {
     if (!isSignedIn()) return;
-    sessionTokens.clear();
-    useSessionStore.setState({ status: 'expired', token: null });
+    void endSession('expired');
     void updateRecord({ isExpired: true });
     void lifecycle.emit('expire', undefined);
   }
@@ -120,18 +130,19 @@ export function createSessionManager({
     throw new ApiError('unauthorized', { code: 'unauthorized', message: 'No session is active' });
   }
 
-  /** Removes the account and all of its data from this phone. */
-  async function removeAccount() {
+  /**
+   * Removes the account and all of its data from this phone. With the status `expired`, `user` stays
+   * in memory so that sign-in can offer the address.
+   */
+  async function removeAccount(status: EndedStatus = 'signedOut') {
     record = null;
-    sessionTokens.clear();
-    useSessionStore.setState({ status: 'signedOut', token: null });
-    await lifecycle.emit('signOut', undefined);
-    useSessionStore.setState({ user: null, hasCompletedOnboarding: false });
+    await Promise.all([endSession(status), lifecycle.emit('signOut', undefined)]);
+    if (status === 'signedOut')
+      useSessionStore.setState({ user: null, hasCompletedOnboarding: false });
     storage.selectAccount(null);
     await Promise.all([
       runLogged('Removing the session', storedSession.remove()),
       runLogged('Removing the account data', storage.removeOtherAccounts()),
-      runLogged('Removing the token', tokenStorage.remove()),
     ]);
   }
 
