@@ -25,6 +25,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Whether `error` is our server's 500, which may concern this request alone. */
+export function isInternalError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'internal_error';
+}
+
 /** Whether `error` is a refusal by our server, with one of `codes` if any are given. */
 export function isRefusal(
   error: unknown,

@@ -4,6 +4,7 @@ import type { SosAlert, SosCancelRequest, SosPointsRequest, SosRequest } from '@
 
 import { buildFix, buildSosAlert, buildTime, buildUser, MAYA, SAM } from './builders';
 import { buildFailure, buildSuccess } from './fakeHttpServer';
+import { listWrites } from './queueInspection';
 import { advanceTime, runAndFlush, startApp, type AppOptions, type TestApp } from './startApp';
 
 export const PIN = '4821';
@@ -87,17 +88,22 @@ export async function startSosApp(options: AppOptions = {}) {
       }
     },
 
+    /** Runs the location task once, with fixes that were taken a second apart. */
+    async deliverFixesAtOnce(pointCount: number) {
+      const fixes = Array.from({ length: pointCount }, (_, index) =>
+        buildNextFix(Date.now() + (index + 1) * 1_000),
+      );
+      jest.setSystemTime(Date.now() + pointCount * 1_000);
+      await runAndFlush(() => app.services.handleLocationFixes(fixes));
+    },
+
     listUploadedPoints: () =>
       server
         .listRequests<SosPointsRequest>('POST /sos/:id/points')
         .flatMap(({ body }) => body.points),
 
     /** The SOS writes that reached the server, oldest first: "sos", "points", "cancel"… */
-    listSosWrites: () =>
-      server
-        .listRequests()
-        .filter(({ method, path }) => method === 'POST' && path.startsWith('/sos'))
-        .map(({ path }) => path.split('/').at(-1)),
+    listSosWrites: () => listWrites(app, '/sos'),
 
     /** Has the next refetch get a 401. */
     async expireSession() {

@@ -1,4 +1,4 @@
-import { ApiError, isRefusal } from '@/api/apiError';
+import { ApiError, isInternalError, isRefusal } from '@/api/apiError';
 import type { ApiClient } from '@/api/createApiClient';
 import { getErrorMessage } from '@/api/errorMessage';
 import type { QueueEntry } from '@/store/queueStore';
@@ -32,13 +32,29 @@ export function createQueueSender({ client, entries, getHandlers }: QueueSenderO
   let isDisposed = false;
 
   const isUrgent = (entry: QueueEntry) => (getHandlers(entry).priority ?? 'normal') !== 'normal';
+  const isOwnSos = (entry: QueueEntry) => getHandlers(entry).priority === 'ownSos';
+  const getEntryPriorityIndex = (entry: QueueEntry) => getPriorityIndex(getHandlers(entry));
 
-  function findNextEntry(skippedIds: Set<string>): QueueEntry | undefined {
-    const getIndex = (entry: QueueEntry) => getPriorityIndex(getHandlers(entry));
+  function isBlockedBy(entry: QueueEntry, failedEntry: QueueEntry): boolean {
+    if (entry.index <= failedEntry.index) return entry.id === failedEntry.id;
+    const { blockingScope } = getHandlers(failedEntry);
+    if (blockingScope === 'kind') return entry.type === failedEntry.type;
+    return (
+      blockingScope === 'priority' &&
+      getEntryPriorityIndex(entry) === getEntryPriorityIndex(failedEntry)
+    );
+  }
+
+  function findNextEntry(failedIds: Set<string>): QueueEntry | undefined {
+    const failedEntries = entries.list().filter(({ id }) => failedIds.has(id));
     return entries
       .list()
-      .filter(({ id }) => !skippedIds.has(id))
-      .sort((first, second) => getIndex(first) - getIndex(second) || first.index - second.index)[0];
+      .filter((entry) => !failedEntries.some((failedEntry) => isBlockedBy(entry, failedEntry)))
+      .sort(
+        (first, second) =>
+          getEntryPriorityIndex(first) - getEntryPriorityIndex(second) ||
+          first.index - second.index,
+      )[0];
   }
 
   function removeExpiredEntries() {
@@ -73,7 +89,7 @@ export function createQueueSender({ client, entries, getHandlers }: QueueSenderO
         await reportRefusal(entry, error);
         return 'settled';
       }
-      if (error instanceof ApiError && error.code !== 'internal_error') return 'connectionFailed';
+      if (error instanceof ApiError && !isInternalError(error)) return 'connectionFailed';
       logError(`Sending "${entry.type}"`, error);
       return 'entryFailed';
     }
@@ -91,11 +107,14 @@ export function createQueueSender({ client, entries, getHandlers }: QueueSenderO
     // Yields so that `flush` assigns `activeRun` before the `finally` block can clear it.
     await Promise.resolve();
     /** The entries that failed in this run and wait for the retry. */
-    const skippedIds = new Set<string>();
+    const failedIds = new Set<string>();
+    /** Ends the run, so that a hanging entry of lower priority cannot delay the retry of an SOS. */
+    let sosRetryTimer: ReturnType<typeof setTimeout> | undefined;
+    let isSosRetryDue = false;
     try {
-      while (isSignedIn() && !isDisposed) {
+      while (isSignedIn() && !isDisposed && !isSosRetryDue) {
         removeExpiredEntries();
-        const entry = findNextEntry(skippedIds);
+        const entry = findNextEntry(failedIds);
         if (!entry) break;
 
         const controller = new AbortController();
@@ -104,16 +123,23 @@ export function createQueueSender({ client, entries, getHandlers }: QueueSenderO
         if (result === 'settled') {
           failureCount = 0;
           await entries.remove([entry]);
-        } else if (result === 'entryFailed' && getHandlers(entry).priority !== 'ownSos') {
-          skippedIds.add(entry.id);
+        } else if (result === 'entryFailed') {
+          failedIds.add(entry.id);
+          if (!isOwnSos(entry)) continue;
+          sosRetryTimer ??= setTimeout(() => {
+            isSosRetryDue = true;
+            if (activeAttempt && !isOwnSos(activeAttempt.entry)) abortAttempt();
+          }, MAX_URGENT_RETRY_DELAY_MS);
         } else if (!controller.signal.aborted) {
           return scheduleRetry();
         }
       }
-      if (skippedIds.size > 0 && !isDisposed) scheduleRetry();
+      if (failedIds.size > 0 && !isDisposed) scheduleRetry();
     } finally {
+      clearTimeout(sosRetryTimer);
       activeAttempt = null;
       activeRun = null;
+      if (isSosRetryDue) startSending();
     }
   }
 

@@ -15,11 +15,10 @@ const QUEUE_PRIORITIES = ['ownSos', 'receipt', 'normal'] as const;
 
 /** The sender awaits these handlers, so they may change the queue but must not await `flush`. */
 export type QueueHandlers<Payload> = {
-  /**
-   * Defaults to `normal`. A higher one retries at least every 5 s. Only `ownSos` entries depend on
-   * each other, so none of them is ever overtaken by a later one.
-   */
+  /** Defaults to `normal`. A higher one retries at least every 5 s. */
   priority?: (typeof QUEUE_PRIORITIES)[number];
+  /** The later entries that wait while this one gets a 500. By default they all go ahead. */
+  blockingScope?: 'kind' | 'priority';
   /** Makes one idempotent attempt. Resolving or a refusal removes the entry; other errors retry. */
   send(payload: Payload, request: RequestOptions): Promise<void>;
   /** Runs before the refused entry is removed. The default shows the error's message. */

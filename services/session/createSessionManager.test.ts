@@ -1,5 +1,4 @@
 import { useGroupsStore } from '@/store/groupsStore';
-import { useQueueStore } from '@/store/queueStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { buildFix, buildGroup, buildUser, GROUP_ID, SAM } from '@/test/builders';
 import { checkIn } from '@/test/checkIn';
@@ -9,6 +8,7 @@ import {
   CAPTIVE_PORTAL,
   createHeldResponse,
 } from '@/test/fakeHttpServer';
+import { listQueuedTypes } from '@/test/queueInspection';
 import { advanceTime, runAndFlush, type TestApp } from '@/test/startApp';
 import { buildUserWithPin, startSosApp } from '@/test/startSosApp';
 import { SECOND_MS } from '@/utils/time';
@@ -20,7 +20,6 @@ const OTHER_USER = buildUser({
 });
 
 const getSession = () => useSessionStore.getState();
-const listQueuedTypes = () => useQueueStore.getState().entries.map(({ type }) => type);
 
 function signInAsOtherUser(app: TestApp) {
   Object.assign(app.server.data, { user: OTHER_USER, groups: [], alerts: [] });

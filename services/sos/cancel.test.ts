@@ -2,6 +2,7 @@ import { useQueueStore } from '@/store/queueStore';
 import { getLocalSos, isSosActive } from '@/store/sosStore';
 import { takeToasts } from '@/store/toastStore';
 import { buildUser } from '@/test/builders';
+import { buildFailure } from '@/test/fakeHttpServer';
 import { runAndFlush } from '@/test/startApp';
 import {
   buildOwnAlert,
@@ -76,6 +77,18 @@ describe('without a PIN', () => {
     expect(takeToasts()).toMatchObject([{ message: expect.stringContaining('still on') }]);
     expect(app.adapters.location.isUpdating).toBe(true);
     expect(app.listUploadedPoints().map((point) => point.sequenceNumber)).toEqual([0, 1]);
+  });
+
+  test('a cancel that keeps getting a 500 does not silence a new hold', async () => {
+    const app = await startSosApp();
+    await app.holdSos();
+    app.server.respond('POST /sos/:id/cancel', buildFailure(500, 'internal_error'));
+    await cancelWithoutPin(app);
+
+    await app.holdSos();
+
+    expect(app.listSosWrites().slice(-2)).toEqual(['sos', 'resume']);
+    expect(useQueueStore.getState().entries).toEqual([]);
   });
 
   test('an alert from another phone can be cancelled here', async () => {

@@ -1,12 +1,12 @@
 import type { LocationFix } from '@/adapters/types';
-import { isRefusal } from '@/api/apiError';
+import { isInternalError, isRefusal } from '@/api/apiError';
 import { addSosPoints, type SosPoint } from '@/api/generated';
 import { SOS_POINT_BATCH_SIZE } from '@/constants/sos';
 import type { AlertsService } from '@/services/alerts/createAlertsService';
 import type { RequestOptions } from '@/services/queue/queueTypes';
 import type { ServiceContext } from '@/services/serviceContext';
 import { getLocalSos, useSosStore, type UnsentPoint } from '@/store/sosStore';
-import { logError } from '@/utils/errors';
+import { logError, runLogged } from '@/utils/errors';
 import { convertToMs } from '@/utils/time';
 import { mergeTrail } from '@/utils/trail';
 
@@ -60,10 +60,12 @@ export function createPointSender(context: ServiceContext, { alerts, repository 
     useSosStore.setState(({ unsentTrail }) => ({
       unsentTrail: unsentTrail.filter((point) => point.sequenceNumber > newestIndex),
     }));
-    await repository.update({ uploadedPointAtMs: Math.min(capturedAtMs, Date.now()) });
+    // A batch can arrive after a newer point that `sendBatch` uploaded alone.
+    const newestAtMs = Math.max(capturedAtMs, useSosStore.getState().uploadedPointAtMs ?? 0);
+    await repository.update({ uploadedPointAtMs: Math.min(newestAtMs, Date.now()) });
   }
 
-  async function sendPoints({ rows, lastServerTime }: QueuedPoints, request: RequestOptions) {
+  async function uploadPoints({ rows, lastServerTime }: QueuedPoints, request: RequestOptions) {
     const localSos = await repository.readLocalSos();
     const newestRow = rows.at(-1);
     if (!localSos || !newestRow) return;
@@ -86,9 +88,29 @@ export function createPointSender(context: ServiceContext, { alerts, repository 
     }
   }
 
+  async function uploadNewestPoint(request: RequestOptions): Promise<void> {
+    const newestBatch = pointQueue.list().at(-1);
+    const isUploaded = useSosStore.getState().unsentTrail.length === 0;
+    if (!newestBatch || isUploaded) return;
+    await uploadPoints({ ...newestBatch, rows: newestBatch.rows.slice(-1) }, request);
+  }
+
+  /** While a batch gets a 500, the newest point is also sent alone, so that the pin stays live. */
+  async function sendBatch(batch: QueuedPoints, request: RequestOptions): Promise<void> {
+    try {
+      await uploadPoints(batch, request);
+    } catch (error) {
+      if (isInternalError(error)) {
+        await runLogged('Uploading the newest point', uploadNewestPoint(request));
+      }
+      throw error;
+    }
+  }
+
   const pointQueue = queue.register(SOS_POINTS_KIND, {
     priority: 'ownSos',
-    send: sendPoints,
+    blockingScope: 'kind',
+    send: sendBatch,
     merge: mergeBatches,
     // The sharing banner reports points that do not arrive; a toast for each batch would bury it.
     onRefused: (_, error) => logError('Uploading SOS points', error),

@@ -1,3 +1,4 @@
+import { isInternalError } from '@/api/apiError';
 import { cancelSos, type SosCancelReason, type SosCancelRequest } from '@/api/generated';
 import type { AlertsService } from '@/services/alerts/createAlertsService';
 import type { PinService } from '@/services/pin/createPinService';
@@ -39,7 +40,16 @@ export function createSosCanceller(context: ServiceContext, dependencies: Depend
 
   const cancelQueue = context.queue.register(SOS_CANCEL_KIND, {
     priority: 'ownSos',
-    send: ({ sosIds, cancelReason }, { signal }) => sendCancels(sosIds, { cancelReason }, signal),
+    blockingScope: 'priority',
+    async send({ sosIds, cancelReason }, { signal }) {
+      try {
+        await sendCancels(sosIds, { cancelReason }, signal);
+      } catch (error) {
+        // A newer hold must not wait for a cancel that keeps failing. It resumes the alert instead.
+        const isSuperseded = isInternalError(error) && getLocalSos()?.deliveredAtMs === null;
+        if (!isSuperseded) throw error;
+      }
+    },
     async onRefused({ tracking }, error) {
       // `pin_incorrect` means that another phone set a PIN which this one has not heard of.
       runDetached('Refreshing the user', session.refreshUser());

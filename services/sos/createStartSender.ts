@@ -57,7 +57,11 @@ export function createStartSender(context: ServiceContext, { alerts, repository 
     }
   }
 
-  const startQueue = queue.register(SOS_START_KIND, { priority: 'ownSos', send: sendStart });
+  const startQueue = queue.register(SOS_START_KIND, {
+    priority: 'ownSos',
+    blockingScope: 'priority',
+    send: sendStart,
+  });
 
   return {
     /** Queues the latest hold unless it is delivered or queued, so it also repairs a kill mid-start. */
