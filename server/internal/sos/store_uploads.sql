@@ -1,12 +1,16 @@
 -- Stores a batch of uploads and publishes their events in one statement, and so with one commit.
 -- Returns the 1-based number of each upload whose alert is active, is its sender's and is not locked.
 WITH accepted AS (
-    SELECT upload.*, alert.group_ids
+    -- The event goes to the groups that may see its point, as in model.SOSAlert.IsPointVisible.
+    SELECT upload.*, CASE WHEN trail_starts = '{}' THEN group_ids ELSE ARRAY(
+        SELECT group_id FROM unnest(group_ids) AS group_id
+        WHERE newest_sequence_number >= COALESCE((trail_starts ->> group_id::text)::bigint, 0)
+    ) END AS group_ids
     FROM unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::bigint[], $5::json[]) WITH ORDINALITY
         AS upload (sos_id, user_id, session_id, newest_sequence_number, event_payload, upload_number),
     -- The share lock makes a cancel or a leave wait for this commit.
     LATERAL (
-        SELECT group_ids FROM sos_alerts
+        SELECT group_ids, trail_starts FROM sos_alerts
         WHERE id = upload.sos_id AND user_id = upload.user_id AND state = 'active'
         FOR SHARE SKIP LOCKED
     ) AS alert

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"porchlight/server/api"
+	"porchlight/server/internal/event"
 	"porchlight/server/test"
 )
 
@@ -35,6 +36,28 @@ func TestGroupAddedByAResumeSeesNoEarlierPoint(t *testing.T) {
 	require.Empty(t, f.colleague.GetSOS(f.sosID).Points)
 	require.Empty(t, listActiveAlerts(f.colleague)[0].Points)
 	require.Nil(t, f.colleague.GetMember(f.work.ID, f.sender).LastLocation)
+}
+
+func TestLatePointOfAnEarlierHoldReachesOnlyTheOriginalGroups(t *testing.T) {
+	f := newAddedGroupFixture(t)
+	colleagueSocket, flatmateSocket := f.colleague.ConnectSocket(), f.flatmate.ConnectSocket()
+
+	f.sender.AddSOSPoint(f.sosID, f.nextSequenceNumber-1, 51.6, -0.1)
+
+	require.Empty(t, colleagueSocket.TakeEvents())
+	require.Nil(t, f.colleague.GetMember(f.work.ID, f.sender).LastLocation)
+	require.Equal(t, []event.Name{event.NameSOSPoint}, flatmateSocket.TakeEvents().ListNames())
+}
+
+func TestFirstPointOfAResumeReachesTheAddedAndTheOriginalGroups(t *testing.T) {
+	f := newAddedGroupFixture(t)
+	sockets := []*test.Socket{f.colleague.ConnectSocket(), f.flatmate.ConnectSocket()}
+
+	f.sender.AddSOSPoint(f.sosID, f.nextSequenceNumber, 48.8, 2.3)
+
+	for _, socket := range sockets {
+		require.Equal(t, []event.Name{event.NameSOSPoint}, socket.TakeEvents().ListNames())
+	}
 }
 
 func TestCancelLeavesNoEarlierPinInAGroupAddedByAResume(t *testing.T) {
