@@ -601,6 +601,7 @@ paths:
       operationId: createSosReceipt
       tags: [sos]
       summary: Record that the caller has seen the alert. A later call can add a reply, and keeps `seenAt`.
+      description: A receipt from before the latest resume, which has another `alertedAt`, succeeds and is ignored.
       requestBody:
         required: true
         content:
@@ -1226,7 +1227,12 @@ components:
     SosReplyType: { type: string, enum: [on_my_way] }
     SosReceiptRequest:
       type: object
+      required: [alertedAt]
       properties:
+        alertedAt:
+          type: string
+          format: date-time
+          description: The `alertedAt` of the alert as the viewer saw it, unchanged.
         replyType: { $ref: '#/components/schemas/SosReplyType' }
     SosReceipt:
       type: object

@@ -45,10 +45,15 @@ func (u *User) AddSOSPoint(sosID uuid.UUID, sequenceNumber int64, lat, lng float
 	u.PostSOSPoints(sosID, u.Server.NewSOSPoint(sequenceNumber, lat, lng)).RequireStatus(http.StatusNoContent)
 }
 
-// RecordSOSReceipt marks alert sosID as seen.
+// PostSOSReceipt sends a receipt for alert sosID.
+func (u *User) PostSOSReceipt(sosID uuid.UUID, request api.SOSReceiptRequest) *Response {
+	return u.Post("/sos/"+sosID.String()+"/receipts", request)
+}
+
+// RecordSOSReceipt reads alert sosID and marks it as seen.
 func (u *User) RecordSOSReceipt(sosID uuid.UUID) {
 	u.Server.T.Helper()
-	u.Post("/sos/"+sosID.String()+"/receipts", api.SOSReceiptRequest{}).RequireStatus(http.StatusNoContent)
+	u.PostSOSReceipt(sosID, api.SOSReceiptRequest{AlertedAt: u.GetSOS(sosID).AlertedAt}).RequireStatus(http.StatusNoContent)
 }
 
 // PostSOSCancel sends a cancel of alert sosID.

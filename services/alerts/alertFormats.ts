@@ -44,7 +44,12 @@ const alertSchema: z.ZodType<SosAlert> = z.object({
 /** The active alerts, each with its newest point only. */
 export const ALERT_CACHE_FORMAT = { key: 'alerts', version: 1, schema: z.array(alertSchema) };
 
-const receiptSchema = z.object({ sosId: z.string(), replyType: replyTypeSchema });
+const receiptSchema = z.object({
+  sosId: z.string(),
+  /** As the viewer saw it. A resume changes it, and the server then ignores the receipt. */
+  alertedAt: z.string(),
+  replyType: replyTypeSchema,
+});
 
 export type QueuedReceipt = z.infer<typeof receiptSchema>;
 export const SOS_RECEIPT_KIND: QueueKind<QueuedReceipt> = {

@@ -229,7 +229,42 @@ test('an offline receipt is queued once, and its reply carries no location', asy
   await app.setOnline(true);
 
   const bodies = app.server.listRequests('POST /sos/:id/receipts').map(({ body }) => body);
-  expect(bodies).toEqual([{}, { replyType: 'on_my_way' }]);
+  const { alertedAt } = buildSosAlert();
+  expect(bodies).toEqual([{ alertedAt }, { alertedAt, replyType: 'on_my_way' }]);
+});
+
+describe('with a receipt from before a resume still in the queue', () => {
+  const resumedAlert = buildSosAlert({ alertedAt: '2027-01-11T12:30:00.000Z' });
+
+  async function resumeBehindQueuedReceipt() {
+    const app = await startSosApp({ alerts: [buildSosAlert()] });
+    const response = createHeldResponse();
+    app.server.respondOnce('POST /sos/:id/receipts', response.responder);
+    await runAndFlush(() => app.services.alerts.recordReceipt(sosId));
+    app.server.data.alerts = [resumedAlert];
+    await app.emitEvent('sos:start', { sosId });
+    return { app, deliverReceipt: () => runAndFlush(() => response.release(buildSuccess())) };
+  }
+
+  test('its delivery does not mark the resumed alert as seen', async () => {
+    const { deliverReceipt } = await resumeBehindQueuedReceipt();
+
+    await deliverReceipt();
+
+    expect(useAlertsStore.getState().alertsById[sosId]?.receipts).toEqual([]);
+  });
+
+  test('seeing the resumed alert sends a receipt of its own', async () => {
+    const { app, deliverReceipt } = await resumeBehindQueuedReceipt();
+
+    await runAndFlush(() => app.services.alerts.recordReceipt(sosId));
+    await deliverReceipt();
+
+    expect(app.server.listRequests('POST /sos/:id/receipts').map(({ body }) => body)).toEqual([
+      { alertedAt: buildSosAlert().alertedAt },
+      { alertedAt: resumedAlert.alertedAt },
+    ]);
+  });
 });
 
 test('the sender’s phone vibrates for the first receipt only', async () => {

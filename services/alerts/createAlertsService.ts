@@ -19,12 +19,17 @@ export function createAlertsService(context: ServiceContext) {
   const { adapters, client, clock, events, lifecycle, queue } = context;
   const cache = createAlertCache(context);
 
-  async function sendReceipt({ sosId, replyType }: QueuedReceipt, request: RequestOptions) {
-    await createSosReceipt({ ...request, path: { id: sosId }, body: { replyType } });
+  async function sendReceipt(receipt: QueuedReceipt, request: RequestOptions) {
+    const { sosId, alertedAt, replyType } = receipt;
+    await createSosReceipt({ ...request, path: { id: sosId }, body: { alertedAt, replyType } });
     const viewerId = getUserId();
     if (!viewerId) return;
     const seenAt = new Date(clock.getServerNowMs()).toISOString();
-    cache.applyUpdate((state) => addReceipt(state, { sosId, viewerId, seenAt, replyType }));
+    cache.applyUpdate((state) =>
+      state.alertsById[sosId]?.alertedAt === alertedAt
+        ? addReceipt(state, { sosId, viewerId, seenAt, replyType })
+        : state,
+    );
   }
 
   const receiptQueue = queue.register(SOS_RECEIPT_KIND, { priority: 'receipt', send: sendReceipt });
@@ -33,10 +38,12 @@ export function createAlertsService(context: ServiceContext) {
   async function enqueueReceipt(sosId: string, replyType?: SosReplyType): Promise<void> {
     const alert = useAlertsStore.getState().alertsById[sosId];
     if (alert?.state !== 'active' || alert.userId === getUserId()) return;
-    const isRecorded = [findReceipt(alert, getUserId()), ...receiptQueue.list()].some(
+    const { alertedAt } = alert;
+    const queuedReceipts = receiptQueue.list().filter((queued) => queued.alertedAt === alertedAt);
+    const isRecorded = [findReceipt(alert, getUserId()), ...queuedReceipts].some(
       (receipt) => receipt?.sosId === sosId && (!replyType || receipt.replyType === replyType),
     );
-    if (!isRecorded) await receiptQueue.enqueue({ sosId, replyType });
+    if (!isRecorded) await receiptQueue.enqueue({ sosId, alertedAt, replyType });
   }
 
   function markAlertCancelled(sosId: string): void {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { cancelSos, createSosReceipt } from '@/api/generated';
+import { cancelSos, createSosReceipt, getSosAlert } from '@/api/generated';
 import { PLACES } from '@/dev/demo/places';
 import { offsetPosition } from '@/dev/phone/movement';
 import { createAccount, createGroup, type Account } from '@/test/e2e/support/accounts';
@@ -20,8 +20,9 @@ import { scaleText } from './scaleText';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
 
-function markSeen({ client }: Account, id: string, replyType?: 'on_my_way') {
-  return createSosReceipt({ client, path: { id }, body: { replyType } });
+async function markSeen({ client }: Account, id: string, replyType?: 'on_my_way') {
+  const { data: alert } = await getSosAlert({ client, path: { id } });
+  await createSosReceipt({ client, path: { id }, body: { alertedAt: alert.alertedAt, replyType } });
 }
 
 function waitForHeading(page: Page, name: string | RegExp) {

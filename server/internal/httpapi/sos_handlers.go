@@ -39,7 +39,7 @@ func (s *Server) AddSOSPoints(c context.Context, request AddSOSPointsRequestObje
 // CreateSOSReceipt handles POST /sos/{id}/receipts.
 func (s *Server) CreateSOSReceipt(c context.Context, request CreateSOSReceiptRequestObject) (CreateSOSReceiptResponseObject, error) {
 	ctx, caller := unwrapContext(c)
-	return CreateSOSReceipt204Response{}, s.SOS.RecordReceipt(ctx, request.ID, caller.UserID, request.Body.ReplyType)
+	return CreateSOSReceipt204Response{}, s.SOS.RecordReceipt(ctx, request.ID, caller.UserID, *request.Body)
 }
 
 // CancelSOS handles POST /sos/{id}/cancel.

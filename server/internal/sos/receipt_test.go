@@ -10,11 +10,12 @@ import (
 
 	"porchlight/server/api"
 	"porchlight/server/internal/event"
+	"porchlight/server/internal/sos"
 	"porchlight/server/test"
 )
 
 func postReply(user *test.User, sosID uuid.UUID) *test.Response {
-	return user.Post("/sos/"+sosID.String()+"/receipts", api.SOSReceiptRequest{ReplyType: new(api.SOSReplyTypeOnMyWay)})
+	return user.PostSOSReceipt(sosID, api.SOSReceiptRequest{AlertedAt: user.GetSOS(sosID).AlertedAt, ReplyType: new(api.SOSReplyTypeOnMyWay)})
 }
 
 func TestReadingAnAlertRecordsNoReceipt(t *testing.T) {
@@ -74,6 +75,21 @@ func TestLaterReceiptKeepsTheReply(t *testing.T) {
 	require.NotNil(t, f.sender.GetSOS(sosID).Receipts[0].ReplyType)
 }
 
+func TestReceiptFromBeforeAResumeIsIgnoredAndTheViewerIsReminded(t *testing.T) {
+	f := newFixture(t)
+	sosID := f.sender.StartSOS()
+	queuedReceipt := api.SOSReceiptRequest{AlertedAt: f.flatmate.GetSOS(sosID).AlertedAt}
+	f.Clock.Advance(time.Second)
+	resume(f.sender, sosID, uuid.New())
+
+	f.flatmate.PostSOSReceipt(sosID, queuedReceipt).RequireStatus(http.StatusNoContent)
+
+	require.Empty(t, f.sender.GetSOS(sosID).Receipts)
+	f.Clock.Advance(sos.ReminderInterval)
+	f.RunJobs()
+	require.Len(t, f.flatmate.ListPushes(api.PushTypeSOSStart), 3, "the start, the resume and one reminder")
+}
+
 func TestSendersOwnReceiptIsIgnored(t *testing.T) {
 	f := newFixture(t)
 
@@ -85,7 +101,7 @@ func TestSendersOwnReceiptIsIgnored(t *testing.T) {
 func TestOutsidersReceiptIsNotFound(t *testing.T) {
 	f := newFixture(t)
 
-	postReply(f.SignIn("Dev"), f.sender.StartSOS()).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+	f.SignIn("Dev").PostSOSReceipt(f.sender.StartSOS(), api.SOSReceiptRequest{AlertedAt: f.Now()}).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 
 	require.Zero(t, f.countRows("sos_receipts"))
 }
