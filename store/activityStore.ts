@@ -8,6 +8,8 @@ export type Feed<Item> = {
   nextCursor: string | null;
   /** A failed refresh keeps `items`. */
   loadStatus: 'loading' | 'loaded' | 'failed';
+  /** The server time of the last successful refresh. */
+  loadedAtMs: number | null;
   nextPageStatus: 'idle' | 'loading' | 'failed';
 };
 
@@ -16,6 +18,7 @@ function createFeedStore<Item>() {
     items: [],
     nextCursor: null,
     loadStatus: 'loading',
+    loadedAtMs: null,
     nextPageStatus: 'idle',
   }));
 }

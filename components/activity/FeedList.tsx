@@ -4,19 +4,21 @@ import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { useScreenContentStyle } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { PagedFeed } from '@/services/activity/createPagedFeed';
 import type { Feed } from '@/store/activityStore';
-import { formatDay, MINUTE_MS } from '@/utils/time';
+import { formatDay, formatTimeAgo, MINUTE_MS } from '@/utils/time';
 
 import type { ActivityRow } from './activityRow';
 import { DayRow } from './DayRow';
 
 type FeedListProps = {
   feed: PagedFeed;
-  state: Pick<Feed<unknown>, 'loadStatus' | 'nextPageStatus'>;
+  state: Pick<Feed<unknown>, 'loadStatus' | 'loadedAtMs' | 'nextPageStatus'>;
   rows: ActivityRow[];
   header?: ReactElement;
   emptyState: ReactElement;
@@ -24,7 +26,7 @@ type FeedListProps = {
 
 /** A paged list of rows grouped by day, which follows events while its screen has focus. */
 export function FeedList({ feed, state, rows, header, emptyState }: FeedListProps) {
-  const { loadStatus, nextPageStatus } = state;
+  const { loadStatus, loadedAtMs, nextPageStatus } = state;
   const contentStyle = useScreenContentStyle('tab');
   const nowMs = useServerNow(MINUTE_MS);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -74,18 +76,34 @@ export function FeedList({ feed, state, rows, header, emptyState }: FeedListProp
       ListHeaderComponent={
         <>
           {header}
-          {loadStatus === 'failed' && rows.length > 0 && (
-            <Button
-              label="Couldn’t update. Try again"
-              icon="refresh"
-              variant="plain"
-              isLoading={isRefreshing}
-              onPress={refreshFeed}
-            />
+          {loadStatus === 'failed' && loadedAtMs !== null && (
+            <View className="pt-3">
+              <ListCard>
+                <ListRow
+                  icon="cloud-offline"
+                  tone="neutral"
+                  title="Couldn’t update"
+                  subtitle={`Last updated ${formatTimeAgo(loadedAtMs, nowMs)}`}
+                  trailing={
+                    <Button
+                      label="Try again"
+                      variant="plain"
+                      size="inline"
+                      isLoading={isRefreshing}
+                      onPress={refreshFeed}
+                    />
+                  }
+                />
+              </ListCard>
+            </View>
           )}
         </>
       }
-      ListEmptyComponent={<View className="grow pt-3">{placeholdersByStatus[loadStatus]}</View>}
+      ListEmptyComponent={
+        <View className="grow pt-3">
+          {placeholdersByStatus[loadedAtMs === null ? loadStatus : 'loaded']}
+        </View>
+      }
       ListFooterComponent={
         <>
           {nextPageStatus === 'loading' && (

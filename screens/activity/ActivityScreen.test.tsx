@@ -16,7 +16,7 @@ import {
 import { buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
-import { runAndFlush, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 import { ActivityScreen } from './ActivityScreen';
@@ -174,6 +174,28 @@ describe('Everything', () => {
     await app.setOnline(false);
 
     expect(screen.getByText('Maya checked in')).toBeOnTheScreen();
+  });
+
+  test('shows what an earlier visit loaded, with its age, when reopened offline', async () => {
+    servePages([{}]);
+    await renderActivity();
+    screen.unmount();
+    await app.emitEvent('group', { groupId: GROUP_ID });
+    await app.setOnline(false);
+    await advanceTime(3 * MINUTE_MS);
+
+    await renderActivity();
+
+    expect(screen.getByText('Maya checked in')).toBeOnTheScreen();
+    expect(screen.getByText('Last updated 3 min ago')).toBeOnTheScreen();
+  });
+
+  test('keeps an empty feed empty offline', async () => {
+    await renderActivity();
+
+    await app.setOnline(false);
+
+    expect(screen.getByText('Nothing yet')).toBeOnTheScreen();
   });
 });
 

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand';
 
 import type { Feed } from '@/store/activityStore';
+import { getServerNowMs } from '@/store/connectionStore';
 import { logError } from '@/utils/errors';
 
 type Page<Item> = Pick<Feed<Item>, 'items' | 'nextCursor'>;
@@ -15,6 +16,8 @@ export function createPagedFeed<Item extends { id: string }>(
   let waitingReload: Promise<void> | null = null;
   let isFullReloadDue = false;
   let watcherCount = 0;
+  /** Increments on each erasure, since a page in flight may still hold the erased items. */
+  let generation = 0;
 
   /** Loads pages until they hold as many items as the store does. */
   async function loadAllPages(firstPage: Page<Item>): Promise<Page<Item>> {
@@ -38,14 +41,18 @@ export function createPagedFeed<Item extends { id: string }>(
   async function reloadPages() {
     const hasFailed = store.getState().loadStatus === 'failed';
     const isFullReload = isFullReloadDue || hasFailed;
+    const ownGeneration = generation;
     waitingReload = null;
     isFullReloadDue = false;
-    if (hasFailed && store.getState().items.length === 0) store.setState({ loadStatus: 'loading' });
+    if (hasFailed && store.getState().loadedAtMs === null)
+      store.setState({ loadStatus: 'loading' });
     try {
       const firstPage = await loadPage();
       const joinedPages = isFullReload ? null : joinWithOlderItems(firstPage);
       const pages = joinedPages ?? (await loadAllPages(firstPage));
-      store.setState({ ...pages, loadStatus: 'loaded', nextPageStatus: 'idle' });
+      if (generation !== ownGeneration) return;
+      const loadedAtMs = getServerNowMs();
+      store.setState({ ...pages, loadedAtMs, loadStatus: 'loaded', nextPageStatus: 'idle' });
     } catch (error) {
       logError('Loading the activity', error);
       store.setState({ loadStatus: 'failed' });
@@ -55,8 +62,10 @@ export function createPagedFeed<Item extends { id: string }>(
   async function appendPage() {
     const { nextCursor } = store.getState();
     if (!nextCursor) return store.setState({ nextPageStatus: 'idle' });
+    const ownGeneration = generation;
     try {
       const page = await loadPage(nextCursor);
+      if (generation !== ownGeneration) return store.setState({ nextPageStatus: 'idle' });
       store.setState(({ items }) => ({
         ...page,
         items: [...items, ...page.items],
@@ -79,10 +88,24 @@ export function createPagedFeed<Item extends { id: string }>(
     return refreshNewest();
   }
 
+  function refreshIfWatched(): void {
+    if (watcherCount > 0) void refresh();
+  }
+
   return {
     refresh,
-    refreshNewest,
-    isWatched: () => watcherCount > 0,
+    refreshIfWatched,
+
+    refreshNewestIfWatched() {
+      if (watcherCount > 0) void refreshNewest();
+    },
+
+    /** Applies an erasure to the loaded items at once, since a reload may fail. */
+    applyErasure(erase: (items: Item[]) => Item[]) {
+      generation += 1;
+      store.setState(({ items }) => ({ items: erase(items) }));
+      refreshIfWatched();
+    },
 
     /** Refreshes now, and marks the feed as visible until the returned function is called. */
     watch() {
@@ -100,7 +123,10 @@ export function createPagedFeed<Item extends { id: string }>(
       await mutex.runExclusive(appendPage);
     },
 
-    clear: () => store.setState(store.getInitialState()),
+    clear() {
+      generation += 1;
+      store.setState(store.getInitialState());
+    },
   };
 }
 

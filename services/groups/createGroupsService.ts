@@ -90,11 +90,6 @@ export function createGroupsService({ adapters, client, groupCache, lifecycle }:
       groupCache.removeGroup(id);
     },
 
-    async listMemberCheckIns(groupId: string, userId: string) {
-      const { data } = await api.listMemberCheckIns({ client, path: { id: groupId, userId } });
-      return data.checkIns;
-    },
-
     /** Erases the user's pins and stored coordinates from every group. */
     async removeMyLocations() {
       assertNoActiveSos();
