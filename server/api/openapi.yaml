@@ -585,7 +585,7 @@ paths:
     post:
       operationId: addSosPoints
       tags: [sos]
-      summary: Add points to the caller's alert. A repeated or out-of-range point is skipped.
+      summary: Add points to the caller's alert. A repeated, malformed or out-of-range point is skipped.
       description: 'Refusals: 409 `sos_cancelled`.'
       requestBody:
         required: true
@@ -1192,12 +1192,7 @@ components:
       properties:
         sentAt: { $ref: '#/components/schemas/Timestamp' }
         points:
-          {
-            type: array,
-            minItems: 1,
-            maxItems: 200,
-            items: { $ref: '#/components/schemas/SosPointRequest' },
-          }
+          { type: array, maxItems: 200, items: { $ref: '#/components/schemas/SosPointRequest' } }
     SosPointRequest:
       type: object
       required: [sequenceNumber, lat, lng, at]

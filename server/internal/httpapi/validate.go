@@ -71,7 +71,12 @@ func validateRequest(ctx context.Context, c *gin.Context, operation operation) e
 	for _, parameter := range c.Params {
 		input.PathParams[parameter.Key] = parameter.Value
 	}
-	if err := openapi3filter.ValidateRequest(ctx, input); err != nil {
+	err := openapi3filter.ValidateRequest(ctx, input)
+	// One malformed point must not cost an SOS the rest of its upload. A valid upload is read once.
+	if err != nil && operation.route.Operation.OperationID == addPointsOperationID && removeInvalidPoints(c.Request, operation) {
+		err = openapi3filter.ValidateRequest(ctx, input)
+	}
+	if err != nil {
 		return describeValidationError(err)
 	}
 	return nil

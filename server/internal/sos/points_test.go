@@ -134,6 +134,41 @@ func TestInvalidPointIsSkippedWithoutFailingItsUpload(t *testing.T) {
 	require.Equal(t, []int64{0}, listSequenceNumbers(f.flatmate.GetSOS(sosID)))
 }
 
+func TestMalformedPointIsSkippedWithoutFailingItsUpload(t *testing.T) {
+	f := newFixture(t)
+	sosID, now := f.sender.StartSOS(), f.Now()
+
+	f.sender.Post("/sos/"+sosID.String()+"/points", map[string]any{"sentAt": now, "points": []any{
+		f.NewSOSPoint(0, 1, 1),
+		map[string]any{"sequenceNumber": 1, "lat": nil, "lng": 1, "at": now},
+		map[string]any{"sequenceNumber": 2, "lat": "1", "lng": 1, "at": now},
+		map[string]any{"sequenceNumber": 3, "lng": 1, "at": now},
+		map[string]any{"sequenceNumber": 4, "lat": 1, "lng": 1, "at": "yesterday"},
+		map[string]any{"sequenceNumber": 5, "lat": 1, "lng": 1, "at": now, "batteryPercent": 55.5},
+		map[string]any{"sequenceNumber": 6, "lat": 1, "lng": 1, "at": now, "batteryPercent": 1e30},
+		nil,
+		f.NewSOSPoint(7, 1, 1),
+	}}).RequireStatus(http.StatusNoContent)
+
+	require.Equal(t, []int64{0, 7}, listSequenceNumbers(f.flatmate.GetSOS(sosID)))
+}
+
+func TestUploadWithOnlyMalformedPointsSucceeds(t *testing.T) {
+	f := newFixture(t)
+
+	response := f.sender.Post("/sos/"+f.sender.StartSOS().String()+"/points", map[string]any{"sentAt": f.Now(), "points": []any{"point"}})
+
+	response.RequireStatus(http.StatusNoContent)
+}
+
+func TestUploadWithoutSentAtIsRefusedWhateverItsPoints(t *testing.T) {
+	f := newFixture(t)
+
+	response := f.sender.Post("/sos/"+f.sender.StartSOS().String()+"/points", map[string]any{"points": []any{"point", f.NewSOSPoint(0, 1, 1)}})
+
+	require.Contains(t, response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest).Message, "sentAt")
+}
+
 func TestUploadWithOnlyInvalidPointsSucceedsAndPublishesNothing(t *testing.T) {
 	f := newFixture(t)
 	sosID := f.sender.StartSOS()
