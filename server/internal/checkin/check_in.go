@@ -26,17 +26,18 @@ const (
 // submission is one request's content, from which each group's check-in is made.
 type submission struct {
 	user       model.User
+	sessionID  uuid.UUID
 	requestID  uuid.UUID
 	location   location
 	capturedAt time.Time
 }
 
-// Create posts a check-in to those of request.GroupIds that userID is in, or returns not_found if
-// there is none. It answers the checks that were pending on the user when it was captured; a
+// Create posts a check-in to those of request.GroupIds that the caller is in, or returns not_found
+// if there is none. It answers the checks that were pending on the user when it was captured; a
 // check's group that the request does not name gets a check-in without a location.
 //
 // A repeat writes nothing, and returns what remains of the first request's check-ins.
-func (s *Service) Create(ctx context.Context, userID uuid.UUID, request api.CheckInRequest) ([]api.CheckIn, error) {
+func (s *Service) Create(ctx context.Context, caller model.Caller, request api.CheckInRequest) ([]api.CheckIn, error) {
 	sharedLocation, err := parseLocation(request.Lat, request.Lng, request.AccuracyM)
 	if err != nil {
 		return nil, err
@@ -49,21 +50,21 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, request api.Chec
 	// Waiting for a connection or a lock must not make the check-in seem newer than an erasure.
 	capturedAt := capturetime.Resolve(s.db.NowFunc(), request.CapturedAt, request.SentAt, request.LastServerTime)
 	return query.RunTransaction(ctx, s.db, func(tx *gorm.DB) ([]api.CheckIn, error) {
-		user, err := query.LockCaller(tx, userID)
+		user, err := query.LockCaller(tx, caller.UserID)
 		if err != nil {
 			return nil, err
 		}
-		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.CheckInRequest{UserID: userID, ID: request.ID})
+		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.CheckInRequest{UserID: user.ID, ID: request.ID})
 		if insertion.Error != nil {
 			return nil, fmt.Errorf("record check-in request %s: %w", request.ID, insertion.Error)
 		}
 		if insertion.RowsAffected > 0 {
-			content := submission{user: user, requestID: request.ID, location: sharedLocation, capturedAt: capturedAt}
+			content := submission{user: user, sessionID: caller.SessionID, requestID: request.ID, location: sharedLocation, capturedAt: capturedAt}
 			if err := postCheckIn(tx, content, request.GroupIds); err != nil {
 				return nil, err
 			}
 		}
-		return findCheckIns(tx.Where("user_id = ? AND request_id = ?", userID, request.ID).Order("group_id"))
+		return findCheckIns(tx.Where("user_id = ? AND request_id = ?", user.ID, request.ID).Order("group_id"))
 	})
 }
 
@@ -109,7 +110,7 @@ func postCheckIn(tx *gorm.DB, content submission, groupIDs model.UUIDArray) erro
 	if err := storeCheckIns(tx, checkIns); err != nil {
 		return err
 	}
-	return resolveChecks(tx, content.user, checks, checkIns, now)
+	return resolveChecks(tx, content, checks, checkIns, now)
 }
 
 // buildNamedCheckIns returns a check-in for each of groupIDs that the user is in.
@@ -153,19 +154,22 @@ func addCheckResponses(checkIns []model.CheckIn, content submission, checks []mo
 }
 
 // resolveChecks answers the pending checks, and closes the timed-out ones to a timeout share.
-func resolveChecks(tx *gorm.DB, target model.User, checks []model.LocationCheck, checkIns []model.CheckIn, now time.Time) error {
+func resolveChecks(tx *gorm.DB, content submission, checks []model.LocationCheck, checkIns []model.CheckIn, now time.Time) error {
 	for _, check := range checks {
 		checkIn := findGroupCheckIn(checkIns, check.GroupID)
 		switch {
 		case check.IsPending():
 			check = check.Resolve(checkIn, now)
+			if err := pushAnswer(tx, check, content.sessionID); err != nil {
+				return err
+			}
 		case check.IsWaiting():
 			check = check.Resolve(nil, now)
 		}
 		if err := query.SaveChecks(tx, check); err != nil {
 			return err
 		}
-		if err := pushOutcome(tx, check, target, checkIn != nil); err != nil {
+		if err := pushOutcome(tx, check, content.user, checkIn != nil); err != nil {
 			return err
 		}
 	}

@@ -73,6 +73,18 @@ func pushCancellation(tx *gorm.DB, check model.LocationCheck) error {
 	})
 }
 
+// pushAnswer replaces the prompt's notification on every phone of the target's but the one that answered.
+func pushAnswer(tx *gorm.DB, check model.LocationCheck, answeringSessionID uuid.UUID) error {
+	return outbox.EnqueuePush(tx, []uuid.UUID{check.TargetID}, push.Message{
+		Type:              api.PushTypeLocationCheck,
+		ID:                check.ID,
+		Title:             "You checked in on another phone",
+		Body:              "That answered the check, and nothing more will be shared.",
+		ExpiresAt:         tx.NowFunc().Add(outcomePushLifetime),
+		ExcludedSessionID: &answeringSessionID,
+	})
+}
+
 // describeTimeout states what the main phone, called phoneName, does if the check is not answered.
 func describeTimeout(timeout time.Duration, capability api.TimeoutShareCapability, phoneName, groupName string) string {
 	condition := "If you don't answer within " + formatTimeout(timeout)

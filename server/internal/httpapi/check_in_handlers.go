@@ -5,7 +5,7 @@ import "context"
 // CreateCheckIn handles POST /checkins.
 func (s *Server) CreateCheckIn(c context.Context, request CreateCheckInRequestObject) (CreateCheckInResponseObject, error) {
 	ctx, caller := unwrapContext(c)
-	checkIns, err := s.CheckIns.Create(ctx, caller.UserID, *request.Body)
+	checkIns, err := s.CheckIns.Create(ctx, caller, *request.Body)
 	return CreateCheckIn201JSONResponse{CheckIns: checkIns}, err
 }
 
