@@ -147,7 +147,7 @@ func (s *Sender) deliverBatch(ctx context.Context, w worker) (messageCount int, 
 // deliverMessage returns an error only if it could not store the outcome.
 func (s *Sender) deliverMessage(ctx context.Context, w worker, message outboxMessage) error {
 	db := s.db.WithContext(ctx)
-	err := w.deliver(ctx, &message)
+	err := s.deliverWhileClaimed(ctx, w, &message)
 	if err == nil {
 		s.deliveries.WithLabelValues(w.channel, "success").Inc()
 		return deleteMessage(db, message)
@@ -159,4 +159,23 @@ func (s *Sender) deliverMessage(ctx context.Context, w worker, message outboxMes
 		return deleteMessage(db, message)
 	}
 	return scheduleRetry(db, message)
+}
+
+// deliverWhileClaimed makes one attempt, and renews the claim until it returns. A claim can thus be
+// short without a slow delivery being repeated by another instance.
+func (s *Sender) deliverWhileClaimed(ctx context.Context, w worker, message *outboxMessage) error {
+	ticker := s.clock.NewTicker(claimRenewalInterval)
+	defer ticker.Stop()
+	result := make(chan error, 1)
+	go func() { result <- w.deliver(ctx, message) }()
+	for {
+		select {
+		case err := <-result:
+			return err
+		case <-ticker.Chan():
+			if err := renewClaim(s.db.WithContext(ctx), message.ID); err != nil {
+				s.logger.Warn("renew outbox claim", "channel", w.channel, "error", err)
+			}
+		}
+	}
 }

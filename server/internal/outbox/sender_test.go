@@ -46,6 +46,24 @@ func waitForPushes(recipient *test.User, expectedCount int) {
 	recipient.Server.WaitUntil("the pushes are sent", func() bool { return len(recipient.Server.Push.ListSent(recipient.ID)) == expectedCount })
 }
 
+type interceptable interface {
+	Intercept(interceptor func(ctx context.Context) error)
+}
+
+// startHangingDelivery runs the sender of instance, and returns once the one queued message hangs
+// in fake. Later deliveries succeed.
+func startHangingDelivery(instance *test.Server, fake interceptable) {
+	isHanging := make(chan struct{})
+	fake.Intercept(func(context.Context) error {
+		close(isHanging)
+		<-instance.T.Context().Done()
+		return errDeliveryFailed
+	})
+	instance.RunInBackground(instance.App.Outbox.Run)
+	<-isHanging
+	fake.Intercept(nil)
+}
+
 func TestDeliveredPushIsSentOnceAndDeleted(t *testing.T) {
 	server := test.NewServer(t)
 	ana := server.SignIn("Ana")
@@ -148,23 +166,32 @@ func TestTwoInstancesSendEachPushOnce(t *testing.T) {
 	require.Len(t, ana.ListPushes(api.PushTypeNudge), 120)
 }
 
-func TestMessageClaimedByAStalledInstanceIsSentByAnother(t *testing.T) {
+func TestMessageClaimedByACrashedInstanceIsSentByAnotherAfterFiveSeconds(t *testing.T) {
+	server := test.NewServer(t)
+	ana, crashed := server.SignIn("Ana"), server.StartInstance()
+	enqueuePushes(ana, api.PushTypeSOSStart, 1)
+	startHangingDelivery(crashed, server.Push)
+	pool, err := crashed.DB.DB()
+	require.NoError(t, err)
+	require.NoError(t, pool.Close())
+
+	server.Clock.Advance(5 * time.Second)
+
+	require.Len(t, ana.ListPushes(api.PushTypeSOSStart), 1)
+}
+
+func TestSlowDeliveryKeepsItsClaim(t *testing.T) {
 	server := test.NewServer(t)
 	ana := server.SignIn("Ana")
 	enqueuePushes(ana, api.PushTypeSOSStart, 1)
-	isClaimed := make(chan struct{})
-	server.Push.Intercept(func(context.Context) error {
-		close(isClaimed)
-		<-t.Context().Done()
-		return errDeliveryFailed
-	})
-	server.RunInBackground(server.App.Outbox.Run)
-	<-isClaimed
-	server.Push.Intercept(nil)
+	startHangingDelivery(server, server.Push)
+	claimedRows := server.DumpTables()["outbox_messages"]
 
-	server.Clock.Advance(20 * time.Second)
+	server.Clock.Advance(4 * time.Second)
+	server.WaitUntil("the claim is renewed", func() bool { return server.DumpTables()["outbox_messages"] != claimedRows })
+	server.Clock.Advance(4 * time.Second)
 
-	require.Len(t, ana.UseInstance(server.StartInstance()).ListPushes(api.PushTypeSOSStart), 1)
+	require.Empty(t, ana.UseInstance(server.StartInstance()).ListPushes(api.PushTypeSOSStart))
 }
 
 func TestCommitWakesTheSenderWithoutATick(t *testing.T) {
@@ -198,15 +225,8 @@ func TestTickerRetriesWithoutANotification(t *testing.T) {
 func TestHangingMailDoesNotDelayAPush(t *testing.T) {
 	server := test.NewServer(t)
 	ana := server.SignIn("Ana")
-	isHanging := make(chan struct{})
-	server.Mail.Intercept(func(context.Context) error {
-		close(isHanging)
-		<-t.Context().Done()
-		return errDeliveryFailed
-	})
-	server.RunInBackground(server.App.Outbox.Run)
 	enqueueMail(ana)
-	<-isHanging
+	startHangingDelivery(server, server.Mail)
 
 	enqueuePushes(ana, api.PushTypeSOSStart, 1)
 
@@ -242,16 +262,8 @@ func TestMailToAnUnknownRecipientIsNotRetried(t *testing.T) {
 func TestHangingPushDoesNotDelayAnSOS(t *testing.T) {
 	server := test.NewServer(t)
 	ana := server.SignIn("Ana")
-	isHanging := make(chan struct{})
-	server.Push.Intercept(func(context.Context) error {
-		close(isHanging)
-		<-t.Context().Done()
-		return errDeliveryFailed
-	})
-	server.RunInBackground(server.App.Outbox.Run)
 	enqueuePushes(ana, api.PushTypeNudge, 1)
-	<-isHanging
-	server.Push.Intercept(nil)
+	startHangingDelivery(server, server.Push)
 
 	enqueuePushes(ana, api.PushTypeSOSStart, 1)
 

@@ -9,8 +9,10 @@ import (
 )
 
 const (
-	// claimDuration is how long a message stays with an instance that may have crashed.
-	claimDuration = batchTimeout + 5*time.Second
+	// claimDuration is how long a message stays with an instance that may have crashed. An instance
+	// renews the claim of a delivery in progress every claimRenewalInterval.
+	claimDuration        = 5 * time.Second
+	claimRenewalInterval = time.Second
 
 	firstRetryDelay     = 2 * time.Second
 	maxRetryDelay       = 5 * time.Minute
@@ -44,6 +46,14 @@ func claimMessages(db *gorm.DB, w worker) ([]outboxMessage, error) {
 		return nil, fmt.Errorf("claim %s messages: %w", w.channel, err)
 	}
 	return messages, nil
+}
+
+func renewClaim(db *gorm.DB, messageID int64) error {
+	err := db.Exec("UPDATE outbox_messages SET next_attempt_at = ? WHERE id = ?", db.NowFunc().Add(claimDuration), messageID).Error
+	if err != nil {
+		return fmt.Errorf("renew claim of outbox message %d: %w", messageID, err)
+	}
+	return nil
 }
 
 func deleteMessage(db *gorm.DB, message outboxMessage) error {
