@@ -780,6 +780,9 @@ components:
           { type: integer, description: With `pin_incorrect` and `verification_code_incorrect`. }
         activeSosId: { type: string, format: uuid, description: With `sos_active`. }
         groupId: { type: string, format: uuid, description: With `already_member`. }
+        isAccountDeleted:
+          type: boolean
+          description: True with `unauthorized` if the token's account no longer exists. The phone then erases what it holds of it.
 
     ServerConfig:
       type: object
@@ -916,7 +919,7 @@ components:
         | `sos:start` | alert | receivers | `sos` (sound `sos_alarm.wav`) |
         | `sos:cancel` | alert | receivers | `updates` |
         | `sos:test` | session | that phone | `sos` |
-        | `locationCheck` | check | target, again if it is cancelled | `checks` |
+        | `locationCheck` | check | target, again if it is cancelled or answered on another phone | `checks` |
         | `locationCheck:expired` | check | target's main phone | none: a data-only wake-up |
         | `locationCheck:outcome` | check | requester | `checks` |
         | `nudge` | nudge | recipient | `checks` |

@@ -40,6 +40,13 @@ func NewUnauthorized() *Error {
 	return New(api.ErrorCodeUnauthorized, "session token is missing, invalid or revoked")
 }
 
+// NewAccountDeleted returns the unauthorized refusal for a valid token whose user no longer exists.
+func NewAccountDeleted() *Error {
+	refusal := New(api.ErrorCodeUnauthorized, "the session token's account is deleted")
+	refusal.Body.IsAccountDeleted = new(true)
+	return refusal
+}
+
 // WithRetryAfter returns a copy with retryAfterSeconds set to delay, rounded up to at least 1.
 func (e *Error) WithRetryAfter(delay time.Duration) *Error {
 	body := e.Body

@@ -12,6 +12,7 @@ import (
 	"porchlight/server/internal/apierror"
 	"porchlight/server/internal/emailcode"
 	"porchlight/server/internal/model"
+	"porchlight/server/internal/query"
 	"porchlight/server/internal/ratelimit"
 )
 
@@ -71,6 +72,10 @@ func (s *Service) loadSession(db *gorm.DB, token string) (cacheEntry, error) {
 		return cacheEntry{}, fmt.Errorf("read session %s: %w", caller.SessionID, result.Error)
 	}
 	if result.RowsAffected == 0 {
+		// GetCaller's refusal tells a phone that the account is deleted, and not only the session.
+		if _, err := query.GetCaller(db, caller.UserID); err != nil {
+			return cacheEntry{}, err
+		}
 		return cacheEntry{}, apierror.NewUnauthorized()
 	}
 

@@ -40,7 +40,7 @@ func LockCaller(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
 	}
 	user, exists := usersByID[userID]
 	if !exists {
-		return model.User{}, apierror.NewUnauthorized()
+		return model.User{}, apierror.NewAccountDeleted()
 	}
 	return user, nil
 }
@@ -50,7 +50,7 @@ func GetCaller(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
 	var user model.User
 	err := tx.Take(&user, "id = ?", userID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return model.User{}, apierror.NewUnauthorized()
+		return model.User{}, apierror.NewAccountDeleted()
 	}
 	if err != nil {
 		return model.User{}, fmt.Errorf("read user %s: %w", userID, err)

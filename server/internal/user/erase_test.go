@@ -48,6 +48,26 @@ func TestDeleteAccountRevokesEveryPhoneAndClosesItsSocket(t *testing.T) {
 	require.ErrorIs(t, err, socketclient.ErrRevoked)
 }
 
+func TestOtherPhoneLearnsThatTheAccountIsDeletedEvenIfItsAddressSignsUpAgain(t *testing.T) {
+	firstPhone := test.NewServer(t).SignIn("Ana")
+	secondPhone := firstPhone.SignInAgain()
+	firstPhone.Delete("/me").RequireStatus(http.StatusNoContent)
+	firstPhone.SignInAgain()
+
+	refusal := secondPhone.Get("/me").RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+
+	require.Equal(t, new(true), refusal.IsAccountDeleted)
+}
+
+func TestSignedOutPhoneIsNotToldThatTheAccountIsDeleted(t *testing.T) {
+	phone := test.NewServer(t).SignIn("Ana")
+	phone.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	refusal := phone.Get("/me").RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+
+	require.Nil(t, refusal.IsAccountDeleted)
+}
+
 func TestDeleteAccountMakesFellowMembersDropTheUser(t *testing.T) {
 	household := test.NewServer(t).CreateHousehold()
 	socket := household.Ben.ConnectSocket()
