@@ -40,7 +40,10 @@ export function PinSheet({ task, isOpen, onClose }: PinSheetProps) {
   }
 
   async function submitCurrentPin(currentPin: string): Promise<void> {
-    if (task === 'change') return setProgress({ currentPin });
+    if (task === 'change') {
+      await pinService.verifyPin(currentPin);
+      return setProgress({ currentPin });
+    }
     await pinService.removePin(currentPin);
     finishTask('PIN removed');
   }

@@ -81,6 +81,18 @@ test('changing sends the current PIN’s digest and a new salt', async () => {
   expect(app.getSavedPin()?.pinSalt).not.toBe(PIN_SALT);
 });
 
+test('changing refuses a wrong current PIN before it asks for a new one', async () => {
+  const app = await renderPinScreen({ user: buildUserWithPin() });
+  const refusal = buildFailure(403, 'pin_incorrect', { attemptsRemaining: 4 });
+  app.server.respond('POST /me/pin/:action', refusal);
+
+  await openSheet('Change PIN');
+  await enterPin('0000');
+
+  expect(screen.getByRole('heading', { name: 'Enter your current PIN' })).toBeOnTheScreen();
+  expect(screen.getByText(/Wrong PIN/)).toBeOnTheScreen();
+});
+
 test('a lock met while changing shows its countdown at the current PIN', async () => {
   const app = await renderPinScreen({ user: buildUserWithPin() });
   app.server.respond('PUT /me/pin', buildFailure(429, 'pin_locked', { retryAfterSeconds: 42 }));

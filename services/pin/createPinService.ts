@@ -1,5 +1,12 @@
 import { isRefusal } from '@/api/apiError';
-import { removePin, requestPinResetCode, resetPin, setPin, type User } from '@/api/generated';
+import {
+  removePin,
+  requestPinResetCode,
+  resetPin,
+  setPin,
+  verifyPin,
+  type User,
+} from '@/api/generated';
 import type { ServiceContext } from '@/services/serviceContext';
 import type { SessionService } from '@/services/session/createSessionService';
 import { assertNoActiveSos } from '@/services/sos/sosGuard';
@@ -48,6 +55,14 @@ export function createPinService(context: ServiceContext, session: SessionServic
 
   return {
     runWithPin,
+
+    /** Rejects unless `currentPin` is the account's PIN. A wrong one counts towards the lock. */
+    async verifyPin(currentPin: string): Promise<void> {
+      assertNoActiveSos();
+      await runWithPin(currentPin, async (pinDigest) => {
+        if (pinDigest) await verifyPin({ client, body: { pinDigest } });
+      });
+    },
 
     /** Pass `currentPin` to change an existing PIN. */
     async setPin(newPin: string, currentPin?: string): Promise<void> {
