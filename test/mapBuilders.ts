@@ -20,3 +20,13 @@ export function buildPin(name: string, overrides: Partial<MemberPin> = {}): Memb
   const person = { userId: name, displayName: name, photoId: null };
   return { ...HOME, person, accuracyM: null, at: buildTime(), ...overrides };
 }
+
+/** Returns pins in rows of 20, about 200 m apart. */
+export function buildSpreadPins(pinCount: number): MemberPin[] {
+  return Array.from({ length: pinCount }, (_, index) =>
+    buildPin(`Guest ${index}`, {
+      lat: HOME.lat + Math.floor(index / 20) * 0.002,
+      lng: HOME.lng + (index % 20) * 0.002,
+    }),
+  );
+}

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Coordinates } from '@/adapters/types';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { MAX_MAP_ZOOM } from '@/constants/map';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
 import type { MapSourceUrls } from '@/services/map/createMapService';
@@ -67,8 +68,16 @@ export function MapCanvas({
   const ownUserId = useUserId();
   // "live" must end on time, which the default interval is too coarse for.
   const nowMs = useServerNow(pins.some((pin) => pin.isSos) ? SECOND_MS : undefined);
+  const onZoomIn = view.zoom < MAX_MAP_ZOOM ? view.zoomIn : () => onShowAllMembers?.();
   const markers = useEasedPlacements(placements, durationMs).map((placement) =>
-    createMarker(placement, { ownUserId, nowMs, selectedUserId, onSelectMember, onShowAllMembers }),
+    createMarker(placement, {
+      ownUserId,
+      nowMs,
+      selectedUserId,
+      onSelectMember,
+      onShowAllMembers,
+      onZoomIn,
+    }),
   );
 
   const hasStreets = coverage !== null && view.zoom >= coverage.minZoom;

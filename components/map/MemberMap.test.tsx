@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { create } from 'zustand';
 
 import { buildConfig, SAM } from '@/test/builders';
-import { buildPin, CITY_COVERAGE, HOME } from '@/test/mapBuilders';
+import { buildPin, buildSpreadPins, CITY_COVERAGE, HOME } from '@/test/mapBuilders';
 import { renderElement } from '@/test/renderScreen';
 import { advanceTime, runAndFlush, startApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
@@ -65,6 +65,16 @@ test('ties each displaced marker to its member’s true position', async () => {
     expect.objectContaining({ origin: HOME, target: position }),
   );
   expect(getView().shapes.leaderLines).toEqual(expect.arrayContaining(expectedLines));
+});
+
+test('a tap on a bubble zooms in on it', async () => {
+  const { getView } = await renderMap(() => buildSpreadPins(200));
+  const { camera, markers } = getView();
+
+  act(() => markers[0]?.onPress?.());
+
+  expect(getView().camera.zoom).toBe(camera.zoom + 2);
+  expect(getView().camera.center.lng).toBeCloseTo(markers[0]?.position.lng ?? 0);
 });
 
 test('eases a pin to its new position', async () => {

@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/Text';
 
 import { LivePulse } from './LivePulse';
 import type { PinAppearance } from './pinAppearance';
-import { COMPACT_PIN_SIZE, PIN_SIZE } from './pinClusters';
+import { BUBBLE_SIZE, COMPACT_PIN_SIZE, getPinWidth, PIN_SIZE } from './pinClusters';
+import type { MemberPin } from './types';
 
 const MARKER_SHADOW = { boxShadow: '0px 1px 4px rgba(15, 23, 42, 0.3)' };
 const LABEL_PROPS = { variant: 'label', allowFontScaling: false, numberOfLines: 1 } as const;
@@ -59,7 +60,7 @@ export const Pin = memo(function Pin(pin: PinProps) {
       style={{
         height: pin.isSos ? PIN_SIZE.sosHeight : PIN_SIZE.height,
         minWidth: pin.isSos ? PIN_SIZE.sosHeight : 0,
-        maxWidth: PIN_SIZE.width,
+        maxWidth: getPinWidth(pin.person.displayName),
       }}
     >
       {pin.isLive && <LivePulse diameter={PIN_SIZE.sosHeight} centerY={PIN_SIZE.tipOffsetY} />}
@@ -119,6 +120,26 @@ export function OverflowMarker({ hiddenCount }: { hiddenCount: number }) {
         <Text {...LABEL_PROPS} color="white">
           +{hiddenCount}
         </Text>
+      </View>
+    </View>
+  );
+}
+
+export function BubbleMarker({ pins }: { pins: MemberPin[] }) {
+  const [firstPin] = pins;
+  return (
+    <View className="p-[3px]" style={{ width: BUBBLE_SIZE, height: BUBBLE_SIZE }}>
+      <View
+        className="flex-1 items-center justify-center rounded-full border-[3px] border-white bg-primary"
+        style={MARKER_SHADOW}
+      >
+        {firstPin && pins.length === 1 ? (
+          <Avatar person={firstPin.person} size={BUBBLE_SIZE - 12} />
+        ) : (
+          <Text {...LABEL_PROPS} variant="calloutStrong" color="white">
+            {pins.length}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -47,6 +47,17 @@ function getOverflowRatio(box: Box, { width, height, top, bottom }: Viewport): n
   return Math.max((box.right - box.left) / width, (box.bottom - box.top) / visibleHeight);
 }
 
+/** Returns the camera that shows `position` in the middle of the uncovered part of `viewport`. */
+export function centerCamera(
+  position: Coordinates,
+  zoom: number,
+  { top, bottom }: Viewport,
+): MapCamera {
+  const { project, unproject } = createProjection(zoom, position.lng);
+  const { x, y } = project(position);
+  return { center: unproject({ x, y: y + (bottom - top) / 2 }), zoom };
+}
+
 /** Returns the closest camera that shows the selected pin, or else every pin and the trail. */
 export function frameCamera({
   pins,
@@ -99,10 +110,10 @@ export function frameCamera({
       bestFrame = frame;
   }
 
-  const { x, y } = getBoxCenter(bestFrame.box);
-  const center = { x, y: y + (viewport.bottom - viewport.top) / 2 };
-  return {
-    center: createProjection(bestFrame.zoom, centralLng).unproject(center),
-    zoom: bestFrame.zoom,
-  };
+  const { box, zoom } = bestFrame;
+  return centerCamera(
+    createProjection(zoom, centralLng).unproject(getBoxCenter(box)),
+    zoom,
+    viewport,
+  );
 }

@@ -1,11 +1,11 @@
-import type { MapMarker } from '@/adapters/types';
+import type { Coordinates, MapMarker } from '@/adapters/types';
 import { formatCount } from '@/utils/names';
 
 import { getPinAppearance } from './pinAppearance';
-import { COMPACT_PIN_SIZE, PIN_SIZE } from './pinClusters';
+import { BUBBLE_SIZE, COMPACT_PIN_SIZE, PIN_SIZE } from './pinClusters';
 import type { MarkerPlacement } from './pinLayout';
-import { CompactPin, OverflowMarker, Pin } from './PinMarkers';
-import type { MemberMapProps } from './types';
+import { BubbleMarker, CompactPin, OverflowMarker, Pin } from './PinMarkers';
+import type { MemberMapProps, MemberPin } from './types';
 
 const Z_INDEXES = { regular: 1, selected: 2, sos: 3 };
 
@@ -15,36 +15,58 @@ type MarkerContext = Pick<
 > & {
   ownUserId: string | undefined;
   nowMs: number;
+  onZoomIn: (position: Coordinates) => void;
 };
 
-export function createMarker(placement: MarkerPlacement, context: MarkerContext): MapMarker {
-  const { id, position } = placement;
-  const anchorOffsetY = placement.kind === 'pin' ? PIN_SIZE.tipOffsetY : COMPACT_PIN_SIZE.height;
+type PinPlacement = Extract<MarkerPlacement, { pin: MemberPin }>;
+type CountPlacement = Exclude<MarkerPlacement, PinPlacement>;
 
-  if (placement.kind === 'overflow') {
-    const hiddenCount = placement.hiddenPins.length;
-    return {
-      id,
-      position,
-      anchorOffsetY,
-      zIndex: Z_INDEXES.regular,
-      element: <OverflowMarker hiddenCount={hiddenCount} />,
-      accessibilityLabel: `${formatCount(hiddenCount, 'more member')} here`,
-      isSelected: false,
-      onPress: context.onShowAllMembers,
-    };
-  }
-
-  const { person, isSos = false } = placement.pin;
-  const { onSelectMember } = context;
-  const name = person.userId === context.ownUserId ? 'You' : person.displayName;
-  const isSelected = person.userId === context.selectedUserId;
-  const appearance = getPinAppearance(placement.pin, context.nowMs);
-  const PinComponent = placement.kind === 'pin' ? Pin : CompactPin;
+function createOverflowMarker(
+  { id, position, hiddenPins }: CountPlacement,
+  context: MarkerContext,
+): MapMarker {
   return {
     id,
     position,
-    anchorOffsetY,
+    anchorOffsetY: COMPACT_PIN_SIZE.height,
+    zIndex: Z_INDEXES.regular,
+    element: <OverflowMarker hiddenCount={hiddenPins.length} />,
+    accessibilityLabel: `${formatCount(hiddenPins.length, 'more member')} here`,
+    isSelected: false,
+    onPress: context.onShowAllMembers,
+  };
+}
+
+function createBubbleMarker(
+  { id, position, hiddenPins }: CountPlacement,
+  context: MarkerContext,
+): MapMarker {
+  return {
+    id,
+    position,
+    anchorOffsetY: BUBBLE_SIZE / 2,
+    zIndex: Z_INDEXES.regular,
+    element: <BubbleMarker pins={hiddenPins} />,
+    accessibilityLabel: `${formatCount(hiddenPins.length, 'member')} here, zoom in`,
+    isSelected: false,
+    onPress: () => context.onZoomIn(position),
+  };
+}
+
+function createPinMarker(
+  { kind, id, position, pin }: PinPlacement,
+  context: MarkerContext,
+): MapMarker {
+  const { person, isSos = false } = pin;
+  const { onSelectMember } = context;
+  const name = person.userId === context.ownUserId ? 'You' : person.displayName;
+  const isSelected = person.userId === context.selectedUserId;
+  const appearance = getPinAppearance(pin, context.nowMs);
+  const PinComponent = kind === 'pin' ? Pin : CompactPin;
+  return {
+    id,
+    position,
+    anchorOffsetY: kind === 'pin' ? PIN_SIZE.tipOffsetY : COMPACT_PIN_SIZE.height,
     zIndex: isSos ? Z_INDEXES.sos : Z_INDEXES[isSelected ? 'selected' : 'regular'],
     element: (
       <PinComponent
@@ -59,4 +81,11 @@ export function createMarker(placement: MarkerPlacement, context: MarkerContext)
     isSelected,
     onPress: onSelectMember && (() => onSelectMember(person.userId)),
   };
+}
+
+export function createMarker(placement: MarkerPlacement, context: MarkerContext): MapMarker {
+  if ('pin' in placement) return createPinMarker(placement, context);
+  return placement.kind === 'bubble'
+    ? createBubbleMarker(placement, context)
+    : createOverflowMarker(placement, context);
 }

@@ -26,10 +26,9 @@ export function createShapes(
   }
 
   for (const placement of placements) {
-    if (placement.kind === 'overflow') {
+    if (placement.kind === 'overflow')
       placement.hiddenPins.forEach((pin) => addLeaderLine(pin, null));
-      continue;
-    }
+    if (!('pin' in placement)) continue;
     const { lat, lng, accuracyM, isSos } = placement.pin;
     if (placement.kind === 'compactPin') addLeaderLine(placement.pin, placement.position);
     if (accuracyM) {

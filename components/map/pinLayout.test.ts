@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
 import { buildTime } from '@/test/builders';
-import { buildPin, HOME } from '@/test/mapBuilders';
+import { buildPin, buildSpreadPins, HOME } from '@/test/mapBuilders';
 import { createProjection } from '@/utils/mercator';
 import { HOUR_MS } from '@/utils/time';
 
 import { doBoxesOverlap, type Box } from './box';
-import { COMPACT_PIN_SIZE, PIN_SIZE } from './pinClusters';
+import { BUBBLE_SIZE, COMPACT_PIN_SIZE, getPinWidth, PIN_SIZE } from './pinClusters';
 import { layOutPins, type MarkerPlacement } from './pinLayout';
 
 /** Absorbs the rounding of a round trip through coordinates. */
@@ -14,10 +14,20 @@ const TOLERANCE = 0.01;
 const FLATMATES = ['Ana', 'Leo', 'Priya', 'Sam'].map((name) => buildPin(name));
 const CROWD = Array.from({ length: 200 }, (_, index) => buildPin(`Guest ${index}`));
 
-function getMarkerBox({ kind, position }: MarkerPlacement, zoom: number): Box {
-  const { x, y } = createProjection(zoom, HOME.lng).project(position);
-  const { width, height } = kind === 'pin' ? PIN_SIZE : COMPACT_PIN_SIZE;
-  const top = y - (kind === 'pin' ? PIN_SIZE.tipOffsetY : height);
+function getMarkerFrame(placement: MarkerPlacement) {
+  if (placement.kind === 'pin') {
+    const width = getPinWidth(placement.pin.person.displayName);
+    return { width, height: PIN_SIZE.height, anchorOffsetY: PIN_SIZE.tipOffsetY };
+  }
+  return placement.kind === 'bubble'
+    ? { width: BUBBLE_SIZE, height: BUBBLE_SIZE, anchorOffsetY: BUBBLE_SIZE / 2 }
+    : { ...COMPACT_PIN_SIZE, anchorOffsetY: COMPACT_PIN_SIZE.height };
+}
+
+function getMarkerBox(placement: MarkerPlacement, zoom: number): Box {
+  const { x, y } = createProjection(zoom, HOME.lng).project(placement.position);
+  const { width, height, anchorOffsetY } = getMarkerFrame(placement);
+  const top = y - anchorOffsetY;
   return {
     left: x - width / 2 + TOLERANCE,
     right: x + width / 2,
@@ -78,6 +88,21 @@ test('a crowd never hides an SOS or the selected member, however old their pins'
   expect(listIds(layOutPins(pins, 15, 'Leo'))).toEqual(expect.arrayContaining(['Ana', 'Leo']));
 });
 
+test('200 members across a city become bubbles that count them all', () => {
+  const placements = layOutPins(buildSpreadPins(200), 12, null);
+
+  const counts = placements.map((each) => (each.kind === 'bubble' ? each.hiddenPins.length : 0));
+  expect(counts.reduce((sum, count) => sum + count)).toBe(200);
+});
+
+test('an SOS and the selected member keep their pins among bubbles', () => {
+  const pins = [...buildSpreadPins(200), buildPin('Ana', { isSos: true })];
+
+  const placements = layOutPins(pins, 12, 'Guest 199');
+
+  expect(listIds(placements.filter((each) => 'pin' in each)).sort()).toEqual(['Ana', 'Guest 199']);
+});
+
 test('no markers overlap and nobody is lost, for any positions and zoom', () => {
   const offset = fc.integer({ min: -2000, max: 2000 }).map((units) => units / 100_000);
   const offsets = fc.array(fc.tuple(offset, offset), { maxLength: 60, size: 'max' });
@@ -92,7 +117,7 @@ test('no markers overlap and nobody is lost, for any positions and zoom', () => 
 
       expect(countOverlaps(placements, zoom)).toBe(0);
       expect(
-        placements.flatMap((each) => (each.kind === 'overflow' ? each.hiddenPins : each.pin)),
+        placements.flatMap((each) => ('pin' in each ? each.pin : each.hiddenPins)),
       ).toHaveLength(pins.length);
     }),
     { seed: 1 },

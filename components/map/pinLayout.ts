@@ -3,12 +3,20 @@ import { createProjection, getCentralLongitude, type Projection } from '@/utils/
 import { convertToMs } from '@/utils/time';
 
 import { getBoxCenter } from './box';
-import { clusterPins, listGridCells, MAX_CELL_COUNT, type ProjectedPin } from './pinClusters';
+import { listBubbles } from './pinBubbles';
+import {
+  clusterPins,
+  isSpreadCluster,
+  listGridCells,
+  MAX_CELL_COUNT,
+  type ProjectedPin,
+} from './pinClusters';
 import type { MemberPin } from './types';
 
-/** A pin's `position` is its tip; that of the other kinds is the middle of their bottom edge. */
+/** `position` is a pin's tip, a bubble's centre, and else the middle of the bottom edge. */
 export type MarkerPlacement = { id: string; position: Coordinates } & (
-  { kind: 'pin' | 'compactPin'; pin: MemberPin } | { kind: 'overflow'; hiddenPins: MemberPin[] }
+  | { kind: 'pin' | 'compactPin'; pin: MemberPin }
+  | { kind: 'overflow' | 'bubble'; hiddenPins: MemberPin[] }
 );
 
 /** Negative if `first` has the higher priority for a cell: an SOS, the selection, then the newest. */
@@ -59,7 +67,29 @@ function layOutCluster(
   });
 }
 
-/** Positions markers so that none overlaps another at `zoom`. */
+/** An SOS and the selected member keep their pins, which are drawn over the bubbles. */
+function layOutSpreadCluster(
+  members: ProjectedPin[],
+  projection: Projection,
+  selectedUserId: string | null,
+): MarkerPlacement[] {
+  const keepsPin = ({ pin }: ProjectedPin) => pin.isSos || pin.person.userId === selectedUserId;
+  const bubbles = listBubbles(members.filter((member) => !keepsPin(member)));
+  const keptPins = members.filter(keepsPin).map(({ pin }) => pin);
+  return [
+    ...bubbles.map(({ id, point, pins }): MarkerPlacement => ({
+      kind: 'bubble',
+      id,
+      position: projection.unproject(point),
+      hiddenPins: pins,
+    })),
+    ...clusterPins(keptPins, projection).flatMap((cluster) =>
+      layOutCluster(cluster.members, projection, selectedUserId),
+    ),
+  ];
+}
+
+/** Positions markers so that none overlaps another at `zoom`, except a pin over bubbles. */
 export function layOutPins(
   pins: readonly MemberPin[],
   zoom: number,
@@ -67,6 +97,8 @@ export function layOutPins(
 ): MarkerPlacement[] {
   const projection = createProjection(zoom, getCentralLongitude(pins));
   return clusterPins(pins, projection).flatMap(({ members }) =>
-    layOutCluster(members, projection, selectedUserId),
+    isSpreadCluster(members)
+      ? layOutSpreadCluster(members, projection, selectedUserId)
+      : layOutCluster(members, projection, selectedUserId),
   );
 }

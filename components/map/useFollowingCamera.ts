@@ -1,9 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import type { MapCamera } from '@/adapters/types';
+import type { Coordinates, MapCamera } from '@/adapters/types';
+import { MAX_MAP_ZOOM } from '@/constants/map';
 import { useConnectionStore } from '@/store/connectionStore';
 
-import { frameCamera, TOWN_ZOOM, type FramingInput } from './cameraFraming';
+import { centerCamera, frameCamera, TOWN_ZOOM, type FramingInput } from './cameraFraming';
+
+const ZOOM_IN_STEP = 2;
 
 /** `camera` is the last one that the map was given, and `zoom` is where the user has left it. */
 type ManualView = { camera: MapCamera; zoom: number };
@@ -47,14 +50,22 @@ export function useFollowingCamera({
     [heldCamera, pins, trail, selectedUserId, viewport, coverage, areStreetsMissing],
   );
 
+  const { zoom } = manualView ?? camera;
+
   return {
     camera,
-    zoom: (manualView ?? camera).zoom,
+    zoom,
     isFollowing: manualView === null,
     handleUserMove: () => setManualView((view) => view ?? { camera, zoom: camera.zoom }),
-    handleMoveEnd: (zoom: number) => setManualView((view) => view && { ...view, zoom }),
-    /** Offline, the streets may not be cached. The wide frame avoids a blank view. */
-    /** `drawnZoom` lags behind `camera` while the map moves. */
+    handleMoveEnd: (endZoom: number) => setManualView((view) => view && { ...view, zoom: endZoom }),
+    zoomIn(position: Coordinates) {
+      const nextZoom = Math.min(MAX_MAP_ZOOM, zoom + ZOOM_IN_STEP);
+      setManualView({ camera: centerCamera(position, nextZoom, viewport), zoom: nextZoom });
+    },
+    /**
+     * Offline, the streets may not be cached, and the wide frame avoids a blank view. `drawnZoom`
+     * lags behind `camera` while the map moves.
+     */
     handleStreetTilesMissing(drawnZoom: number) {
       const expectsStreets = drawnZoom > TOWN_ZOOM && drawnZoom >= (coverage?.minZoom ?? 0);
       if (expectsStreets && !manualView) setAreStreetsMissing(true);
