@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { Group } from '@/api/generated';
 import { MemberStatusChip } from '@/components/group/MemberStatusChip';
 import { AvatarStack } from '@/components/ui/AvatarStack';
@@ -8,22 +8,21 @@ import { Text } from '@/components/ui/Text';
 import { useStatusContext } from '@/hooks/useStatusContext';
 import { useActiveAlerts } from '@/store/alertsStore';
 import { useUserId } from '@/store/sessionStore';
-import { getGroupStatus, type MemberStatus } from '@/utils/memberStatus';
-import { formatCount, formatNameList } from '@/utils/names';
+import { getGroupStatus } from '@/utils/memberStatus';
 import { formatGroupActivity } from './formatGroupActivity';
+import { formatGroupSubtitle } from './formatGroupSubtitle';
 
-const NAMED_STATUSES: MemberStatus[] = ['pendingCheck', 'noAnswer', 'resultUnknown', 'noCheckIn'];
+/** With less room than this beside the avatars, they move under the name. */
+const MIN_NAME_WIDTH = 120;
 
 export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
   const navigation = useNavigation();
   const viewerId = useUserId();
   const activeAlerts = useActiveAlerts();
   const statusContext = useStatusContext();
-  const { status, members } = getGroupStatus(group, statusContext);
-  const hasSos = status === 'sos';
-  // Beside "Maya checked in", a bare "No answer" would seem to be about Maya.
-  const hasStatusNames = NAMED_STATUSES.includes(status) && members.length < group.members.length;
-  const statusNames = members.map((each) => (each.userId === viewerId ? 'You' : each.displayName));
+  const groupStatus = getGroupStatus(group, statusContext);
+  const hasSos = groupStatus.status === 'sos';
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Pressable
@@ -31,11 +30,11 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
       onPress={() => navigation.navigate('Group', { groupId: group.id })}
       className={`gap-3 rounded-card border bg-surface p-4 active:opacity-70 ${hasSos ? 'border-sos' : 'border-border'}`}
     >
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View className="shrink grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text variant="cardTitle">{group.name}</Text>
           <Text variant="detail" color="muted">
-            {formatCount(group.members.length, 'member')}
+            {formatGroupSubtitle(group, groupStatus, viewerId)}
           </Text>
         </View>
         <AvatarStack people={group.members} />
@@ -44,18 +43,11 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
         <Text
           variant={hasSos ? 'detailStrong' : 'detail'}
           color={hasSos ? 'danger' : 'muted'}
-          className="min-w-[130px] flex-1"
+          className="shrink"
         >
           {formatGroupActivity(group, { viewerId, activeAlerts, nowMs: statusContext.nowMs })}
         </Text>
-        <View className="max-w-full flex-row items-center gap-2">
-          {hasStatusNames && (
-            <Text variant="detailStrong" numberOfLines={1} className="shrink">
-              {formatNameList(statusNames)}
-            </Text>
-          )}
-          <MemberStatusChip status={status} />
-        </View>
+        <MemberStatusChip status={groupStatus.status} />
       </View>
     </Pressable>
   );

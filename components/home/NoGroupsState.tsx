@@ -18,7 +18,8 @@ const INVITEE_POSITIONS = [
 
 function InviteesIllustration() {
   const user = useSessionStore((state) => state.user);
-  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const availableHeight = height - RESERVED_HEIGHT * fontScale;
   const diameter = Math.min(MAX_DIAMETER, Math.max(MIN_DIAMETER, availableHeight));
 
   return (
