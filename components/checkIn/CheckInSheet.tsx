@@ -54,7 +54,7 @@ function CheckInForm({ groupId, onClose }: Omit<CheckInSheetProps, 'isVisible'>)
         onPress={() => submitCheckIn(false)}
       />
       {!isLocationDenied && (
-        <Text variant="detail" color="muted" className="text-center">
+        <Text variant="caption" color="muted" className="text-center">
           Your location is sent once. It won’t follow you.
         </Text>
       )}

@@ -11,7 +11,7 @@ import { MemberStatusChip, STATUS_CHIPS } from './MemberStatusChip';
 
 export const MEMBER_ROW_HEIGHT = 68;
 /** With less room than this beside the chip, the chip moves under the text. */
-const MIN_TEXT_WIDTH = 112;
+const MIN_TEXT_WIDTH = 120;
 
 type MemberRowProps = MemberEntry & {
   isSelected: boolean;
@@ -48,7 +48,7 @@ export const MemberRow = memo(function MemberRow({
         accessibilityState={{ selected: isSelected }}
         accessibilityHint={opensDetails ? 'Opens details' : 'Shows the pin on the map'}
         onPress={() => (opensDetails ? onOpenDetails(userId) : onSelect(userId))}
-        className="flex-1 flex-row items-center gap-3 px-3 py-1.5 active:opacity-60"
+        className="flex-1 flex-row items-center gap-3 px-3 py-2 active:opacity-60"
         style={{ minHeight: MEMBER_ROW_HEIGHT - 1 }}
       >
         <Avatar person={member} />

@@ -10,6 +10,7 @@ import { Pressable, View } from 'react-native';
 import type { Group } from '@/api/generated';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
+import { FOOTER_FADE_HEIGHT } from '@/components/ui/PinnedFooter';
 import { SheetBackground } from '@/components/ui/Sheet';
 import { SheetHandle } from '@/components/ui/SheetHandle';
 
@@ -142,6 +143,7 @@ export function MemberSheet({
         )}
         ItemSeparatorComponent={RowDivider}
         ListFooterComponent={entries.length === 1 ? <InviteRow groupId={group.id} /> : null}
+        contentContainerStyle={{ paddingBottom: FOOTER_FADE_HEIGHT }}
         windowSize={5}
       />
     </BottomSheet>

@@ -5,7 +5,7 @@ const MAX_RESTING_HEIGHT_RATIO = 0.41;
 /** A lone member's list also has the invite row. */
 const MIN_ROW_COUNT = 2;
 /** Leaves room for rows that have a second line. */
-const RESTING_SLACK = 16;
+const RESTING_SLACK = 24;
 /** The resting sheet shrinks to leave this much map under the banners. */
 const MIN_MAP_HEIGHT = 150;
 /** Below this width a status chip often moves under the name, which makes its row taller. */

@@ -2,9 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
 import type { LocationCheck, Member } from '@/api/generated';
-import { Button } from '@/components/ui/Button';
+import { EmergencyCallButton } from '@/components/sos/EmergencyCallButton';
 import { IconTile } from '@/components/ui/IconTile';
-import { useEmergencyCall } from '@/hooks/useEmergencyCall';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
 import type { CheckProgress } from '@/services/checks/checkProgress';
@@ -70,7 +69,6 @@ function describeProgress({ check, progress, target }: CheckOutcomeCardProps, no
 export function CheckOutcomeCard(props: CheckOutcomeCardProps) {
   const { check, progress } = props;
   const { checks } = useServices();
-  const { callEmergencyServices } = useEmergencyCall();
   const isFocused = useIsFocused();
   const { icon, tone, title, message } = describeProgress(props, useServerNow());
 
@@ -83,14 +81,7 @@ export function CheckOutcomeCard(props: CheckOutcomeCardProps) {
 
   return (
     <CheckStatusCard leading={<IconTile icon={icon} tone={tone} />} title={title} message={message}>
-      {progress === 'noLocation' && (
-        <Button
-          label="Call emergency services"
-          icon="call"
-          variant="destructiveTinted"
-          onPress={callEmergencyServices}
-        />
-      )}
+      {progress === 'noLocation' && <EmergencyCallButton />}
     </CheckStatusCard>
   );
 }

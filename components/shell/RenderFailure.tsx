@@ -1,16 +1,15 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SharingStrip } from '@/components/banners/SharingStrip';
+import { EmergencyCallButton } from '@/components/sos/EmergencyCallButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useEmergencyCall } from '@/hooks/useEmergencyCall';
 
 type RenderFailureProps = { onRetry: () => void; onBack?: () => void };
 
 /** Replaces a screen that failed to render. It avoids `Screen`, whose banners may be the cause. */
 export function RenderFailure({ onRetry, onBack }: RenderFailureProps) {
   const { top, bottom } = useSafeAreaInsets();
-  const { callEmergencyServices } = useEmergencyCall();
 
   return (
     <View
@@ -28,12 +27,7 @@ export function RenderFailure({ onRetry, onBack }: RenderFailureProps) {
         >
           <Button label="Try again" icon="refresh" onPress={onRetry} />
           {onBack && <Button label="Go back" variant="outline" onPress={onBack} />}
-          <Button
-            label="Call emergency services"
-            icon="call"
-            variant="destructiveTinted"
-            onPress={callEmergencyServices}
-          />
+          <EmergencyCallButton />
         </EmptyState>
       </ScrollView>
     </View>

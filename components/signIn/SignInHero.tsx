@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
+import { FontScaleLimitContext } from '@/components/ui/FontScaleLimitContext';
 import { Text } from '@/components/ui/Text';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
@@ -11,17 +12,14 @@ export function SignInHero() {
   return (
     <LinearGradient colors={[colors.night, colors.dusk]} style={{ flexGrow: 1 }}>
       <View className="grow items-center justify-center gap-1 px-gutter pt-2">
-        <Text
-          role="heading"
-          variant="wordmark"
-          color="white"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        >
-          Porchlight
-        </Text>
-        <Text variant="lead" color="onPrimaryMuted" className="text-center">
-          {'Know they’re OK.\nWithout tracking anyone.'}
-        </Text>
+        <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>
+          <Text role="heading" variant="wordmark" color="white">
+            Porchlight
+          </Text>
+          <Text variant="lead" color="onPrimaryMuted" className="text-center">
+            {'Know they’re OK.\nWithout tracking anyone.'}
+          </Text>
+        </FontScaleLimitContext>
       </View>
       <View className="-mt-8">
         <PorchIllustration />

@@ -5,11 +5,12 @@ import type { SosPoint } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { runUserAction } from '@/components/ui/runUserAction';
 import { showToast } from '@/components/ui/Toast';
-import { useEmergencyCall } from '@/hooks/useEmergencyCall';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
 import { formatCoordinates } from '@/services/sos/helpMessage';
 import { selectNewestPoint, useAlertsStore, type AlertSummary } from '@/store/alertsStore';
+
+import { EmergencyCallButton } from './EmergencyCallButton';
 
 /** Reads the newest point at the press, so that the buttons do not re-render with each one. */
 function usePointAction(
@@ -29,7 +30,6 @@ function usePointAction(
 
 export function AlertActions({ alert }: { alert: AlertSummary }) {
   const { launcher } = useServices().adapters;
-  const { callEmergencyServices } = useEmergencyCall();
   const isCompact = useIsCompact();
   const size = isCompact ? 'small' : 'regular';
   const mapsAction = usePointAction(
@@ -48,19 +48,17 @@ export function AlertActions({ alert }: { alert: AlertSummary }) {
         className="grow"
         {...mapsAction}
       />
-      <Button
+      <EmergencyCallButton
         label="Emergency call"
         icon={isCompact ? undefined : 'call'}
-        variant="destructiveTinted"
         size={size}
         className="grow"
-        onPress={callEmergencyServices}
       />
     </View>
   );
 }
 
-export function CopyCoordinatesButton({ sosId }: { sosId: string }) {
+function CopyCoordinatesButton({ sosId }: { sosId: string }) {
   const { share } = useServices().adapters;
 
   async function copyCoordinates(point: SosPoint): Promise<void> {
@@ -100,5 +98,14 @@ export function GoToGroupButton({ alert }: { alert: AlertSummary }) {
     />
   ) : (
     <Button label="Go to group" icon="people" onPress={openGroup} />
+  );
+}
+
+export function AlertLinks({ alert }: { alert: AlertSummary }) {
+  return (
+    <View className="-my-1.5 flex-row flex-wrap justify-evenly gap-x-3">
+      <CopyCoordinatesButton sosId={alert.id} />
+      <GoToGroupButton alert={alert} />
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { AlertSummary } from '@/store/alertsStore';
 import { useGroupsStore } from '@/store/groupsStore';
@@ -31,19 +32,19 @@ export function AlertHeadline({ alert }: { alert: AlertSummary }) {
   const time = alert.cancelledAt
     ? `ended ${formatTimeAgo(alert.cancelledAt, nowMs)}`
     : `started ${formatTimeAgo(alert.startedAt, nowMs)}`;
+  const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
+  const isCompact = useIsCompact();
   useAnnouncement(title);
 
   return (
-    <View className="flex-row items-center gap-3 pt-2">
-      <View className="rounded-full border-[3px] border-white">
-        <Avatar person={alert} size={50} />
-      </View>
+    <View className="flex-row items-center gap-3 py-1">
+      {!(isCompact && isTitleLong) && (
+        <View className="rounded-full border-[3px] border-white">
+          <Avatar person={alert} size={isCompact ? 38 : 50} />
+        </View>
+      )}
       <View className="flex-1">
-        <Text
-          role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'heading'}
-          {...TEXT_PROPS}
-        >
+        <Text role="heading" variant={isTitleLong ? 'cardTitle' : 'heading'} {...TEXT_PROPS}>
           {title}
         </Text>
         <Text variant="callout" {...TEXT_PROPS}>

@@ -38,23 +38,30 @@ export function ReceiptStatus({ alert }: { alert: AlertSummary }) {
   );
 }
 
+function useIsOnMyWay(alert: AlertSummary): boolean {
+  return findReceipt(alert, useUserId())?.replyType === 'on_my_way';
+}
+
+export function OnMyWayConfirmation({ alert }: { alert: AlertSummary }) {
+  if (!useIsOnMyWay(alert)) return null;
+  return (
+    <Banner
+      tone="success"
+      icon="walk"
+      title="You said you’re on your way"
+      message="Replying shares no location."
+    />
+  );
+}
+
 export function OnMyWayButton({ alert }: { alert: AlertSummary }) {
   const { alerts } = useServices();
-  const isSent = findReceipt(alert, useUserId())?.replyType === 'on_my_way';
+  const isSent = useIsOnMyWay(alert);
   const isQueued = useQueuedPayloads(SOS_RECEIPT_KIND).some(
     (receipt) => receipt.sosId === alert.id && receipt.replyType,
   );
 
-  if (isSent) {
-    return (
-      <Banner
-        tone="success"
-        icon="walk"
-        title="You said you’re on your way"
-        message="Replying shares no location."
-      />
-    );
-  }
+  if (isSent) return null;
   return (
     <Button
       label={isQueued ? 'Sending…' : 'I’m on my way'}

@@ -4,10 +4,10 @@ import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
 export function EmergencyNote() {
   return (
     <Text
-      variant="detail"
+      variant="caption"
       color="muted"
       maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-      className="text-center"
+      className="-mx-2 text-center"
     >
       Porchlight doesn’t contact emergency services.
     </Text>

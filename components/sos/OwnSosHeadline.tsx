@@ -38,18 +38,24 @@ export function OwnSosHeadline({ startedAt }: { startedAt?: string }) {
   useAnnouncement(headline);
 
   return (
-    <View className="flex-row items-center gap-3">
-      <View accessible role="heading" aria-label={headline} className="flex-1">
-        <Text variant="title" {...TEXT_PROPS}>
+    <View>
+      <View className="min-h-touch flex-row items-center gap-3">
+        <Text
+          role="heading"
+          aria-label={headline}
+          variant="title"
+          className="flex-1"
+          {...TEXT_PROPS}
+        >
           {isSending ? 'Sending…' : headline}
         </Text>
-        {isSending && (
-          <Text variant="calloutStrong" {...TEXT_PROPS}>
-            {detail}
-          </Text>
-        )}
+        <ElapsedTime startedAt={startedAt} />
       </View>
-      <ElapsedTime startedAt={startedAt} />
+      {isSending && (
+        <Text variant="calloutStrong" className="-mt-1" {...TEXT_PROPS}>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }

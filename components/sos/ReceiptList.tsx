@@ -14,6 +14,8 @@ import { findReceipt, type AlertSummary } from '@/store/alertsStore';
 import { formatNameList } from '@/utils/names';
 import { convertToMs, formatClockTime } from '@/utils/time';
 
+import { SOS_PANEL_CONTENT_STYLE } from './SosLayout';
+
 type Viewer = { person: Person; receipt: SosReceipt };
 
 /** Those on their way come first, then the order in which they saw it. */
@@ -69,10 +71,9 @@ type ReceiptListProps = {
   /** Undefined until the server has the alert. */
   alert: AlertSummary | undefined;
   headerAction: ReactNode;
-  footer: ReactNode;
 };
 
-export function ReceiptList({ alert, headerAction, footer }: ReceiptListProps) {
+export function ReceiptList({ alert, headerAction }: ReceiptListProps) {
   const viewers = alert ? listViewers(alert) : [];
   const unseenPeople = alert?.recipients.filter(({ userId }) => !findReceipt(alert, userId)) ?? [];
   const title = alert ? `Seen by ${viewers.length} of ${alert.recipients.length}` : 'Not seen yet';
@@ -85,9 +86,9 @@ export function ReceiptList({ alert, headerAction, footer }: ReceiptListProps) {
       keyExtractor={(viewer) => viewer.person.userId}
       renderItem={({ item }) => <ViewerRow {...item} />}
       className="grow-0"
-      contentContainerClassName="px-gutter"
+      contentContainerStyle={SOS_PANEL_CONTENT_STYLE}
       ListHeaderComponent={
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
           <Text role="heading" aria-level={2} variant="cardTitle">
             {title}
           </Text>
@@ -102,7 +103,6 @@ export function ReceiptList({ alert, headerAction, footer }: ReceiptListProps) {
             </Text>
           )}
           {unseenPeople.length > 0 && <UnseenRow people={unseenPeople} />}
-          {footer}
         </>
       }
     />

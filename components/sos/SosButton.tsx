@@ -59,7 +59,7 @@ function ReturnButton() {
   );
 }
 
-function EmergencyCallButton() {
+function NoAudienceButton() {
   const { emergencyNumber, callEmergencyServices } = useEmergencyCall();
 
   async function offerCall(): Promise<void> {
@@ -91,5 +91,5 @@ export function SosButton() {
   const { isEmpty } = useSosAudience();
 
   if (isTracking) return <ReturnButton />;
-  return isEmpty ? <EmergencyCallButton /> : <HoldButton />;
+  return isEmpty ? <NoAudienceButton /> : <HoldButton />;
 }

@@ -7,13 +7,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SharingBanners } from '@/components/banners/SharingBanners';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useBottomInset } from '@/components/ui/useBottomInset';
-import { radii } from '@/styles/theme';
+import { FOOTER_FADE_HEIGHT, PinnedFooter } from '@/components/ui/PinnedFooter';
+import { radii, sizes } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 
 const PIN_HEADER_GAP = 16;
 /** The header and the panel overlap the map by their corner radius. */
 export const SOS_MAP_INSETS = { top: radii.sheet + PIN_HEADER_GAP, bottom: radii.sheet };
+
+/** The `contentContainerStyle` of the panel's scrolling content. */
+export const SOS_PANEL_CONTENT_STYLE = {
+  paddingHorizontal: sizes.gutter,
+  paddingBottom: FOOTER_FADE_HEIGHT,
+};
 
 /** True inside the red header, where a red banner would not stand out. */
 export const IsOnRedContext = createContext(false);
@@ -28,7 +34,7 @@ type SosLayoutProps = {
   /** Must scroll: it gets the height that the header, the map and `actions` leave. */
   children: ReactNode;
   /** Always in view. */
-  actions?: ReactNode;
+  actions: ReactNode;
 };
 
 /** The frame of both SOS screens: a red header, the map, and a panel. */
@@ -38,7 +44,6 @@ export function SosLayout(props: SosLayoutProps) {
   const isFocused = useIsFocused();
   const colors = useThemeColors();
   const { top: topInset } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
 
   return (
     <View role="main" className="flex-1 bg-background">
@@ -52,7 +57,7 @@ export function SosLayout(props: SosLayoutProps) {
           style={StyleSheet.absoluteFill}
         />
         <ScrollView tabIndex={0} bounces={false} contentContainerClassName="pt-1">
-          <View className="flex-row items-center pb-2.5 pl-gutter pr-2">
+          <View className="flex-row items-start pb-2.5 pl-gutter pr-2">
             <View className="flex-1">{headline}</View>
             <IconButton
               icon="chevron-down"
@@ -71,12 +76,9 @@ export function SosLayout(props: SosLayoutProps) {
         <SharingBanners isOwnSosScreen={isOwnSos} />
       </View>
       <View className="-my-6 min-h-[31%] flex-1">{map}</View>
-      <View
-        className="max-h-[54%] shrink rounded-t-sheet bg-surface pt-4"
-        style={{ paddingBottom: bottomInset }}
-      >
+      <View className="max-h-[56%] shrink rounded-t-sheet bg-surface pt-4">
         {children}
-        {actions ? <View className="gap-2.5 px-gutter pt-2.5">{actions}</View> : null}
+        <PinnedFooter color="surface">{actions}</PinnedFooter>
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { PINNED_FONT_SCALE_LIMIT, tones, type Tone } from '@/styles/theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -7,6 +7,8 @@ import { ToneView } from './ToneView';
 import { useAnnouncement } from './useAnnouncement';
 
 const CONTENT_CLASS_NAME = 'min-h-touch flex-1 flex-row items-center gap-3 px-4 py-2.5';
+/** On a narrower screen, or with larger text, the icon gives way to the text and a control. */
+const ICON_AND_CONTROL_MIN_WIDTH = 340;
 
 type BannerProps = {
   tone: Tone;
@@ -34,10 +36,12 @@ export function Banner({
   const color = tones[tone].content;
   const textProps = { color, maxFontSizeMultiplier: PINNED_FONT_SCALE_LIMIT };
   const hasTrailingControl = Boolean(action ?? onDismiss);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = !hasTrailingControl || width / fontScale >= ICON_AND_CONTROL_MIN_WIDTH;
   const contentClassName = `${CONTENT_CLASS_NAME} ${hasTrailingControl ? 'pr-0' : ''}`;
   const content = (
     <>
-      <Icon name={icon} size={22} color={color} />
+      {hasRoomForIcon && <Icon name={icon} size={22} color={color} />}
       <View className="flex-1">
         <Text variant="calloutStrong" {...textProps}>
           {title}

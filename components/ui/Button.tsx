@@ -1,5 +1,10 @@
-import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
-import type { ColorName } from '@/styles/theme';
+import {
+  ActivityIndicator,
+  Pressable,
+  useWindowDimensions,
+  type PressableProps,
+} from 'react-native';
+import { COMPACT_FONT_SCALE_LIMIT, type ColorName } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -54,6 +59,8 @@ export function Button({
   ...pressableProps
 }: ButtonProps) {
   const colors = useThemeColors();
+  // Large text needs the icon's room, and a label that wraps would strand it at the edge.
+  const hasRoomForIcon = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
   const hasFill = VARIANTS[variant].className !== '';
   const variantClassName = VARIANTS[isDisabled && hasFill ? 'neutral' : variant].className;
   const color = isDisabled ? 'muted' : VARIANTS[variant].color;
@@ -67,7 +74,9 @@ export function Button({
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isLoading && icon && <Icon name={icon} size={SIZES[size].iconSize} color={color} />}
+      {!isLoading && hasRoomForIcon && icon && (
+        <Icon name={icon} size={SIZES[size].iconSize} color={color} />
+      )}
       <Text variant={SIZES[size].text} color={color} className="shrink text-center">
         {label}
       </Text>

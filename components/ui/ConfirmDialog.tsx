@@ -24,6 +24,10 @@ function settleConfirmation(isConfirmed: boolean): void {
   useDialogStore.setState({ pending: null });
 }
 
+export function useIsConfirmationOpen(): boolean {
+  return useDialogStore((state) => state.pending !== null);
+}
+
 export function cancelConfirmation(): void {
   settleConfirmation(false);
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { Tone } from '@/styles/theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 py-2.5';
+const MIN_TEXT_WIDTH = 100;
 
 type ListRowProps = {
   title: string;
@@ -37,12 +38,16 @@ export function ListRow({
   isDestructive = false,
   'aria-label': label,
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
-      {/* The value moves below a title that leaves it no room, as with large text. */}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className={subtitle ? 'min-w-[60%] flex-1' : 'max-w-full'}>
+      {/* The value or the control moves below a title that leaves it no room, as with large text. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View
+          className="shrink grow"
+          style={{ flexBasis: value ? 'auto' : MIN_TEXT_WIDTH * fontScale }}
+        >
           <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
             {title}
           </Text>
@@ -57,8 +62,8 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
     </>
   );

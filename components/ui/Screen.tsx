@@ -4,10 +4,12 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBanners } from '@/components/banners/StatusBanners';
 import { sizes } from '@/styles/theme';
+import { FOOTER_FADE_HEIGHT, PinnedFooter } from './PinnedFooter';
 import { StackHeader, TabHeader } from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
 
 const CONTENT_GAP = 12;
+const STACK_HEADER_GAP = 6;
 // Room that is kept between a focused field and the keyboard or the footer.
 const FIELD_ERROR_HEIGHT = 44;
 
@@ -17,6 +19,7 @@ export function useScreenContentStyle(variant: ScreenVariant) {
   return {
     flexGrow: 1,
     gap: CONTENT_GAP,
+    paddingTop: variant === 'stack' ? STACK_HEADER_GAP : 0,
     paddingHorizontal: sizes.gutter,
     paddingBottom: useBottomInset() + tabBarHeight + CONTENT_GAP,
   };
@@ -60,7 +63,10 @@ export function Screen({
           tabIndex={0}
           bottomOffset={footerHeight + FIELD_ERROR_HEIGHT}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[contentStyle, footer ? { paddingBottom: CONTENT_GAP } : null]}
+          contentContainerStyle={[
+            contentStyle,
+            footer ? { paddingBottom: FOOTER_FADE_HEIGHT } : null,
+          ]}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -72,14 +78,7 @@ export function Screen({
         offset={{ opened: bottomInset - CONTENT_GAP }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
-        {footer ? (
-          <View
-            className="gap-2.5 bg-background px-gutter pt-2"
-            style={{ paddingBottom: bottomInset }}
-          >
-            {footer}
-          </View>
-        ) : null}
+        {footer ? <PinnedFooter color="background">{footer}</PinnedFooter> : null}
       </KeyboardStickyView>
     </View>
   );

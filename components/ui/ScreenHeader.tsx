@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -22,10 +23,12 @@ export function BackButton({ variant }: { variant?: 'surface' | 'floating' }) {
 export function TabHeader({ title, trailing }: HeaderProps) {
   return (
     <View className="min-h-[60px] flex-row flex-wrap content-center items-center justify-between gap-2 px-gutter py-2">
-      <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-        {title}
-      </Text>
-      <View className="flex-row items-center gap-2">{trailing}</View>
+      <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <View className="flex-row items-center gap-2">{trailing}</View>
+      </FontScaleLimitContext>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { Children, useMemo, type ReactNode } from 'react';
+import { Children, use, useMemo, type ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import type { ColorName } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 import { keepPhrasesTogether } from './keepPhrasesTogether';
 
 const VARIANT_CLASSES = {
@@ -25,6 +26,7 @@ const VARIANT_CLASSES = {
   calloutStrong: 'font-semibold text-[14px] leading-[19px]',
   detail: 'font-regular text-[13px] leading-[18px]',
   detailStrong: 'font-semibold text-[13px] leading-[18px]',
+  caption: 'font-regular text-[12px] leading-[16px]',
   label: 'font-semibold text-[12px] leading-[16px]',
 };
 
@@ -69,6 +71,7 @@ export function Text({
   children,
   ...textProps
 }: TextProps) {
+  const areaScaleLimit = use(FontScaleLimitContext);
   const colorValue = useThemeColors()[color];
   // NativeWind renders a component twice whenever the identity of its `style` changes. The style
   // is flat, since NativeWind appends the classes of each render to an array in place.
@@ -87,7 +90,7 @@ export function Text({
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={textStyle}
-      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant]}
+      maxFontSizeMultiplier={areaScaleLimit ?? FONT_SCALE_LIMITS[variant]}
       {...textProps}
     >
       {Array.isArray(children) ? Children.map(children, formatChild) : formatChild(children)}

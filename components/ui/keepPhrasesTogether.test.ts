@@ -7,6 +7,7 @@ test.each([
   ['Home · just now', 'Home_· just_now'],
   ['Shared once with Flat 4.', 'Shared once with Flat_4.'],
   ['Seen 9:37 AM', 'Seen 9:37_AM'],
+  ['visible to 3 groups', 'visible to 3_groups'],
   ['4 members', '4 members'],
 ])('"%s" has the no-break spaces of "%s"', (text, expected) => {
   expect(keepPhrasesTogether(text)).toBe(expected.replaceAll('_', '\u00A0'));

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { formatEmail } from '@/components/settings/formatEmail';
 import { PhotoEditor } from '@/components/settings/PhotoEditor';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
@@ -59,8 +60,8 @@ export function ProfileScreen() {
         <ListRow
           icon="lock-closed"
           tone="neutral"
-          title={user.email}
-          subtitle="Nobody in your groups sees your e-mail."
+          title={formatEmail(user.email)}
+          subtitle="Nobody in your groups sees this address."
         />
       </ListCard>
     </Screen>

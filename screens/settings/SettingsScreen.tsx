@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AccountRows } from '@/components/settings/AccountRows';
+import { formatEmail } from '@/components/settings/formatEmail';
 import { SafetyRows } from '@/components/settings/SafetyRows';
 import { UserAvatar } from '@/components/ui/UserAvatar';
 import { ListCard } from '@/components/ui/ListCard';
@@ -24,7 +25,7 @@ export function SettingsScreen() {
             </View>
           }
           title={user.displayName ?? ''}
-          subtitle={user.email}
+          subtitle={formatEmail(user.email)}
           aria-label={`Profile: ${user.displayName}, ${user.email}`}
           onPress={() => navigation.navigate('Profile')}
         />

@@ -31,7 +31,7 @@ const formSchema = z.object({ email: emailSchema });
 function getIntroduction(isSessionExpired: boolean, hasInvite: boolean): string {
   if (isSessionExpired) return 'This phone was signed out. Get a new code to carry on.';
   if (hasInvite) return 'Sign in to open your invite. We’ll e-mail you a code.';
-  return 'We’ll e-mail you a code. No password needed.';
+  return 'No password: we’ll e-mail you a code.';
 }
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -72,7 +72,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           {hasHero && <SignInHero />}
           <View className="bg-night">
             <View
-              className="gap-3 rounded-t-sheet bg-surface px-gutter pt-6"
+              className="gap-3 rounded-t-sheet bg-surface px-gutter pt-5"
               style={{ paddingBottom: bottomInset }}
             >
               <View className="gap-1.5 pb-1">

@@ -191,7 +191,7 @@ test('opens the dialler with the region’s number, and says that it calls nobod
     each.adapters.device.getRegionCode.mockReturnValue('GB'),
   );
 
-  await pressButton('Call emergency services');
+  await pressButton(/Call emergency services|Emergency call/);
 
   expect(app.adapters.launcher.openDialler).toHaveBeenCalledWith('999');
   expect(screen.getByText('Porchlight doesn’t contact emergency services.')).toBeOnTheScreen();

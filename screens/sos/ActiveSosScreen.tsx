@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { AlertAgainButton } from '@/components/sos/AlertAgainButton';
 import { CancelSosSheet } from '@/components/sos/CancelSosSheet';
-import { EmergencyNote } from '@/components/sos/EmergencyNote';
+import { OwnSosActions } from '@/components/sos/OwnSosActions';
 import { OwnSosHeadline } from '@/components/sos/OwnSosHeadline';
 import { OwnSosMap } from '@/components/sos/OwnSosMap';
 import { ReceiptList } from '@/components/sos/ReceiptList';
@@ -12,9 +11,6 @@ import { SosEndedSummary } from '@/components/sos/SosEndedSummary';
 import { SosLayout } from '@/components/sos/SosLayout';
 import { TextLocationButton } from '@/components/sos/TextLocationButton';
 import { useWatchedAlert } from '@/components/sos/useWatchedAlert';
-import { Button } from '@/components/ui/Button';
-import { useEmergencyCall } from '@/hooks/useEmergencyCall';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSessionStore } from '@/store/sessionStore';
 import { selectOwnSosId, useSosStore } from '@/store/sosStore';
 
@@ -22,10 +18,7 @@ function ActiveSos({ sosId }: { sosId: string }) {
   const user = useSessionStore((state) => state.user);
   const isSending = useSosStore((state) => state.localSos?.deliveredAtMs === null);
   const { alert } = useWatchedAlert(useSosStore((state) => state.ownAlertId));
-  const { callEmergencyServices } = useEmergencyCall();
-  const isCompact = useIsCompact();
   const [isCancelOpen, setIsCancelOpen] = useState(false);
-  const alertAgainButton = !isSending && <AlertAgainButton />;
 
   return (
     <>
@@ -39,36 +32,9 @@ function ActiveSos({ sosId }: { sosId: string }) {
           </>
         }
         map={user && <OwnSosMap sosId={alert?.id ?? sosId} user={user} />}
-        actions={
-          <>
-            {!isCompact && <EmergencyNote />}
-            <Button
-              label="Call emergency services"
-              icon="call"
-              variant="destructive"
-              onPress={callEmergencyServices}
-            />
-            <Button
-              label="Cancel SOS"
-              icon={user?.pinSalt ? 'lock-closed' : undefined}
-              variant="outline"
-              onPress={() => setIsCancelOpen(true)}
-            />
-          </>
-        }
+        actions={<OwnSosActions onCancel={() => setIsCancelOpen(true)} />}
       >
-        <ReceiptList
-          alert={alert}
-          headerAction={!isCompact && alertAgainButton}
-          footer={
-            isCompact && (
-              <View className="items-center gap-2">
-                {alertAgainButton}
-                <EmergencyNote />
-              </View>
-            )
-          }
-        />
+        <ReceiptList alert={alert} headerAction={!isSending && <AlertAgainButton />} />
       </SosLayout>
       <CancelSosSheet isOpen={isCancelOpen} onClose={() => setIsCancelOpen(false)} />
     </>

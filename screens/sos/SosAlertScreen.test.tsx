@@ -132,7 +132,7 @@ test('a new point re-renders only the map and its figures', async () => {
   const renderSpies = [
     jest.spyOn(AlertHeadlineModule, 'AlertHeadline'),
     jest.spyOn(AlertActionsModule, 'AlertActions'),
-    jest.spyOn(AlertActionsModule, 'CopyCoordinatesButton'),
+    jest.spyOn(AlertActionsModule, 'AlertLinks'),
   ];
   const app = await renderAlert();
   const getRenderCounts = () => renderSpies.map((spy) => spy.mock.calls.length);

@@ -3,16 +3,13 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { NoticeBanners } from '@/components/banners/NoticeBanners';
-import {
-  AlertActions,
-  CopyCoordinatesButton,
-  GoToGroupButton,
-} from '@/components/sos/AlertActions';
+import { AlertActions, AlertLinks, GoToGroupButton } from '@/components/sos/AlertActions';
 import { AlertFigures } from '@/components/sos/AlertFigures';
 import { AlertHeadline } from '@/components/sos/AlertHeadline';
-import { OnMyWayButton, ReceiptStatus } from '@/components/sos/AlertReply';
+import { OnMyWayButton, OnMyWayConfirmation, ReceiptStatus } from '@/components/sos/AlertReply';
+import { EmergencyCallButton } from '@/components/sos/EmergencyCallButton';
 import { EmergencyNote } from '@/components/sos/EmergencyNote';
-import { SosLayout } from '@/components/sos/SosLayout';
+import { SOS_PANEL_CONTENT_STYLE, SosLayout } from '@/components/sos/SosLayout';
 import { SosMap } from '@/components/sos/SosMap';
 import { useWatchedAlert } from '@/components/sos/useWatchedAlert';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -53,18 +50,22 @@ function ActiveAlert({ alert }: { alert: AlertSummary }) {
       headline={<AlertHeadline alert={alert} />}
       banners={<NoticeBanners />}
       map={<SosMap sosId={alert.id} person={alert} isActive emptyMessage="No location available" />}
-      actions={isCompact && <AlertActions alert={alert} />}
+      actions={
+        <>
+          <OnMyWayButton alert={alert} />
+          <AlertActions alert={alert} />
+          {!isCompact && <AlertLinks alert={alert} />}
+          <EmergencyNote />
+        </>
+      }
     >
-      <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-2.5 px-gutter">
-        <AlertFigures sosId={alert.id} />
-        <ReceiptStatus alert={alert} />
-        <OnMyWayButton alert={alert} />
-        {!isCompact && <AlertActions alert={alert} />}
-        <View className="-my-1.5 flex-row flex-wrap justify-evenly gap-x-3">
-          <CopyCoordinatesButton sosId={alert.id} />
-          <GoToGroupButton alert={alert} />
+      <ScrollView tabIndex={0} className="grow-0" contentContainerStyle={SOS_PANEL_CONTENT_STYLE}>
+        <View className="gap-2.5">
+          <AlertFigures sosId={alert.id} />
+          <ReceiptStatus alert={alert} />
+          <OnMyWayConfirmation alert={alert} />
+          {isCompact && <AlertLinks alert={alert} />}
         </View>
-        <EmergencyNote />
       </ScrollView>
     </SosLayout>
   );
@@ -87,7 +88,7 @@ function EndedAlert({ alert }: { alert: AlertSummary }) {
       }
       actions={<GoToGroupButton alert={alert} />}
     >
-      <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="px-gutter">
+      <ScrollView tabIndex={0} className="grow-0" contentContainerStyle={SOS_PANEL_CONTENT_STYLE}>
         <ListRow
           icon="checkmark-circle"
           tone={alert.cancelReason ? 'success' : 'neutral'}
@@ -106,7 +107,17 @@ function SosAlert({ sosId }: { sosId: string }) {
   if (alert?.state === 'cancelled') return <EndedAlert alert={alert} />;
   if (alert) return alert.userId === userId ? <ActiveSosScreen /> : <ActiveAlert alert={alert} />;
   return (
-    <Screen title="SOS">
+    <Screen
+      title="SOS"
+      footer={
+        load.status !== 'loaded' && (
+          <>
+            <EmergencyNote />
+            <EmergencyCallButton />
+          </>
+        )
+      }
+    >
       {load.status === 'loading' && <SkeletonList label="Loading the SOS" />}
       {load.status === 'failed' && (
         <ErrorState

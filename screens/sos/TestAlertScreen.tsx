@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -30,6 +31,11 @@ const BANNERS_BY_ROUTE = {
   },
 } as const;
 
+const DO_NOT_DISTURB_ADVICE =
+  Platform.OS === 'android'
+    ? 'In your phone’s settings, let Porchlight’s SOS alerts override Do Not Disturb.'
+    : 'In your phone’s settings, allow Time Sensitive notifications for Porchlight.';
+
 export function TestAlertScreen() {
   const { alerts, permissions } = useServices();
   const access = usePermissionsStore((state) => state.notifications);
@@ -46,24 +52,22 @@ export function TestAlertScreen() {
   return (
     <Screen
       footer={
-        <>
-          {route && <Banner {...BANNERS_BY_ROUTE[route]} />}
-          {isAllowed ? (
-            <Button
-              label="Send a test alert"
-              icon="notifications"
-              isLoading={isRunning}
-              onPress={() => runAction(sendTestAlert)}
-            />
-          ) : (
-            <Button label="Allow notifications first" onPress={enableNotifications} />
-          )}
-        </>
+        isAllowed ? (
+          <Button
+            label="Send a test alert"
+            icon="notifications"
+            isLoading={isRunning}
+            onPress={() => runAction(sendTestAlert)}
+          />
+        ) : (
+          <Button label="Allow notifications first" onPress={enableNotifications} />
+        )
       }
     >
       <PageIntro icon="notifications" title="Test my alert">
         Hear what an SOS sounds like. Only this phone is alerted, and no location is shared.
       </PageIntro>
+      {route && <Banner {...BANNERS_BY_ROUTE[route]} />}
       <SectionLabel>If you don’t hear it</SectionLabel>
       <ListCard>
         <ListRow
@@ -76,7 +80,7 @@ export function TestAlertScreen() {
           icon="moon"
           tone="neutral"
           title="Do Not Disturb"
-          subtitle="On iPhone, allow Time Sensitive notifications for Porchlight. On Android, let its SOS alerts override Do Not Disturb."
+          subtitle={DO_NOT_DISTURB_ADVICE}
         />
         <ListRow
           icon="settings"
