@@ -76,4 +76,5 @@ test('activity that is loading, failed or empty', async ({ openPhone }) => {
   await page.unroute('**/me/location-shares');
   await page.getByRole('button', { name: 'Try again' }).click();
   await captureTab(phone, 'My location', 'You haven’t shared your location', 'activity-empty');
+  await captureTab(phone, 'Everything', 'Nothing yet', 'activity-everything-empty');
 });

@@ -37,7 +37,7 @@ async function saveScreenshot(page: Page, fileName: string) {
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
 }
 
-async function expectNoAccessibilityViolation(page: Page, name: string) {
+export async function expectNoAccessibilityViolation(page: Page, name: string) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(WCAG_TAGS)
     .setLegacyMode()
@@ -49,12 +49,12 @@ async function expectNoAccessibilityViolation(page: Page, name: string) {
 }
 
 /**
- * Saves the current screen in light and dark at both phone sizes, and once with text at 200%.
+ * Saves the current screen in light and dark at each phone size, and once with text at 200%.
  * Fails the test if axe finds a violation in either colour scheme.
  */
 export async function captureScreen(phone: Phone, name: string): Promise<void> {
   const { page } = phone;
-  for (const size of [PHONE_SIZES.small, PHONE_SIZES.regular]) {
+  for (const size of [PHONE_SIZES.small, PHONE_SIZES.large, PHONE_SIZES.regular]) {
     await resizePhone(phone, size);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { cancelSos, createSosReceipt, getSosAlert } from '@/api/generated';
+import { cancelSos, createSosReceipt, getSosAlert, startSos } from '@/api/generated';
 import { PLACES } from '@/dev/demo/places';
 import { offsetPosition } from '@/dev/phone/movement';
 import { createAccount, createGroup, type Account } from '@/test/e2e/support/accounts';
@@ -15,7 +16,8 @@ import {
   readActiveAlert,
   setPin,
 } from '@/test/e2e/support/sos';
-import { captureScreen } from './captureScreen';
+import { captureScreen, expectNoAccessibilityViolation } from './captureScreen';
+import { stallRequests } from './network';
 import { scaleText } from './scaleText';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
@@ -29,11 +31,12 @@ function waitForHeading(page: Page, name: string | RegExp) {
   return expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
-// Each test captures several states, five times each.
+// Each test captures several states, seven times each.
 test.slow();
 
 const HOLD_VARIANTS = {
   '390.light': { size: PHONE_SIZES.regular, fontScale: 1 },
+  '430.light': { size: PHONE_SIZES.large, fontScale: 1 },
   '320.light': { size: PHONE_SIZES.small, fontScale: 1 },
   '390.large-text': { size: PHONE_SIZES.regular, fontScale: 2 },
 };
@@ -55,6 +58,7 @@ for (const [variant, { size, fontScale }] of Object.entries(HOLD_VARIANTS)) {
     await page.clock.runFor(1_300);
     await page.evaluate(scaleText, fontScale);
     await page.screenshot({ path: `build/screenshots/sos-hold.${variant}.png` });
+    await expectNoAccessibilityViolation(page, `sos-hold (${variant})`);
   });
 }
 
@@ -127,6 +131,18 @@ test('the sender, without location permission', async ({ openPhone }) => {
   await captureScreen(phone, 'sos-permission-denied');
 });
 
+test('the sender, on another phone and on other screens', async ({ openPhone }) => {
+  const { ana } = await createFlatmates();
+  const phone = await openPhone(ana);
+  const { page } = phone;
+  await raiseSos(ana);
+  await page.getByText('Your SOS is on from another phone').last().waitFor();
+  await captureScreen(phone, 'sos-other-phone');
+
+  await page.getByRole('button', { name: 'Minimise' }).click();
+  await captureScreen(phone, 'sos-minimised');
+});
+
 test('the SOS button, with nobody to alert', async ({ openPhone }) => {
   const phone = await openPhone(await createAccount('Ana'));
   await phone.page.getByRole('button', { name: 'SOS, nobody would be alerted' }).click();
@@ -173,6 +189,19 @@ test('the receiver, with several alerts and no news', async ({ openPhone }) => {
   await captureScreen(phone, 'sos-alert-no-location');
 });
 
+test('the receiver, while the alert loads', async ({ openPhone }) => {
+  const { ana, leo } = await createFlatmates();
+  const phone = await openPhone(leo, { isLocked: true });
+  await stallRequests(phone.page, '/sos');
+  const id = randomUUID();
+  await stallRequests(phone.page, `/sos/${id}`);
+  const now = new Date().toISOString();
+  await startSos({ client: ana.client, body: { id, capturedAt: now, sentAt: now } });
+  await phone.tapNotification('sos:start');
+  await phone.page.getByLabel('Loading the SOS').waitFor();
+  await captureScreen(phone, 'sos-alert-loading');
+});
+
 test('the receiver, while the alert cannot be read', async ({ openPhone }) => {
   const { ana, leo } = await createFlatmates();
   const phone = await openPhone(leo, { isLocked: true });
@@ -196,6 +225,10 @@ test('the PIN and the test alert', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Confirm PIN' }).click();
   await waitForHeading(page, 'Your PIN is on');
   await captureScreen(phone, 'pin-on');
+  await page.getByRole('button', { name: /Forgot PIN/ }).click();
+  await waitForHeading(page, 'Check your e-mail');
+  await captureScreen(phone, 'pin-reset');
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /Test my alert/ }).click();

@@ -11,6 +11,7 @@ export type PhoneOptions = Partial<PhoneState> & {
 
 export const PHONE_SIZES = {
   regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  large: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 };
 
