@@ -25,7 +25,7 @@ type ApiClientOptions = {
   /** Rejects with an `ApiError` if there is no usable token. */
   getToken(): Promise<string>;
   isCurrentToken(token: string): boolean;
-  onUnauthorized(): void;
+  onUnauthorized(cause: { isAccountDeleted: boolean }): void;
   onServerTime(serverTimeMs: number): void;
 };
 
@@ -59,7 +59,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const token = config.headers.Authorization?.toString().replace('Bearer ', '');
     const hasSessionEnded = token !== undefined && !options.isCurrentToken(token);
     if (status === 401 && isErrorResponse(data)) {
-      if (!hasSessionEnded) options.onUnauthorized();
+      if (!hasSessionEnded)
+        options.onUnauthorized({ isAccountDeleted: data.isAccountDeleted === true });
       throw new ApiError('unauthorized', data);
     }
     // A late body must not reach the stores. A 204 passes, since a sign-out ends its own session.

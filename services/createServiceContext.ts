@@ -83,8 +83,9 @@ export function createServiceContext(adapters: Adapters, options: ServiceOptions
   }
 
   const unsubscribeFromVisibility = adapters.appState.subscribeToVisibility(async (isOnScreen) => {
+    if (!isOnScreen) return;
     await waitUntilRestored();
-    await lifecycle.emit(isOnScreen ? 'foreground' : 'background', undefined);
+    await lifecycle.emit('foreground', undefined);
   });
   lifecycle.on('dispose', unsubscribeFromVisibility);
 

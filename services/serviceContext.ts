@@ -25,11 +25,10 @@ export type LifecycleEvents = {
    */
   refetch: void;
   foreground: void;
-  background: void;
   /** The session ended, whatever the cause: drop the caches, but not the queue or a running SOS. */
   sessionEnd: void;
   /** A 401 ended the session. Follows `sessionEnd`. */
-  expire: void;
+  expire: { isAccountDeleted: boolean };
   /** The account leaves the phone: stop its work and reset its remaining stores. */
   signOut: void;
   /** Clear timers and subscriptions. */

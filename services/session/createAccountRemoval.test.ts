@@ -106,6 +106,29 @@ describe.each([
   });
 });
 
+describe('a deletion on another phone', () => {
+  const ACCOUNT_DELETED = buildFailure(401, 'unauthorized', { isAccountDeleted: true });
+
+  test('removes the account with its queued check-in', async () => {
+    const app = await startSosApp();
+    app.server.respond('POST /checkins', ACCOUNT_DELETED);
+
+    await checkIn(app, { isWithLocation: true });
+
+    expectNoAccountData(app);
+  });
+
+  test('does not silently end an SOS that this phone has just raised', async () => {
+    const app = await startSosApp();
+    app.server.respond('POST /sos', ACCOUNT_DELETED);
+
+    await app.holdSos();
+
+    expect(getSession().status).toBe('expired');
+    expect(isSosActive()).toBe(true);
+  });
+});
+
 test('signOut succeeds if the session is already revoked', async () => {
   const app = await startSosApp();
   app.server.respond('POST /auth/sign-out', buildFailure(401, 'unauthorized'));

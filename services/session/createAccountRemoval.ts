@@ -9,7 +9,8 @@ import type { SessionManager } from './createSessionManager';
 
 /**
  * Signs out or deletes the account. If the response is lost, the session decides what happened:
- * a 401 completes the removal from this phone, and a successful read abandons it.
+ * a 401 completes the removal from this phone, and a successful read abandons it. After any other
+ * 401 the account stays only for what is unsent.
  */
 export function createAccountRemoval(
   { client, lifecycle, queue }: ServiceContext,
@@ -29,10 +30,10 @@ export function createAccountRemoval(
     }
   }
 
-  // A 401 may mean that another phone deleted the account, so it stays only for what is unsent.
-  lifecycle.on('expire', async () => {
+  // A running SOS outlives even a deletion, so that "Text my location" is still offered.
+  lifecycle.on('expire', async ({ isAccountDeleted }) => {
     if (getLocalSos()) await abandonRemoval();
-    else if (manager.isRemovalRequested()) await manager.removeAccount();
+    else if (isAccountDeleted || manager.isRemovalRequested()) await manager.removeAccount();
     else if (useQueueStore.getState().entries.length === 0) await manager.removeAccount('expired');
   });
   lifecycle.on('refetch', async () => {

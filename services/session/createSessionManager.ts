@@ -99,11 +99,11 @@ export function createSessionManager({
     ]);
   }
 
-  function expireSession() {
+  function expireSession(cause = { isAccountDeleted: false }) {
     if (!isSignedIn()) return;
     void endSession('expired');
     void updateRecord({ isExpired: true });
-    void lifecycle.emit('expire', undefined);
+    void lifecycle.emit('expire', cause);
   }
 
   /** Resolves to null only if secure storage is readable and has no token for `sessionId`. */
