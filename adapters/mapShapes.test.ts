@@ -1,3 +1,5 @@
+import { offsetPosition } from '@/dev/demo/places';
+
 import { convertShapesToGeoJson } from './mapShapes';
 import type { MapShapes } from './mapTypes';
 
@@ -29,13 +31,13 @@ test('draws nothing for a trail of one point', () => {
 });
 
 test('gives an accuracy circle its radius on the ground, at any latitude', () => {
-  const metresPerDegreeOfLatitude = 111_320;
+  const center = { lat: 60, lng: 25 };
 
   const [circle] = listGeometries({
-    accuracyCircles: [{ center: { lat: 60, lng: 25 }, radiusM: 2000, color: 'blue' }],
+    accuracyCircles: [{ center, radiusM: 2000, color: 'blue' }],
   });
 
   const ring = circle?.type === 'Polygon' ? circle.coordinates.flat() : [];
   const northLat = Math.max(...ring.map(([, lat = 0]) => lat));
-  expect((northLat - 60) * metresPerDegreeOfLatitude).toBeCloseTo(2000, -1);
+  expect(northLat).toBeCloseTo(offsetPosition(center, 2000, 0).lat, 4);
 });

@@ -20,7 +20,7 @@ runMain(async () => {
   const inboxUrl = getLocalUrl(DEV_PORTS.inbox);
   const previewUrl = getLocalUrl(DEV_PORTS.preview);
 
-  startProcess(
+  const preview = startProcess(
     'preview',
     ['expo', 'start', './dev', `--port=${DEV_PORTS.preview}`],
     EXPO_ENVIRONMENT,
@@ -38,7 +38,7 @@ runMain(async () => {
     ...(lanApiUrl && { LISTEN_ADDRESS: `:${DEV_PORTS.api}` }),
   });
   await seedDemo({ apiUrl, inboxUrl }, DATABASE_URL);
-  await waitForUrl(previewUrl);
+  await waitForUrl(preview, previewUrl);
 
   console.log(`
   Porchlight is running. Ctrl-C stops it.

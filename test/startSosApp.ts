@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import type { SosAlert, SosCancelRequest, SosPointsRequest, SosRequest } from '@/api/generated';
+import { offsetPosition } from '@/dev/demo/places';
 
 import { buildFix, buildSosAlert, buildTime, buildUser, MAYA, SAM } from './builders';
 import { buildFailure, buildSuccess } from './fakeHttpServer';
@@ -10,7 +11,6 @@ import { advanceTime, runAndFlush, startApp, type AppOptions, type TestApp } fro
 export const PIN = '4821';
 export const PIN_SALT = '0123456789abcdef';
 export const RESUMED_SEQUENCE_NUMBER = 1_000_007;
-export const METRES_PER_DEGREE = 111_195;
 
 export function computePinDigest(pinSalt: string, pin: string): string {
   return createHash('sha256')
@@ -73,7 +73,7 @@ export async function startSosApp(options: AppOptions = {}) {
   /** Returns a fix that is 25 m north of the previous one. */
   function buildNextFix(capturedAtMs = Date.now()) {
     stepCount += 1;
-    return buildFix({ lat: -34.9 + (stepCount * 25) / METRES_PER_DEGREE, capturedAtMs });
+    return buildFix({ ...offsetPosition(buildFix(), stepCount * 25, 0), capturedAtMs });
   }
 
   return Object.assign(app, {

@@ -1,4 +1,4 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { createCryptoAdapter } from '@/adapters/crypto';
 import type { Adapters } from '@/adapters/types';
 import { createChannel } from '@/dev/phone/channel';
 import { phoneStore, recordHandoff } from '@/dev/phone/phoneStore';
@@ -20,14 +20,7 @@ export function createBrowserAdapters(): Adapters {
           (isOnScreen) => listener(isOnScreen),
         ),
     },
-    crypto: {
-      createUuid: () => crypto.randomUUID(),
-      createRandomHex: (byteCount) =>
-        Array.from(crypto.getRandomValues(new Uint8Array(byteCount)), (byte) =>
-          byte.toString(16).padStart(2, '0'),
-        ).join(''),
-      computeSha256Hex: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
-    },
+    crypto: createCryptoAdapter(),
     device: {
       getModelName: () => 'Preview phone',
       getRegionCode: () => 'UY',

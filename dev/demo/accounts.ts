@@ -8,10 +8,7 @@ export type BackendUrls = { apiUrl: string; inboxUrl: string };
 /** A signed-in user. Pass `client` to a function of the generated SDK to act as them. */
 export type Account = { id: string; name: string; email: string; token: string; client: Client };
 
-export type CheckInDetails = Pick<
-  api.CheckInRequest,
-  'lat' | 'lng' | 'accuracyM' | 'placeLabel'
-> & {
+type CheckInDetails = Pick<api.CheckInRequest, 'lat' | 'lng' | 'accuracyM' | 'placeLabel'> & {
   minutesAgo?: number;
 };
 

@@ -1,12 +1,12 @@
 const MAIL_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 100;
 
-export type Mail = { id: string; subject: string; text: string; html: string };
+type Mail = { text: string; to: { address: string }[] };
 
 /** Lists the mail that the local inbox holds for `email`, oldest first. */
-export async function listMail(inboxUrl: string, email: string): Promise<Mail[]> {
+async function listMail(inboxUrl: string, email: string): Promise<Mail[]> {
   const response = await fetch(`${inboxUrl}/email`);
-  const mails: (Mail & { to: { address: string }[] })[] = await response.json();
+  const mails: Mail[] = await response.json();
   return mails.filter(({ to }) => to.some(({ address }) => address === email));
 }
 

@@ -4,8 +4,8 @@ import { checkIn, createGroup, signUp, type BackendUrls } from './accounts';
 import { DEMO_PEOPLE } from './people';
 import { PLACES } from './places';
 
-const HOUR = 60;
-const DAY = 24 * HOUR;
+const HOUR_MINUTES = 60;
+const DAY_MINUTES = 24 * HOUR_MINUTES;
 
 async function hasUsers(databaseUrl: string): Promise<boolean> {
   const { rowCount } = await withDatabase(databaseUrl, (client) =>
@@ -47,19 +47,19 @@ export async function seedDemo(urls: BackendUrls, databaseUrl: string): Promise<
   const atHome = { ...PLACES.home, accuracyM: 12, placeLabel: 'Home' };
   const atWork = { ...PLACES.work, accuracyM: 20, placeLabel: 'Work' };
   const atPark = { ...PLACES.park, accuracyM: 8, placeLabel: 'Parque Rodó' };
-  await checkIn(leo, [flat, hikers], { minutesAgo: 3 * DAY });
-  await checkIn(maya, [flat, family, hikers], { ...atHome, minutesAgo: 2 * DAY });
-  await checkIn(leo, [flat], { ...atWork, minutesAgo: DAY + 2 * HOUR });
-  await checkIn(maya, [family], { ...atWork, minutesAgo: DAY });
-  await checkIn(dad, [family], { ...PLACES.library, accuracyM: 35, minutesAgo: 19 * HOUR });
-  await checkIn(ana, [hikers], { ...PLACES.school, accuracyM: 15, minutesAgo: 5 * HOUR });
-  await checkIn(priya, [flat], { ...atWork, minutesAgo: 3 * HOUR });
-  await checkIn(maya, [flat, family], { ...atPark, minutesAgo: 2 * HOUR });
+  await checkIn(leo, [flat, hikers], { minutesAgo: 3 * DAY_MINUTES });
+  await checkIn(maya, [flat, family, hikers], { ...atHome, minutesAgo: 2 * DAY_MINUTES });
+  await checkIn(leo, [flat], { ...atWork, minutesAgo: DAY_MINUTES + 2 * HOUR_MINUTES });
+  await checkIn(maya, [family], { ...atWork, minutesAgo: DAY_MINUTES });
+  await checkIn(dad, [family], { ...PLACES.library, accuracyM: 35, minutesAgo: 19 * HOUR_MINUTES });
+  await checkIn(ana, [hikers], { ...PLACES.school, accuracyM: 15, minutesAgo: 5 * HOUR_MINUTES });
+  await checkIn(priya, [flat], { ...atWork, minutesAgo: 3 * HOUR_MINUTES });
+  await checkIn(maya, [flat, family], { ...atPark, minutesAgo: 2 * HOUR_MINUTES });
   await checkIn(mum, [family], {
     ...PLACES.school,
     accuracyM: 18,
     placeLabel: 'School',
-    minutesAgo: HOUR,
+    minutesAgo: HOUR_MINUTES,
   });
   await checkIn(sam, [flat], { minutesAgo: 25 });
   await checkIn(leo, [flat, hikers], { ...atHome, accuracyM: 60, minutesAgo: 8 });

@@ -1,16 +1,8 @@
-import type { Position } from '@/dev/demo/places';
+import { offsetPosition } from '@/dev/demo/places';
 import { phoneStore } from './phoneStore';
 
-const METRES_PER_DEGREE = 111_320;
 const STEP_INTERVAL_MS = 1000;
 const BLOCK_LENGTH_M = 100;
-
-export function offsetPosition({ lat, lng }: Position, northM: number, eastM: number): Position {
-  return {
-    lat: lat + northM / METRES_PER_DEGREE,
-    lng: lng + eastM / (METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180)),
-  };
-}
 
 /** While `speedMps` is positive, moves the phone one block east and one block north in turn. */
 export function startMovement(): void {

@@ -3,10 +3,10 @@ import { createStore } from 'zustand/vanilla';
 import type { LocationAccess, NotificationAccess, PresentedNotification } from '@/adapters/types';
 import { PLACES, type Position } from '@/dev/demo/places';
 
-export type ShownNotification = PresentedNotification & { title: string; body: string };
+type ShownNotification = PresentedNotification & { title: string; body: string };
 
 /** Something that the app handed to the OS or to another app. */
-export type Handoff = {
+type Handoff = {
   type: 'share' | 'file' | 'clipboard' | 'dialler' | 'sms' | 'maps' | 'settings';
   text: string;
 };

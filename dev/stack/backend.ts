@@ -32,19 +32,19 @@ export function buildServer(): Promise<void> {
 /** Starts the local mail inbox and the push relay's stand-in. */
 export async function startMailAndPush(ports: StackPorts): Promise<void> {
   startPushRelay(ports.pushRelay);
-  startProcess('mail', [
+  const inbox = startProcess('mail', [
     'maildev',
     '--silent',
     '--ip=127.0.0.1',
     `--smtp=${ports.smtp}`,
     `--web=${ports.inbox}`,
   ]);
-  await waitForUrl(`${getLocalUrl(ports.inbox)}/healthz`);
+  await waitForUrl(inbox, `${getLocalUrl(ports.inbox)}/healthz`);
 }
 
 /** Starts one server instance, which migrates its database. `settings` override the defaults. */
 export async function startServer(ports: StackPorts, settings: Record<string, string>) {
-  startProcess('server', [SERVER_BINARY_PATH], {
+  const server = startProcess('server', [SERVER_BINARY_PATH], {
     LISTEN_ADDRESS: `127.0.0.1:${ports.api}`,
     JWT_SECRET: getJwtSecret(),
     SMTP_HOST: '127.0.0.1',
@@ -58,5 +58,5 @@ export async function startServer(ports: StackPorts, settings: Record<string, st
     LOG_LEVEL: 'warn',
     ...settings,
   });
-  await waitForUrl(`${getLocalUrl(ports.api)}/readyz`);
+  await waitForUrl(server, `${getLocalUrl(ports.api)}/readyz`);
 }

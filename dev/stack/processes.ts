@@ -1,13 +1,11 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { createUrlCheck, waitForSuccess, waitUntilReady, type Command } from './commands';
 
-type Command = [string, ...string[]];
 type Environment = Record<string, string>;
 
 const START_TIMEOUT_MS = 10 * 60_000;
-const POLL_INTERVAL_MS = 200;
 
 // Without these, the Expo CLI asks its hosted service about the account and package versions.
 export const EXPO_ENVIRONMENT = {
@@ -20,7 +18,7 @@ const runningProcesses = new Set<ChildProcess>();
 let isStopping = false;
 
 /** Ends every child process, then this process with `exitCode`. */
-export async function stopAll(exitCode: number): Promise<never> {
+async function stopAll(exitCode: number): Promise<never> {
   isStopping = true;
   await Promise.all(
     [...runningProcesses].map((child) => {
@@ -48,8 +46,8 @@ function spawnWithPrefix(name: string, [command, ...args]: Command, env: Environ
 }
 
 /** Starts a long-running process. If it exits, everything else is stopped too. */
-export function startProcess(name: string, command: Command, env: Environment = {}): void {
-  spawnWithPrefix(name, command, env).on('exit', (exitCode) => {
+export function startProcess(name: string, command: Command, env: Environment = {}): ChildProcess {
+  return spawnWithPrefix(name, command, env).on('exit', (exitCode) => {
     if (isStopping) return;
     console.error(`${name} exited with code ${exitCode}.`);
     void stopAll(1);
@@ -57,27 +55,19 @@ export function startProcess(name: string, command: Command, env: Environment = 
 }
 
 /** Runs a process to its end, and rejects unless it succeeds. */
-export async function runProcess(name: string, command: Command, env: Environment = {}) {
-  const [exitCode] = await once(spawnWithPrefix(name, command, env), 'exit');
-  if (exitCode !== 0) throw new Error(`${command.join(' ')} exited with code ${exitCode}.`);
+export function runProcess(name: string, command: Command, env: Environment = {}): Promise<void> {
+  return waitForSuccess(spawnWithPrefix(name, command, env));
 }
 
-export async function waitForUrl(url: string): Promise<void> {
-  const deadlineMs = Date.now() + START_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
-    const isReady = await fetch(url).then(
-      (response) => response.ok,
-      () => false,
-    );
-    if (isReady) return;
-    await sleep(POLL_INTERVAL_MS);
-  }
-  throw new Error(`${url} did not answer within ${START_TIMEOUT_MS} ms.`);
+export function waitForUrl(child: ChildProcess, url: string): Promise<void> {
+  return waitUntilReady(child, createUrlCheck(url), START_TIMEOUT_MS);
 }
 
 /** Runs `main`. A failure prints its one-line message and stops every child process. */
 export function runMain(main: () => Promise<void>): void {
   main().catch((error: Error) => {
+    // Stopping ends the child processes, which fails whatever was waiting for them.
+    if (isStopping) return;
     console.error(error.message);
     return stopAll(1);
   });

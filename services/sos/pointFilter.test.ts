@@ -1,15 +1,15 @@
 import type { LocationFix } from '@/adapters/types';
+import { offsetPosition } from '@/dev/demo/places';
 import type { PointCursor } from '@/store/sosStore';
 import { DAY_MS } from '@/utils/time';
 
 import { filterFixes } from './pointFilter';
 
 const HELD_AT_MS = 1_800_000_000_000;
-const METRES_PER_DEGREE = 111_195;
 
 function buildFix(second: number, northM = 0): LocationFix {
   const capturedAtMs = HELD_AT_MS + second * 1_000;
-  return { lat: 10 + northM / METRES_PER_DEGREE, lng: 20, accuracyM: 5, capturedAtMs };
+  return { ...offsetPosition({ lat: 10, lng: 20 }, northM, 0), accuracyM: 5, capturedAtMs };
 }
 
 /** Delivers each batch at `nowSecond`, and returns the seconds of the fixes that became points. */

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { cancelSos, createSosReceipt, getSosAlert, startSos } from '@/api/generated';
-import { PLACES } from '@/dev/demo/places';
-import { offsetPosition } from '@/dev/phone/movement';
+import { offsetPosition, PLACES } from '@/dev/demo/places';
 import { createAccount, createGroup, type Account } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { PHONE_SIZES } from '@/test/e2e/support/phone';
