@@ -6,6 +6,8 @@ import {
 } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
+import { runDetached } from '@/utils/errors';
+
 import { SOS_LOCATION_TASK_NAME, convertToLocationFix } from './location';
 import { parseNotificationPayload } from './notificationPayload';
 import type { BackgroundTaskHandlers, NotificationPayload } from './types';
@@ -35,5 +37,5 @@ export function defineBackgroundTasks(handlers: BackgroundTaskHandlers): void {
     await handlers.handlePush(payload);
     return BackgroundNotificationTaskResult.NewData;
   });
-  void registerTaskAsync(PUSH_TASK_NAME);
+  runDetached('Registering the push task', registerTaskAsync(PUSH_TASK_NAME));
 }

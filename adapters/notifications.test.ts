@@ -64,6 +64,17 @@ test('shows an SOS as time-sensitive, with its own sound and channel', async () 
   });
 });
 
+test('still shows an SOS if creating the channels fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(notificationsState.channelsById, 'set').mockImplementation(() => {
+    throw new Error('The channel cannot be created');
+  });
+
+  await createNotificationsAdapter().showNotification(SOS_NOTIFICATION);
+
+  expect(notificationsState.presentedByIdentifier.size).toBe(1);
+});
+
 test('lists a repeated notification once, with its time in milliseconds', async () => {
   await notifications.showNotification(SOS_NOTIFICATION);
   await notifications.showNotification(SOS_NOTIFICATION);
@@ -82,6 +93,18 @@ test('dismisses only the notifications with the given payload id', async () => {
 
   expect(await notifications.listPresentedNotifications()).toMatchObject([
     { payload: otherPayload },
+  ]);
+});
+
+test('dismisses only the given type of the notifications that share an id', async () => {
+  const endedPayload = { type: 'sos:cancel', id: 'sos-1' };
+  await notifications.showNotification(SOS_NOTIFICATION);
+  await notifications.showNotification({ ...SOS_NOTIFICATION, payload: endedPayload });
+
+  await notifications.dismissNotifications('sos-1', 'sos:start');
+
+  expect(await notifications.listPresentedNotifications()).toMatchObject([
+    { payload: endedPayload },
   ]);
 });
 

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { runLogged } from '@/utils/errors';
+
 import { CONTENT_BY_CHANNEL, createNotificationChannels } from './notificationChannels';
 import { matchesPayload, parseNotificationPayload } from './notificationPayload';
 import type { NotificationPayload, NotificationsAdapter, PushToken } from './types';
@@ -62,7 +64,7 @@ function subscribeToTaps(listener: (payload: NotificationPayload) => void) {
 
 export function createNotificationsAdapter(): NotificationsAdapter {
   Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
-  const channelCreation = createNotificationChannels();
+  const channelCreation = runLogged('Creating the channels', createNotificationChannels());
 
   return {
     async getAccess() {

@@ -31,22 +31,22 @@ const createAsyncMock = <Argument = void>() => jest.fn(async (_argument: Argumen
 /** Set `error` to make every call reject. */
 function createFakeStorage() {
   const items = new Map<string, string>();
-  async function access<Result>(operation: () => Result) {
+  async function runOperation<Result>(operation: () => Result) {
     if (storage.error) throw storage.error;
     return operation();
   }
   const storage = {
     items,
     error: null as Error | null,
-    getItem: (key: string): Promise<string | null> => access(() => items.get(key) ?? null),
+    getItem: (key: string): Promise<string | null> => runOperation(() => items.get(key) ?? null),
     setItem: (key: string, value: string): Promise<void> =>
-      access(() => void items.set(key, value)),
-    removeItem: (key: string): Promise<void> => access(() => void items.delete(key)),
-    getAllKeys: (): Promise<string[]> => access(() => [...items.keys()].sort()),
+      runOperation(() => void items.set(key, value)),
+    removeItem: (key: string): Promise<void> => runOperation(() => void items.delete(key)),
+    getAllKeys: (): Promise<string[]> => runOperation(() => [...items.keys()].sort()),
     multiGet: (keys: readonly string[]): Promise<[string, string | null][]> =>
-      access(() => keys.map((key) => [key, items.get(key) ?? null])),
+      runOperation(() => keys.map((key) => [key, items.get(key) ?? null])),
     multiRemove: (keys: readonly string[]): Promise<void> =>
-      access(() => keys.forEach((key) => items.delete(key))),
+      runOperation(() => keys.forEach((key) => items.delete(key))),
     /** Returns every key and value as one string. */
     dumpContents: () => [...items].flat().join('\n'),
   };

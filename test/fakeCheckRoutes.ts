@@ -2,9 +2,13 @@ import type { LocationCheck, TimeoutShareRequest } from '@/api/generated';
 
 import { buildLocationCheck, buildTime } from './builders';
 import { buildSuccess } from './fakeHttpServer';
-import { advanceTime, type TestApp } from './startApp';
+import { advanceTime, runAndFlush, startApp, type AppOptions, type TestApp } from './startApp';
 
 export const TIMEOUT_SHARE_ROUTE = 'POST /location-checks/:id/timeout-share';
+
+/** The two bodies of that route: the fake phone's fix, and the report that there is none. */
+export const SHARE = { lat: -34.9, lng: -56.16, accuracyM: 12 };
+export const REPORT_WITHOUT_LOCATION = {};
 
 /** Changes what the server's reads return, without an event. */
 export function storeCheck(app: TestApp, check: LocationCheck): LocationCheck {
@@ -58,6 +62,18 @@ export function receiveCheck(app: TestApp, overrides: Partial<LocationCheck> = {
     );
   });
   return publishCheck(app, check);
+}
+
+/** Starts the app with Maya's check on Sam showing its prompt. */
+export async function startWithPrompt(options?: AppOptions) {
+  const app = await startApp(options);
+  const check = await receiveCheck(app);
+  await runAndFlush(() => app.services.checks.setPromptFocused(true));
+  return { app, check };
+}
+
+export function receiveWakeUp(app: TestApp, check: LocationCheck) {
+  return app.receivePush({ type: 'locationCheck:expired', id: check.id }, { isSilent: true });
 }
 
 /** Advances the clock to `offsetMs` after the expiry of `check`. */

@@ -5,6 +5,7 @@ import { useQueueStore } from '@/store/queueStore';
 import { takeToasts } from '@/store/toastStore';
 import { buildFix, buildGroup, buildTime, GROUP_ID } from '@/test/builders';
 import { buildFailure, createHeldResponse } from '@/test/fakeHttpServer';
+import { holdFix } from '@/test/holdFix';
 import { advanceTime, runAndFlush, startApp, type TestApp } from '@/test/startApp';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
@@ -22,14 +23,6 @@ const listBodies = () =>
   app.server.listRequests<CheckInRequest>('POST /checkins').map(({ body }) => body);
 const listPhases = () => useCheckInStore.getState().locationShares.map(({ phase }) => phase);
 const getOwnMember = () => findGroup(GROUP_ID)?.members[0];
-
-function holdFix() {
-  let release = () => {};
-  app.adapters.location.getCurrentFix.mockReturnValue(
-    new Promise((resolve) => (release = () => resolve(buildFix()))),
-  );
-  return () => runAndFlush(release);
-}
 
 describe('with location', () => {
   test('sends the fix and the label without waiting for any timer', async () => {
@@ -97,7 +90,7 @@ describe('with location', () => {
   });
 
   test('fails after 15 s without a fix', async () => {
-    holdFix();
+    holdFix(app);
     const onFailure = jest.fn();
     startCheckIn().catch(onFailure);
 
@@ -133,7 +126,7 @@ describe('with location', () => {
   });
 
   test('sends nothing if it is abandoned before the fix arrives', async () => {
-    const releaseFix = holdFix();
+    const releaseFix = holdFix(app);
     const controller = new AbortController();
     void startCheckIn({ signal: controller.signal });
 
@@ -145,7 +138,7 @@ describe('with location', () => {
   });
 
   test('sends nothing if the user signs out before the fix arrives', async () => {
-    const releaseFix = holdFix();
+    const releaseFix = holdFix(app);
     void startCheckIn();
 
     await app.services.session.signOut();
@@ -182,7 +175,7 @@ describe('without location', () => {
 
 describe('the sharing banner', () => {
   test('shows from the tap until 5 s after delivery', async () => {
-    const releaseFix = holdFix();
+    const releaseFix = holdFix(app);
     await app.setOnline(false);
 
     void startCheckIn();

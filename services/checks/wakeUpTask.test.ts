@@ -10,7 +10,13 @@ import {
 } from '@/test/expo/fakeNotifications';
 import { runTask } from '@/test/expo/fakeTaskManager';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { advanceToExpiry, listTimeoutShares, receiveCheck } from '@/test/fakeCheckRoutes';
+import {
+  advanceToExpiry,
+  listTimeoutShares,
+  receiveCheck,
+  REPORT_WITHOUT_LOCATION,
+  SHARE,
+} from '@/test/fakeCheckRoutes';
 import { runAndFlush, startApp } from '@/test/startApp';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
@@ -51,7 +57,7 @@ async function runWakeUpTask({ shownBeforeExpiryMs }: { shownBeforeExpiryMs: num
 test('shares one fix, and starts no location updates', async () => {
   const app = await runWakeUpTask({ shownBeforeExpiryMs: 2 * MINUTE_MS });
 
-  expect(listTimeoutShares(app)).toEqual([{ lat: -34.9, lng: -56.16, accuracyM: 12 }]);
+  expect(listTimeoutShares(app)).toEqual([SHARE]);
   expect(locationState.optionsByTaskName.size).toBe(0);
 });
 
@@ -66,5 +72,5 @@ test('replaces the check’s notification with the notice of the share', async (
 test('shares nothing when the notification arrived in the last fifth of the window', async () => {
   const app = await runWakeUpTask({ shownBeforeExpiryMs: 30 * SECOND_MS });
 
-  expect(listTimeoutShares(app)).toEqual([{}]);
+  expect(listTimeoutShares(app)).toEqual([REPORT_WITHOUT_LOCATION]);
 });

@@ -5,11 +5,11 @@ import {
   buildNudge,
   buildSosAlert,
   buildTime,
-  GROUP_ID,
   SAM,
 } from '@/test/builders';
+import { checkIn } from '@/test/checkIn';
 import { buildTimedOutCheck, publishCheck, receiveCheck, storeCheck } from '@/test/fakeCheckRoutes';
-import { advanceTime, runAndFlush, startApp, type TestApp } from '@/test/startApp';
+import { advanceTime, startApp, type TestApp } from '@/test/startApp';
 import { receiveAlert } from '@/test/startSosApp';
 import { SECOND_MS } from '@/utils/time';
 
@@ -54,9 +54,7 @@ describe('a check’s notification', () => {
     const { app } = await startWithCheck();
     await app.setOnline(false);
 
-    await runAndFlush(() =>
-      app.services.checkIns.checkIn({ groupIds: [GROUP_ID], isWithLocation: false }),
-    );
+    await checkIn(app);
 
     expect(listPresentedTypes(app)).toEqual([]);
   });
