@@ -153,6 +153,17 @@ test('shares nothing when the user’s check-in is still queued', async () => {
   expect(listTimeoutShares(app)).toEqual([REPORT_WITHOUT_LOCATION]);
 });
 
+test('shares nothing while the user’s own check-in waits for its fix', async () => {
+  const { app, check } = await startWithPrompt();
+  holdFix(app);
+  await advanceToExpiry(check, -SECOND_MS);
+  void app.services.checks.answerChecks([check], true);
+
+  await advanceToExpiry(check);
+
+  expect(listTimeoutShares(app)).toEqual([REPORT_WITHOUT_LOCATION]);
+});
+
 test('discards the fix when the user checks in while it is being taken', async () => {
   const { app, check } = await startWithPrompt();
   const deliverFix = holdFix(app);

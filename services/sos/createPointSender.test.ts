@@ -1,11 +1,13 @@
 import type { SosPointsRequest } from '@/api/generated';
+import { findGroup } from '@/store/groupsStore';
 import { isSosActive, useSosStore } from '@/store/sosStore';
-import { buildFix } from '@/test/builders';
+import { buildFix, buildTime, GROUP_ID, SAM } from '@/test/builders';
 import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
 import { listQueuedTypes, listStoredEntryKeys } from '@/test/queueInspection';
 import { advanceTime, runAndFlush } from '@/test/startApp';
 import { startSosApp, type SosTestApp } from '@/test/startSosApp';
-import { SECOND_MS } from '@/utils/time';
+import { findMember } from '@/utils/members';
+import { DAY_MS, SECOND_MS } from '@/utils/time';
 
 const POINTS_ROUTE = 'POST /sos/:id/points';
 
@@ -61,6 +63,31 @@ describe('point batches', () => {
         .map(({ sequenceNumber }) => sequenceNumber),
     ).toEqual([...Array(2000).keys()]);
   });
+});
+
+test('the own pin follows a correct point after one stamped a year ahead', async () => {
+  await app.holdSos();
+  const futureFix = buildFix({ lat: 1, capturedAtMs: Date.now() + 365 * DAY_MS });
+  await runAndFlush(() => app.services.handleLocationFixes([futureFix]));
+  await advanceTime(SECOND_MS);
+
+  await runAndFlush(() => app.services.handleLocationFixes([buildFix({ lat: 2 })]));
+
+  expect(findMember(findGroup(GROUP_ID), SAM.userId)?.lastLocation).toMatchObject({
+    lat: 2,
+    at: buildTime(),
+  });
+});
+
+test('a failed upload logs neither the coordinates nor the token', async () => {
+  app.server.respond(POINTS_ROUTE, buildFailure(500, 'internal_error'));
+  await app.holdSos();
+
+  await app.deliverFixes(1);
+
+  const log = JSON.stringify(jest.mocked(console.warn).mock.calls);
+  expect(log).toContain('sosPoints');
+  expect(log).not.toMatch(/56\.16|token-1/);
 });
 
 describe('a batch that keeps getting a 500', () => {

@@ -98,6 +98,16 @@ test('launch stops a restored task before it delivers anything', async () => {
   expect(isTaskRegistered()).toBe(false);
 });
 
+test('returning to the screen stops a task that runs without an SOS', async () => {
+  const app = await startWithPhoneAdapters();
+  await app.setOnScreen(false);
+  restoreTaskByOs();
+
+  await app.setOnScreen(true);
+
+  expect(isTaskRegistered()).toBe(false);
+});
+
 test('a fix delivered after the cancel is neither stored nor sent', async () => {
   const app = await startWithPhoneAdapters();
   await app.holdSos();

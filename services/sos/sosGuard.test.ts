@@ -1,7 +1,7 @@
 import { buildSosPoint, buildTime, GROUP_ID } from '@/test/builders';
 import { buildSuccess } from '@/test/fakeHttpServer';
 import { runAndFlush } from '@/test/startApp';
-import { buildOwnAlert, startSosApp, type SosTestApp } from '@/test/startSosApp';
+import { buildOwnAlert, buildUserWithPin, startSosApp, type SosTestApp } from '@/test/startSosApp';
 import { HOUR_MS } from '@/utils/time';
 
 type Action = (services: SosTestApp['services']) => Promise<unknown>;
@@ -39,6 +39,23 @@ test('allows leaving a group after 72 hours without a point', async () => {
   await runAndFlush(() => app.services.groups.leaveGroup(GROUP_ID));
 
   expect(app.server.listRequests('POST /groups/:id/leave')).toHaveLength(1);
+});
+
+test('allows deleting the account after 72 hours without a point', async () => {
+  const app = await startWithSilentAlert(73 * HOUR_MS);
+  app.server.respond('DELETE /me', buildSuccess());
+
+  await runAndFlush(() => app.services.session.deleteAccount());
+
+  expect(app.server.listRequests('DELETE /me')).toHaveLength(1);
+});
+
+test('still needs the PIN to cancel after 72 hours without a point', async () => {
+  const app = await startWithSilentAlert(73 * HOUR_MS);
+  app.server.data.user = buildUserWithPin();
+  await app.emitEvent('account', {});
+
+  await expect(app.services.sos.cancelWithoutPin('safe')).rejects.toThrow('needs your PIN');
 });
 
 test('refuses leaving a group after 71 hours without a point', async () => {

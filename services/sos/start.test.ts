@@ -1,6 +1,6 @@
 import type { SosRequest } from '@/api/generated';
 import { getLocalSos, isSosActive } from '@/store/sosStore';
-import { buildFix } from '@/test/builders';
+import { buildFix, buildTime } from '@/test/builders';
 import { buildFailure, CAPTIVE_PORTAL } from '@/test/fakeHttpServer';
 import { advanceTime, runAndFlush } from '@/test/startApp';
 import { buildOwnAlert, RESUMED_SEQUENCE_NUMBER, startSosApp } from '@/test/startSosApp';
@@ -192,5 +192,16 @@ test('the end of an alert does not silence a newer hold that is still unsent', a
   await advanceTime(15_000);
 
   expect(app.server.data.alerts.map((alert) => alert.state)).toEqual(['cancelled', 'active']);
+  expect(app.adapters.location.isUpdating).toBe(true);
+});
+
+test('a resume on another phone does not stop this phone’s updates', async () => {
+  const app = await startSosApp();
+  await app.holdSos();
+  const sosId = getLocalSos()?.sosId ?? '';
+  app.server.data.alerts = [buildOwnAlert({ id: sosId, alertedAt: buildTime(1_000) })];
+
+  await app.emitEvent('sos:start', { sosId });
+
   expect(app.adapters.location.isUpdating).toBe(true);
 });
