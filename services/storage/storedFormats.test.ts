@@ -73,7 +73,10 @@ test('restores the running SOS', () => {
 test('restores the opt-in, the check records and the share notice', () => {
   expect(useChecksStore.getState()).toMatchObject({
     isLockedPhoneShareEnabled: true,
-    recordsByCheckId: { 'check-0': { isTimeoutHandled: true } },
+    recordsByCheckId: {
+      'check-0': { isTimeoutHandled: true },
+      'check-closed': { isAnswered: true, isShareNoticeDismissed: true, isDismissed: true },
+    },
     shareNotices: [{ checkId: 'check-0', phase: 'confirmed' }],
   });
 });

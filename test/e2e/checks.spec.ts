@@ -1,17 +1,13 @@
 import { expect, test } from '@/test/e2e/support/fixtures';
-import {
-  createFlatmates,
-  getVisibleText,
-  openFlatmate,
-  requestCheck,
-} from '@/test/e2e/support/locationChecks';
+import { createFlatmatePair } from '@/test/e2e/support/flatmates';
+import { getVisibleText, openFlatmate, requestCheck } from '@/test/e2e/support/locationChecks';
 
 const EXPIRY_TIMEOUT = { timeout: 60_000 };
 
 test('a prompt returns after a restart, and closes when the requester cancels', async ({
   openPhone,
 }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const anaPhone = await openPhone(ana);
   const leoPhone = await openPhone(leo);
   await openFlatmate(leoPhone, 'Ana');
@@ -28,7 +24,7 @@ test('a prompt returns after a restart, and closes when the requester cancels', 
 test('a locked phone without the opt-in shares nothing, and then shows the missed check', async ({
   openPhone,
 }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const anaPhone = await openPhone(ana, { locationPermission: 'always' });
   const leoPhone = await openPhone(leo, { hasShortCheckTimeout: true });
   await anaPhone.setState({ isLocked: true });
@@ -46,7 +42,7 @@ test('a locked phone without the opt-in shares nothing, and then shows the misse
 test('a locked phone with the opt-in shares on the wake-up push, and says so', async ({
   openPhone,
 }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const anaPhone = await openPhone(ana, { locationPermission: 'always' });
   const leoPhone = await openPhone(leo, { hasShortCheckTimeout: true });
   await anaPhone.page.getByRole('tab', { name: 'Settings' }).click();
@@ -66,7 +62,7 @@ test('a locked phone with the opt-in shares on the wake-up push, and says so', a
 });
 
 test('a nudge’s notification leads to a one-tap check-in', async ({ openPhone }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const anaPhone = await openPhone(ana);
   const leoPhone = await openPhone(leo);
   await anaPhone.setState({ isLocked: true });

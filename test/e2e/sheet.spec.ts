@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { startSos } from '@/api/generated';
-import { createAccount, createGroup } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { createFlatmatePair } from './support/flatmates';
+import { raiseSos } from './support/sos';
 
 test('a sheet reopens after closing, and gives way to an incoming SOS', async ({ openPhone }) => {
-  const [ana, leo] = await Promise.all([createAccount('Ana'), createAccount('Leo')]);
-  await createGroup('Flat 4', [ana, leo]);
+  const { ana, leo } = await createFlatmatePair();
   const { page } = await openPhone(leo);
   const checkInButton = page.getByRole('button', { name: 'Check in', exact: true });
   const sheetButton = page.getByRole('button', { name: 'Without location' });
@@ -16,8 +14,7 @@ test('a sheet reopens after closing, and gives way to an incoming SOS', async ({
   await expect(sheetButton).toBeHidden();
   await checkInButton.click();
   await sheetButton.hover();
-  const now = new Date().toISOString();
-  await startSos({ client: ana.client, body: { id: randomUUID(), capturedAt: now, sentAt: now } });
+  await raiseSos(ana, { pointCount: 0 });
 
   await expect(page.getByRole('heading', { name: 'Ana needs help' })).toBeVisible();
   await expect(sheetButton).toBeHidden();

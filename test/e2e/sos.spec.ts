@@ -3,9 +3,9 @@ import { PLACES } from '@/dev/demo/places';
 import { readCodeFromMail } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import type { Phone } from '@/test/e2e/support/phone';
+import { createFlatmatePair } from '@/test/e2e/support/flatmates';
 import {
   cancelAsSafe,
-  createFlatmates,
   enterPin,
   holdSos,
   pressDown,
@@ -27,7 +27,7 @@ async function openPinSettings(page: Page) {
 test('one member walks during an SOS, another follows and replies, and the first cancels', async ({
   openPhone,
 }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const anaPhone = await openPhone(ana, { position: PLACES.park });
   const leoPhone = await openPhone(leo);
 
@@ -55,7 +55,7 @@ test('one member walks during an SOS, another follows and replies, and the first
 });
 
 test('a hold completes although the thumb drifts off the button', async ({ openPhone }) => {
-  const { ana } = await createFlatmates();
+  const { ana } = await createFlatmatePair();
   const { page } = await openPhone(ana);
 
   await pressDown(getSosButton(page));
@@ -67,7 +67,7 @@ test('a hold completes although the thumb drifts off the button', async ({ openP
 test('a second phone shows the SOS, resumes it with a hold and keeps it across a restart', async ({
   openPhone,
 }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const sosId = await raiseSos(ana);
   const phone = await openPhone(ana, { position: PLACES.school });
   const { page } = phone;
@@ -88,7 +88,7 @@ test('a second phone shows the SOS, resumes it with a hold and keeps it across a
 test('a PIN is set, cancels an SOS, and is removed with an e-mailed code', async ({
   openPhone,
 }) => {
-  const { ana } = await createFlatmates();
+  const { ana } = await createFlatmatePair();
   const { page } = await openPhone(ana);
   await openPinSettings(page);
   await page.getByRole('button', { name: 'Set a PIN' }).click();

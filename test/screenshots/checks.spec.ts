@@ -5,12 +5,8 @@ import { PLACES } from '@/dev/demo/places';
 import { type Account, checkIn, createAccount, createGroup } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { openGroup } from '@/test/e2e/support/groupScreen';
-import {
-  createFlatmates,
-  getVisibleText,
-  openFlatmate,
-  requestCheck,
-} from '@/test/e2e/support/locationChecks';
+import { createFlatmatePair } from '@/test/e2e/support/flatmates';
+import { getVisibleText, openFlatmate, requestCheck } from '@/test/e2e/support/locationChecks';
 import type { Phone } from '@/test/e2e/support/phone';
 
 import { captureScreen } from './captureScreen';
@@ -31,7 +27,7 @@ function sendCheck(requester: Account, groupId: string, target: Account) {
 }
 
 test('member detail, from request to answer', async ({ openPhone }) => {
-  const { ana, leo, group } = await createFlatmates();
+  const { ana, leo, group } = await createFlatmatePair();
   await checkIn(leo, [group], { minutesAgo: 3 * 24 * 60 });
   await checkIn(leo, [group], {
     ...PLACES.work,
@@ -77,7 +73,7 @@ test('member detail without data', async ({ openPhone }) => {
 });
 
 test('member detail while its history loads', async ({ openPhone }) => {
-  const { ana } = await createFlatmates();
+  const { ana } = await createFlatmatePair();
   const phone = await openPhone(ana);
   await stallRequests(phone.page, '/checkins');
   await openFlatmate(phone, 'Leo');
@@ -86,7 +82,7 @@ test('member detail while its history loads', async ({ openPhone }) => {
 });
 
 test('own member detail', async ({ openPhone }) => {
-  const { ana, group } = await createFlatmates();
+  const { ana, group } = await createFlatmatePair();
   await checkIn(ana, [group], {
     ...PLACES.library,
     accuracyM: 35,
@@ -99,7 +95,7 @@ test('own member detail', async ({ openPhone }) => {
 });
 
 test('a check without a reachable phone', async ({ openPhone }) => {
-  const { ana, leo, group } = await createFlatmates();
+  const { ana, leo, group } = await createFlatmatePair();
   await checkIn(leo, [group], {
     ...PLACES.home,
     accuracyM: 12,
@@ -119,7 +115,7 @@ test('a check without a reachable phone', async ({ openPhone }) => {
 });
 
 test('a check that times out with a share', async ({ openPhone }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const anaPhone = await openPhone(ana);
   const leoPhone = await openPhone(leo, { hasShortCheckTimeout: true });
   await openFlatmate(leoPhone, 'Ana');
@@ -133,7 +129,7 @@ test('a check that times out with a share', async ({ openPhone }) => {
 });
 
 test('a check that times out without a share', async ({ openPhone }) => {
-  const { ana, leo, group } = await createFlatmates();
+  const { ana, leo, group } = await createFlatmatePair();
   await checkIn(ana, [group], { placeLabel: 'Work', minutesAgo: 180 });
   const anaPhone = await openPhone(ana, { locationPermission: 'denied' });
   const leoPhone = await openPhone(leo, { hasShortCheckTimeout: true });
@@ -148,7 +144,7 @@ test('a check that times out without a share', async ({ openPhone }) => {
 });
 
 test('the nudge and the prompt', async ({ openPhone }) => {
-  const { ana, leo, group } = await createFlatmates();
+  const { ana, leo, group } = await createFlatmatePair();
   const max = await createAccount(LONG_NAME);
   const family = await createGroup('Family', [ana, max]);
   const phone = await openPhone(ana);

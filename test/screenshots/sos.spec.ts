@@ -5,9 +5,9 @@ import { offsetPosition, PLACES } from '@/dev/demo/places';
 import { createAccount, createGroup, type Account } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { PHONE_SIZES } from '@/test/e2e/support/phone';
+import { createFlatmatePair } from '@/test/e2e/support/flatmates';
 import {
   cancelAsSafe,
-  createFlatmates,
   enterPin,
   getSosButton,
   holdSos,
@@ -43,7 +43,7 @@ const HOLD_VARIANTS = {
 // The overlay is the same in both colour schemes.
 for (const [variant, { size, fontScale }] of Object.entries(HOLD_VARIANTS)) {
   test(`the hold, ${variant}`, async ({ openPhone }) => {
-    const { ana } = await createFlatmates();
+    const { ana } = await createFlatmatePair();
     const phone = await openPhone(ana);
     const { page } = phone;
     await phone.resize(size);
@@ -104,7 +104,7 @@ test('the sender, with receipts and a PIN', async ({ openPhone }) => {
 });
 
 test('the sender, when it is not getting out', async ({ openPhone }) => {
-  const { ana } = await createFlatmates();
+  const { ana } = await createFlatmatePair();
   const phone = await openPhone(ana);
   const { page } = phone;
   await expect(page.getByText('Flat 4')).toBeVisible();
@@ -123,7 +123,7 @@ test('the sender, when it is not getting out', async ({ openPhone }) => {
 });
 
 test('the sender, without location permission', async ({ openPhone }) => {
-  const { ana } = await createFlatmates();
+  const { ana } = await createFlatmatePair();
   const phone = await openPhone(ana, { locationPermission: 'denied' });
   await holdSos(phone.page);
   await waitForHeading(phone.page, 'SOS is on');
@@ -131,7 +131,7 @@ test('the sender, without location permission', async ({ openPhone }) => {
 });
 
 test('the sender, on another phone and on other screens', async ({ openPhone }) => {
-  const { ana } = await createFlatmates();
+  const { ana } = await createFlatmatePair();
   const phone = await openPhone(ana);
   const { page } = phone;
   await raiseSos(ana);
@@ -189,7 +189,7 @@ test('the receiver, with several alerts and no news', async ({ openPhone }) => {
 });
 
 test('the receiver, while the alert loads', async ({ openPhone }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const phone = await openPhone(leo, { isLocked: true });
   await stallRequests(phone.page, '/sos');
   const id = randomUUID();
@@ -202,7 +202,7 @@ test('the receiver, while the alert loads', async ({ openPhone }) => {
 });
 
 test('the receiver, while the alert cannot be read', async ({ openPhone }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const phone = await openPhone(leo, { isLocked: true });
   await phone.page.route(/\/sos(\/[^/]+)?$/, (route) => route.abort());
   await raiseSos(ana);

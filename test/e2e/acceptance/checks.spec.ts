@@ -1,17 +1,13 @@
 import { listMemberCheckIns } from '@/api/generated';
 import { PLACES } from '@/dev/demo/places';
 import { expect, test } from '@/test/e2e/support/fixtures';
-import {
-  createFlatmates,
-  getVisibleText,
-  openFlatmate,
-  requestCheck,
-} from '@/test/e2e/support/locationChecks';
+import { createFlatmatePair } from '@/test/e2e/support/flatmates';
+import { getVisibleText, openFlatmate, requestCheck } from '@/test/e2e/support/locationChecks';
 
 const EXPIRY_TIMEOUT = { timeout: 60_000 };
 
 test('5. answering a check without location shares no coordinates', async ({ openPhone }) => {
-  const { ana, leo, group } = await createFlatmates();
+  const { ana, leo, group } = await createFlatmatePair();
   const anaPhone = await openPhone(ana);
   const leoPhone = await openPhone(leo);
   await openFlatmate(leoPhone, 'Ana');
@@ -30,7 +26,7 @@ test('5. answering a check without location shares no coordinates', async ({ ope
 });
 
 test('6. an ignored check shares the location once, after the timeout', async ({ openPhone }) => {
-  const { ana, leo, group } = await createFlatmates();
+  const { ana, leo, group } = await createFlatmatePair();
   const anaPhone = await openPhone(ana, { position: PLACES.library });
   const leoPhone = await openPhone(leo, { hasShortCheckTimeout: true });
   await openFlatmate(leoPhone, 'Ana');
@@ -50,7 +46,7 @@ test('6. an ignored check shares the location once, after the timeout', async ({
 });
 
 test('7. a second nudge is blocked with its time-ago label', async ({ openPhone }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const anaPhone = await openPhone(ana);
   const leoPhone = await openPhone(leo);
   let nudgeRequestCount = 0;

@@ -1,8 +1,8 @@
 import { createAccount, createGroup } from '@/test/e2e/support/accounts';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { createFlatmatePair } from '@/test/e2e/support/flatmates';
 import {
   cancelAsSafe,
-  createFlatmates,
   enterPin,
   getSosButton,
   holdSos,
@@ -11,7 +11,7 @@ import {
 } from '@/test/e2e/support/sos';
 
 test('8. a tap on SOS sends nothing, and a 2 s hold alerts all groups', async ({ openPhone }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const mum = await createAccount('Mum');
   const family = await createGroup('Family', [ana, mum]);
   const { page } = await openPhone(ana);
@@ -28,7 +28,7 @@ test('8. a tap on SOS sends nothing, and a 2 s hold alerts all groups', async ({
 });
 
 test('9. opening the alert lists the viewer with a time', async ({ openPhone }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const { page } = await openPhone(ana);
   const leoPhone = await openPhone(leo, { isLocked: true });
   await holdSos(page);
@@ -45,7 +45,7 @@ test('9. opening the alert lists the viewer with a time', async ({ openPhone }) 
 test('10. five wrong PINs lock cancelling for 60 s, and the SOS stays active', async ({
   openPhone,
 }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   await setPin(ana, '4821');
   const phone = await openPhone(ana);
   const { page } = phone;
@@ -67,7 +67,7 @@ test('10. five wrong PINs lock cancelling for 60 s, and the SOS stays active', a
 test('11. an offline SOS is queued, then arrives with its points in order', async ({
   openPhone,
 }) => {
-  const { ana, leo } = await createFlatmates();
+  const { ana, leo } = await createFlatmatePair();
   const phone = await openPhone(ana);
   const { page } = phone;
   const leoPhone = await openPhone(leo);

@@ -5,6 +5,12 @@ import type { Position } from '@/dev/demo/places';
 
 import { createAccount, createGroup, type Account } from './accounts';
 
+/** Creates "Flat 4" with two members who have not checked in. */
+export async function createFlatmatePair() {
+  const [ana, leo] = await Promise.all([createAccount('Ana'), createAccount('Leo')]);
+  return { ana, leo, group: await createGroup('Flat 4', [ana, leo]) };
+}
+
 /** Creates "Flat 4" with four members who have not checked in. */
 export async function createFlatmates() {
   const [maya, leo, priya, sam] = await Promise.all([

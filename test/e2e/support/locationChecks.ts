@@ -1,11 +1,5 @@
-import { createAccount, createGroup } from './accounts';
 import { openGroup, openMember } from './groupScreen';
 import type { Phone } from './phone';
-
-export async function createFlatmates() {
-  const [ana, leo] = await Promise.all([createAccount('Ana'), createAccount('Leo')]);
-  return { ana, leo, group: await createGroup('Flat 4', [ana, leo]) };
-}
 
 /** Opens a member of "Flat 4" from the home screen. */
 export async function openFlatmate(phone: Phone, name: string): Promise<void> {

@@ -2,13 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import * as api from '@/api/generated';
 import { PLACES } from '@/dev/demo/places';
-import { createAccount, createGroup, type Account } from './accounts';
-
-export async function createFlatmates() {
-  const [ana, leo] = await Promise.all([createAccount('Ana'), createAccount('Leo')]);
-  await createGroup('Flat 4', [ana, leo]);
-  return { ana, leo };
-}
+import type { Account } from './accounts';
 
 export function getSosButton(page: Page): Locator {
   return page.getByRole('button', { name: 'SOS, hold to send' });
