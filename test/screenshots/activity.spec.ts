@@ -76,5 +76,8 @@ test('activity that is loading, failed or empty', async ({ openPhone }) => {
   await page.unroute('**/me/location-shares');
   await page.getByRole('button', { name: 'Try again' }).click();
   await captureTab(phone, 'My location', 'You haven’t shared your location', 'activity-empty');
+
+  await phone.restartApp();
+  await page.getByRole('tab', { name: 'Activity' }).click();
   await captureTab(phone, 'Everything', 'Nothing yet', 'activity-everything-empty');
 });
