@@ -57,32 +57,36 @@ func pushPrompt(tx *gorm.DB, check model.LocationCheck, requester model.User) er
 	return outbox.EnqueuePush(tx, targetIDs, otherPrompt)
 }
 
-// pushCancellation replaces the prompt's notification, which has the same id and would otherwise
-// go on saying that a location will be shared.
+// pushCancellation tells the target's phones that check is cancelled.
 func pushCancellation(tx *gorm.DB, check model.LocationCheck) error {
 	requester, err := query.GetCaller(tx, check.RequesterID)
 	if err != nil {
 		return err
 	}
-	return outbox.EnqueuePush(tx, []uuid.UUID{check.TargetID}, push.Message{
-		Type:      api.PushTypeLocationCheck,
-		ID:        check.ID,
-		Title:     requester.GetDisplayName() + " cancelled their check",
-		Body:      "You don't need to answer it, and it won't share your location.",
-		ExpiresAt: tx.NowFunc().Add(outcomePushLifetime),
+	return replacePrompt(tx, check, push.Message{
+		Title: requester.GetDisplayName() + " cancelled their check",
+		Body:  "You don't need to answer it, and it won't share your location.",
 	})
 }
 
-// pushAnswer replaces the prompt's notification on every phone of the target's but the one that answered.
+// pushAnswer tells the target's other phones that answeringSessionID has answered check.
 func pushAnswer(tx *gorm.DB, check model.LocationCheck, answeringSessionID uuid.UUID) error {
-	return outbox.EnqueuePush(tx, []uuid.UUID{check.TargetID}, push.Message{
-		Type:              api.PushTypeLocationCheck,
-		ID:                check.ID,
+	return replacePrompt(tx, check, push.Message{
 		Title:             "You checked in on another phone",
 		Body:              "That answered the check, and nothing more will be shared.",
-		ExpiresAt:         tx.NowFunc().Add(outcomePushLifetime),
 		ExcludedSessionID: &answeringSessionID,
 	})
+}
+
+// replacePrompt pushes message with the prompt's type and id, so that it replaces the notification
+// which says that a location will be shared. The caller holds the target's lock.
+func replacePrompt(tx *gorm.DB, check model.LocationCheck, message push.Message) error {
+	targetIDs := []uuid.UUID{check.TargetID}
+	if err := outbox.DiscardNonUrgent(tx, targetIDs, check.ID); err != nil {
+		return err
+	}
+	message.Type, message.ID, message.ExpiresAt = api.PushTypeLocationCheck, check.ID, tx.NowFunc().Add(outcomePushLifetime)
+	return outbox.EnqueuePush(tx, targetIDs, message)
 }
 
 // describeTimeout states what the main phone, called phoneName, does if the check is not answered.

@@ -93,3 +93,32 @@ func TestAnswerReplacesThePromptOnTheTargetsOtherPhones(t *testing.T) {
 	require.Equal(t, &f.Ana.SessionID, replacements[0].ExcludedSessionID)
 	require.Equal(t, "You checked in on another phone", replacements[0].Title)
 }
+
+func TestUndeliveredPromptIsNotSentOnceItIsReplaced(t *testing.T) {
+	t.Parallel()
+	for expectedTitle, resolveCheck := range map[string]func(f checkFixture){
+		"Ben cancelled their check":       func(f checkFixture) { f.postCancel(f.Ben).RequireStatus(http.StatusOK) },
+		"You checked in on another phone": func(f checkFixture) { f.Ana.CheckIn(f.Group.ID) },
+	} {
+		t.Run(expectedTitle, func(t *testing.T) {
+			f := newPendingCheckFixture(t)
+
+			resolveCheck(f)
+
+			pushes := f.Ana.ListPushes(api.PushTypeLocationCheck)
+			require.Len(t, pushes, 1)
+			require.Equal(t, expectedTitle, pushes[0].Title)
+		})
+	}
+}
+
+func TestCheckWithTheIDOfAnAlertDoesNotDiscardItsPush(t *testing.T) {
+	t.Parallel()
+	f := test.NewGroupFixture(t)
+	sosID := f.Ben.StartSOS()
+	f.Ben.Post("/location-checks", api.LocationCheckRequest{ID: sosID, GroupID: f.Group.ID, TargetID: f.Ana.ID}).RequireStatus(http.StatusCreated)
+
+	f.Ana.CheckIn(f.Group.ID)
+
+	require.Len(t, f.Ana.ListPushes(api.PushTypeSOSStart), 1)
+}

@@ -28,6 +28,6 @@ type Message struct {
 	Footnote string `json:"footnote,omitempty"`
 	// IsUrgent marks an SOS, which is drawn in red and sent first.
 	IsUrgent bool `json:"isUrgent,omitempty"`
-	// ID is the alert that an urgent message is about. It is not rendered.
+	// ID is the alert that the message is about, if any. It is not rendered.
 	ID uuid.UUID `json:"id,omitzero"`
 }

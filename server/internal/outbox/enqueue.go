@@ -31,19 +31,6 @@ func EnqueueMail(tx *gorm.DB, userIDs []uuid.UUID, message mail.Message, expires
 	return enqueue(tx, channelMail, userIDs, message, message.IsUrgent, expiresAt)
 }
 
-// DiscardUrgent deletes the undelivered urgent pushes and e-mail whose ID is sosID. Call it after
-// the transaction's last enqueue, which could otherwise deadlock with a recipient's account deletion.
-func DiscardUrgent(tx *gorm.DB, sosID uuid.UUID) error {
-	err := tx.Exec(`
-		DELETE FROM outbox_messages WHERE id IN (
-			SELECT id FROM outbox_messages WHERE is_urgent AND content ->> 'id' = ? FOR UPDATE SKIP LOCKED
-		)`, sosID.String()).Error
-	if err != nil {
-		return fmt.Errorf("discard urgent messages about SOS alert %s: %w", sosID, err)
-	}
-	return nil
-}
-
 func enqueue(tx *gorm.DB, channel string, userIDs []uuid.UUID, message any, isUrgent bool, expiresAt time.Time) error {
 	if len(userIDs) == 0 {
 		return nil

@@ -171,3 +171,28 @@ func TestCancelKeepsTheUndeliveredPushesOfAnotherAlert(t *testing.T) {
 	require.Len(t, pushes, 1)
 	require.Equal(t, flatmatesSOSID, pushes[0].ID)
 }
+
+func TestEndOfAnEarlierAlertIsNotRetriedAfterANewStart(t *testing.T) {
+	f := newFixture(t)
+	sosID := f.sender.StartSOS()
+	f.runJobsAfter(time.Minute)
+	earlierMail := f.flatmate.ListMail()
+	f.sender.PostSOSCancel(sosID, api.SOSCancelRequest{CancelReason: new(api.SOSCancelReasonSafe)}).RequireStatus(http.StatusNoContent)
+	f.failDeliveries()
+
+	f.sender.StartSOS()
+	f.Clock.Advance(time.Minute)
+
+	require.Empty(t, f.flatmate.ListPushes(api.PushTypeSOSCancel))
+	require.Equal(t, earlierMail, f.flatmate.ListMail())
+}
+
+func TestStartKeepsTheUndeliveredEndOfAnotherSendersAlert(t *testing.T) {
+	f := newFixture(t)
+	f.sister.JoinGroup(f.flat)
+	f.sister.CancelSOS(f.sister.StartSOS())
+
+	f.sender.StartSOS()
+
+	require.Len(t, f.flatmate.ListPushes(api.PushTypeSOSCancel), 1)
+}

@@ -56,6 +56,7 @@ func newEndMail(sender model.User, alert model.SOSAlert) mail.Message {
 		Subject:    "The SOS from " + sender.GetDisplayName() + " has ended",
 		Heading:    "SOS ended",
 		Paragraphs: []string{describeEnd(sender, alert), "Their location is no longer updating."},
+		ID:         alert.ID,
 	}
 }
 

@@ -81,5 +81,19 @@ func alertReceivers(tx *gorm.DB, sender model.User, alert model.SOSAlert) error 
 	if err := outbox.EnqueuePush(tx, receiverIDs, newStartPush(sender, alert.ID, tx.NowFunc())); err != nil {
 		return err
 	}
+	if err := discardEarlierEndNotices(tx, sender.ID, receiverIDs); err != nil {
+		return err
+	}
 	return publishAlertEvent(tx, event.NameSOSStart, alert)
+}
+
+// discardEarlierEndNotices keeps a retried notice that senderID is safe from following a new alert.
+func discardEarlierEndNotices(tx *gorm.DB, senderID uuid.UUID, receiverIDs []uuid.UUID) error {
+	var endedSOSIDs []uuid.UUID
+	err := tx.Model(&model.SOSAlert{}).Where("user_id = ? AND cancelled_at > ?", senderID, tx.NowFunc().Add(-messageLifetime)).
+		Pluck("id", &endedSOSIDs).Error
+	if err != nil {
+		return fmt.Errorf("list recently ended SOS alerts of user %s: %w", senderID, err)
+	}
+	return outbox.DiscardNonUrgent(tx, receiverIDs, endedSOSIDs...)
 }
