@@ -1,10 +1,8 @@
 package test
 
 import (
-	"bytes"
 	"context"
 	"slices"
-	"strings"
 	"sync"
 	"time"
 
@@ -97,28 +95,4 @@ func (f *FakeScheduler) ListRunTimes(name string) []time.Time {
 	f.mutex.Lock()
 	defer f.mutex.Unlock()
 	return slices.Clone(f.runTimesByName[name])
-}
-
-// LogBuffer collects the server's log.
-type LogBuffer struct {
-	mutex  sync.Mutex
-	buffer bytes.Buffer
-}
-
-func (b *LogBuffer) Write(line []byte) (int, error) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.buffer.Write(line)
-}
-
-func (b *LogBuffer) String() string {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.buffer.String()
-}
-
-// GetProblems returns the lines above the info level.
-func (b *LogBuffer) GetProblems() string {
-	lines := slices.Collect(strings.Lines(b.String()))
-	return strings.Join(slices.DeleteFunc(lines, func(line string) bool { return strings.Contains(line, `"level":"INFO"`) }), "")
 }

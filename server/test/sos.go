@@ -1,16 +1,12 @@
 package test
 
 import (
-	"crypto/sha256"
-	"fmt"
 	"net/http"
 
 	"github.com/google/uuid"
 
 	"porchlight/server/api"
 )
-
-const pinSalt = "test-salt"
 
 // StartSOS starts an alert and returns its id.
 func (u *User) StartSOS() uuid.UUID {
@@ -65,20 +61,4 @@ func (u *User) PostSOSCancel(sosID uuid.UUID, request api.SOSCancelRequest) *Res
 func (u *User) CancelSOS(sosID uuid.UUID) {
 	u.Server.T.Helper()
 	u.PostSOSCancel(sosID, api.SOSCancelRequest{}).RequireStatus(http.StatusNoContent)
-}
-
-// NewPINRequest returns the request that sets pin, for a user who has none.
-func NewPINRequest(pin string) api.PINRequest {
-	return api.PINRequest{PINSalt: pinSalt, PINDigest: *ComputePINDigest(pin)}
-}
-
-// ComputePINDigest returns the digest that a phone sends for pin, with NewPINRequest's salt.
-func ComputePINDigest(pin string) *string {
-	return new(fmt.Sprintf("%x", sha256.Sum256([]byte(pinSalt+pin))))
-}
-
-// SetPIN sets the user's first PIN.
-func (u *User) SetPIN(pin string) {
-	u.Server.T.Helper()
-	u.Put("/me/pin", NewPINRequest(pin)).RequireStatus(http.StatusNoContent)
 }

@@ -54,3 +54,13 @@ func (m Message) IsSOS() bool {
 func (m Message) isDataOnly() bool {
 	return m.Title == "" && m.Body == ""
 }
+
+// DisabledGateway is the Gateway of a server without a relay. It keeps tokens for when one is added.
+type DisabledGateway struct {
+	*TokenStore
+}
+
+// Send discards the message.
+func (DisabledGateway) Send(context.Context, uuid.UUID, Message) error {
+	return nil
+}

@@ -86,13 +86,3 @@ func clearTokens(sessions *gorm.DB) error {
 		"timeout_share_capability": api.TimeoutShareCapabilityNone,
 	}).Error
 }
-
-// DisabledGateway is the Gateway of a server without a relay. It keeps tokens for when one is added.
-type DisabledGateway struct {
-	*TokenStore
-}
-
-// Send discards the message.
-func (DisabledGateway) Send(context.Context, uuid.UUID, Message) error {
-	return nil
-}
