@@ -29,6 +29,14 @@ func (s *Server) DumpTables() map[string]string {
 	return rowsByTable
 }
 
+// CountRows returns the number of rows in tableName.
+func (s *Server) CountRows(tableName string) int {
+	s.T.Helper()
+	var rowCount int64
+	require.NoError(s.T, s.DB.Table(tableName).Count(&rowCount).Error)
+	return int(rowCount)
+}
+
 // GetDatabaseServerURL returns TEST_DATABASE_URL, or the local server's URL. Its role must be able
 // to create roles and databases.
 func GetDatabaseServerURL() string {

@@ -22,7 +22,7 @@ func (u *User) PostSOS(sosID uuid.UUID) *Response {
 // GetSOS reads alert sosID.
 func (u *User) GetSOS(sosID uuid.UUID) api.SOSAlert {
 	u.Server.T.Helper()
-	return Decode[api.SOSAlert](u.Get("/sos/"+sosID.String()), http.StatusOK)
+	return Decode[api.SOSAlert](u.Get(GetSOSPath(sosID)), http.StatusOK)
 }
 
 // NewSOSPoint returns a point captured now.
@@ -32,7 +32,7 @@ func (s *Server) NewSOSPoint(sequenceNumber int64, lat, lng float64) api.SOSPoin
 
 // PostSOSPoints uploads points, sent now.
 func (u *User) PostSOSPoints(sosID uuid.UUID, points ...api.SOSPointRequest) *Response {
-	return u.Post("/sos/"+sosID.String()+"/points", api.SOSPointsRequest{SentAt: u.Server.Now(), Points: points})
+	return u.Post(GetSOSPath(sosID)+"/points", api.SOSPointsRequest{SentAt: u.Server.Now(), Points: points})
 }
 
 // AddSOSPoint stores one point, captured now.
@@ -43,7 +43,7 @@ func (u *User) AddSOSPoint(sosID uuid.UUID, sequenceNumber int64, lat, lng float
 
 // PostSOSReceipt sends a receipt for alert sosID.
 func (u *User) PostSOSReceipt(sosID uuid.UUID, request api.SOSReceiptRequest) *Response {
-	return u.Post("/sos/"+sosID.String()+"/receipts", request)
+	return u.Post(GetSOSPath(sosID)+"/receipts", request)
 }
 
 // RecordSOSReceipt reads alert sosID and marks it as seen.
@@ -54,11 +54,16 @@ func (u *User) RecordSOSReceipt(sosID uuid.UUID) {
 
 // PostSOSCancel sends a cancel of alert sosID.
 func (u *User) PostSOSCancel(sosID uuid.UUID, request api.SOSCancelRequest) *Response {
-	return u.Post("/sos/"+sosID.String()+"/cancel", request)
+	return u.Post(GetSOSPath(sosID)+"/cancel", request)
 }
 
 // CancelSOS cancels alert sosID, for a user without a PIN.
 func (u *User) CancelSOS(sosID uuid.UUID) {
 	u.Server.T.Helper()
 	u.PostSOSCancel(sosID, api.SOSCancelRequest{}).RequireStatus(http.StatusNoContent)
+}
+
+// GetSOSPath returns the route of alert sosID.
+func GetSOSPath(sosID uuid.UUID) string {
+	return "/sos/" + sosID.String()
 }

@@ -90,11 +90,11 @@ func TestRunWarnsWithoutAPushRelay(t *testing.T) {
 }
 
 func TestRunNamesTheSettingOfAnAddressInUse(t *testing.T) {
-	occupant, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	defer occupant.Close()
+	defer listener.Close()
 	settings := newSettings(t)
-	settings.ListenAddress = occupant.Addr().String()
+	settings.ListenAddress = listener.Addr().String()
 
 	require.ErrorContains(t, run(t.Context(), settings, slog.New(slog.DiscardHandler)), "LISTEN_ADDRESS")
 }

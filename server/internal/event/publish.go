@@ -32,10 +32,10 @@ func PublishToUserAndGroups(tx *gorm.DB, name Name, payload any, userID uuid.UUI
 	}
 	notification := Notification{Kind: KindEvent, Name: name, Payload: encodedPayload, UserID: userID}
 	if len(groupIDs) == 0 {
-		return notify(tx, notification)
+		return publishNotification(tx, notification)
 	}
 	for notification.GroupIDs = range slices.Chunk(groupIDs, MaxGroupsPerNotification) {
-		if err := notify(tx, notification); err != nil {
+		if err := publishNotification(tx, notification); err != nil {
 			return err
 		}
 		notification.UserID = uuid.Nil
@@ -45,31 +45,31 @@ func PublishToUserAndGroups(tx *gorm.DB, name Name, payload any, userID uuid.UUI
 
 // PublishJoin subscribes the open sockets of userID to the events of groupID that follow it.
 func PublishJoin(tx *gorm.DB, userID, groupID uuid.UUID) error {
-	return notify(tx, Notification{Kind: KindJoin, UserID: userID, GroupID: groupID})
+	return publishNotification(tx, Notification{Kind: KindJoin, UserID: userID, GroupID: groupID})
 }
 
 // PublishLeave unsubscribes the open sockets of userID from the events of groupID that follow it.
 func PublishLeave(tx *gorm.DB, userID, groupID uuid.UUID) error {
-	return notify(tx, Notification{Kind: KindLeave, UserID: userID, GroupID: groupID})
+	return publishNotification(tx, Notification{Kind: KindLeave, UserID: userID, GroupID: groupID})
 }
 
 // PublishSessionRevocation closes the sockets of sessionID on every instance.
 func PublishSessionRevocation(tx *gorm.DB, userID, sessionID uuid.UUID) error {
-	return notify(tx, Notification{Kind: KindSessionRevocation, UserID: userID, SessionID: sessionID})
+	return publishNotification(tx, Notification{Kind: KindSessionRevocation, UserID: userID, SessionID: sessionID})
 }
 
 // PublishUserRevocation closes every socket of userID on every instance.
 func PublishUserRevocation(tx *gorm.DB, userID uuid.UUID) error {
-	return notify(tx, Notification{Kind: KindUserRevocation, UserID: userID})
+	return publishNotification(tx, Notification{Kind: KindUserRevocation, UserID: userID})
 }
 
 // PublishOutboxWakeUp tells every instance that the outbox has due rows. PostgreSQL delivers
 // identical notifications of one transaction once.
 func PublishOutboxWakeUp(tx *gorm.DB) error {
-	return notify(tx, Notification{Kind: KindOutboxWakeUp})
+	return publishNotification(tx, Notification{Kind: KindOutboxWakeUp})
 }
 
-func notify(tx *gorm.DB, notification Notification) error {
+func publishNotification(tx *gorm.DB, notification Notification) error {
 	encoded, err := json.Marshal(notification)
 	if err != nil {
 		return fmt.Errorf("encode %s notification: %w", notification.Kind, err)

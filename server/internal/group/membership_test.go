@@ -113,7 +113,7 @@ func TestLeavingRemovesTheGroupFromPastAlerts(t *testing.T) {
 	f.Ben.LeaveGroup(f.Group.ID)
 	f.Ben.JoinGroup(f.Group)
 
-	f.Ana.Get("/sos/"+sosID.String()).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+	f.Ana.Get(test.GetSOSPath(sosID)).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
 func TestLeavingCancelsPendingChecksByAndOnTheMember(t *testing.T) {

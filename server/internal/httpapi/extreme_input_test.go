@@ -133,10 +133,10 @@ func TestExtremeSOSPointGetsNoServerError(t *testing.T) {
 		if _, isValid := variant["sequenceNumber"].(float64); isValid {
 			variant["sequenceNumber"] = pointCount
 		}
-		assertNoServerError(t, f.Ana.Post("/sos/"+sosID.String()+"/points", fields{"sentAt": now, "points": []fields{variant}}), variant)
+		assertNoServerError(t, f.Ana.Post(test.GetSOSPath(sosID)+"/points", fields{"sentAt": now, "points": []fields{variant}}), variant)
 	})
 
-	f.Ben.Get("/sos/" + sosID.String()).RequireStatus(http.StatusOK)
+	f.Ben.Get(test.GetSOSPath(sosID)).RequireStatus(http.StatusOK)
 }
 
 func TestUndecodableTextInAURLGetsNoServerError(t *testing.T) {

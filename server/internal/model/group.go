@@ -20,11 +20,8 @@ type Group struct {
 // MembershipStatus tells a current member from a former one.
 type MembershipStatus string
 
-// The values of MembershipStatus.
-const (
-	MembershipActive MembershipStatus = "active"
-	MembershipLeft   MembershipStatus = "left"
-)
+// MembershipActive is the status of a current member. A former member's is "left".
+const MembershipActive MembershipStatus = "active"
 
 // Membership is a row of memberships. It holds the member's latest check-in and pin in the group.
 type Membership struct {

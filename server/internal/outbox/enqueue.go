@@ -23,15 +23,15 @@ const (
 
 // EnqueuePush queues message for each of userIDs.
 func EnqueuePush(tx *gorm.DB, userIDs []uuid.UUID, message push.Message) error {
-	return enqueue(tx, channelPush, userIDs, message, message.IsSOS(), message.ExpiresAt)
+	return enqueueMessage(tx, channelPush, userIDs, message, message.IsSOS(), message.ExpiresAt)
 }
 
 // EnqueueMail queues message for the address of each of userIDs, to be attempted until expiresAt.
 func EnqueueMail(tx *gorm.DB, userIDs []uuid.UUID, message mail.Message, expiresAt time.Time) error {
-	return enqueue(tx, channelMail, userIDs, message, message.IsUrgent, expiresAt)
+	return enqueueMessage(tx, channelMail, userIDs, message, message.IsUrgent, expiresAt)
 }
 
-func enqueue(tx *gorm.DB, channel string, userIDs []uuid.UUID, message any, isUrgent bool, expiresAt time.Time) error {
+func enqueueMessage(tx *gorm.DB, channel string, userIDs []uuid.UUID, message any, isUrgent bool, expiresAt time.Time) error {
 	if len(userIDs) == 0 {
 		return nil
 	}

@@ -47,8 +47,8 @@ func (f fixture) waitForSocketCount(expectedCount int) {
 	f.WaitUntil("the hub has the expected number of sockets", func() bool { return f.App.Hub.SocketCount() == expectedCount })
 }
 
-// dial returns a client that has read the open packet and has not authenticated.
-func dial(t *testing.T, serverURL string) *socketclient.Client {
+// dialServer returns a client that has read the open packet and has not authenticated.
+func dialServer(t *testing.T, serverURL string) *socketclient.Client {
 	client, err := socketclient.Dial(t.Context(), serverURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = client.Close() })

@@ -59,7 +59,7 @@ func TestOriginMustBeTheServersOrAllowed(t *testing.T) {
 func TestMalformedTokenIsUnauthorized(t *testing.T) {
 	f := newFixture(t)
 	for _, token := range []string{"", "not-a-jwt", f.ben.Token + "x"} {
-		require.ErrorIs(t, dial(t, f.URL).Authenticate(token), socketclient.ErrUnauthorized)
+		require.ErrorIs(t, dialServer(t, f.URL).Authenticate(token), socketclient.ErrUnauthorized)
 	}
 }
 
@@ -68,21 +68,21 @@ func TestRevokedSessionIsUnauthorized(t *testing.T) {
 	f.ben.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
 	f.waitForNotifications()
 
-	require.ErrorIs(t, dial(t, f.URL).Authenticate(f.ben.Token), socketclient.ErrUnauthorized)
+	require.ErrorIs(t, dialServer(t, f.URL).Authenticate(f.ben.Token), socketclient.ErrUnauthorized)
 }
 
 func TestExpiredSessionIsUnauthorized(t *testing.T) {
 	f := newFixture(t)
 	f.Clock.Advance(auth.SessionLifetime + time.Second)
 
-	require.ErrorIs(t, dial(t, f.URL).Authenticate(f.ben.Token), socketclient.ErrUnauthorized)
+	require.ErrorIs(t, dialServer(t, f.URL).Authenticate(f.ben.Token), socketclient.ErrUnauthorized)
 }
 
 func TestFailedSessionReadClosesTheSocketWithoutRefusingTheToken(t *testing.T) {
 	f := newFixture(t)
 	require.NoError(t, f.DB.Exec("ALTER TABLE sessions RENAME TO unavailable_sessions").Error)
 
-	requireCloseCode(t, dial(t, f.URL).Authenticate(f.ben.Token), websocket.CloseTryAgainLater)
+	requireCloseCode(t, dialServer(t, f.URL).Authenticate(f.ben.Token), websocket.CloseTryAgainLater)
 }
 
 func TestBadFirstMessageClosesTheSocket(t *testing.T) {
@@ -97,7 +97,7 @@ func TestBadFirstMessageClosesTheSocket(t *testing.T) {
 		"binary":            {websocket.BinaryMessage, `40{"token":"` + f.ben.Token + `"}`},
 		"oversized":         {websocket.TextMessage, `40{"token":"` + f.ben.Token + `"` + strings.Repeat(" ", 4096) + `}`},
 	} {
-		client := dial(t, f.URL)
+		client := dialServer(t, f.URL)
 		require.NoError(t, client.WriteMessage(message.messageType, []byte(message.data)), name)
 
 		_, _, err := client.ReadMessage()

@@ -77,7 +77,7 @@ func TestShutdownWritesQueuedEventsAndClosesSockets(t *testing.T) {
 
 func TestShutdownClosesSocketsThatHaveNotAuthenticated(t *testing.T) {
 	f := newFixture(t)
-	dial(t, f.URL)
+	dialServer(t, f.URL)
 
 	f.App.Hub.Shutdown()
 

@@ -32,7 +32,7 @@ func connectDuring(t *testing.T, write func(f fixture)) error {
 	observerSocket := f.ana.ConnectSocket()
 
 	shouldPause.Store(true)
-	client, handshakeErrs := dial(t, f.URL), make(chan error, 1)
+	client, handshakeErrs := dialServer(t, f.URL), make(chan error, 1)
 	go func() { handshakeErrs <- client.Authenticate(f.ben.Token) }()
 	<-paused
 	func() {
@@ -77,7 +77,7 @@ func TestMassReconnectLeavesDatabaseConnectionsForHTTP(t *testing.T) {
 	require.NoError(t, tx.Exec("LOCK TABLE memberships").Error)
 	handshakeErrs := make(chan error, socketCount)
 	for range socketCount {
-		go func(client *socketclient.Client) { handshakeErrs <- client.Authenticate(f.ben.Token) }(dial(t, f.URL))
+		go func(client *socketclient.Client) { handshakeErrs <- client.Authenticate(f.ben.Token) }(dialServer(t, f.URL))
 	}
 	pool, err := f.DB.DB()
 	require.NoError(t, err)

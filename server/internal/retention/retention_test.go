@@ -15,12 +15,6 @@ import (
 
 const coordinateLifetime = 30 * 24 * time.Hour
 
-func countRows(server *test.Server, table string) int64 {
-	var rowCount int64
-	require.NoError(server.T, server.DB.Table(table).Count(&rowCount).Error)
-	return rowCount
-}
-
 func TestCheckInLosesItsCoordinatesAfter30Days(t *testing.T) {
 	t.Parallel()
 	f := test.NewGroupFixture(t)
@@ -85,12 +79,12 @@ func TestRowsAreDeletedOnlyOnceExpired(t *testing.T) {
 
 	f.RunJobs()
 	for _, table := range tables {
-		require.Positive(t, countRows(f.Server, table), table)
+		require.Positive(t, f.CountRows(table), table)
 	}
 
 	f.Clock.Advance(400 * 24 * time.Hour)
 	f.RunJobs()
 	for _, table := range tables {
-		require.Zero(t, countRows(f.Server, table), table)
+		require.Zero(t, f.CountRows(table), table)
 	}
 }

@@ -72,7 +72,7 @@ func endAlert(tx *gorm.DB, sender model.User, alert model.SOSAlert) error {
 	if err := notifyReceiversOfEnd(tx, sender, alert); err != nil {
 		return err
 	}
-	// A call for help that is retried later would replace the notice of the end on a lock screen.
+	// A start push that is retried later would replace the end push on a lock screen.
 	if err := outbox.DiscardUrgent(tx, alert.ID); err != nil {
 		return err
 	}

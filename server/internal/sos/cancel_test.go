@@ -145,7 +145,7 @@ func (f fixture) failDeliveries() {
 	f.Mail.Intercept(nil)
 }
 
-func TestCallForHelpIsNotRetriedAfterTheAlertEnds(t *testing.T) {
+func TestStartMessageIsNotRetriedAfterTheAlertEnds(t *testing.T) {
 	f := newFixture(t)
 	sosID := f.sender.StartSOS()
 	f.runJobsAfter(time.Minute)

@@ -30,12 +30,6 @@ func newFixture(t testing.TB) fixture {
 	return f
 }
 
-func (f fixture) countRows(table string) int {
-	var rowCount int64
-	require.NoError(f.T, f.DB.Table(table).Count(&rowCount).Error)
-	return int(rowCount)
-}
-
 // insertTrail stores the points 0 to pointCount-1.
 func (f fixture) insertTrail(sosID uuid.UUID, pointCount int) {
 	require.NoError(f.T, f.DB.Exec(`
@@ -65,11 +59,11 @@ func (f fixture) sendUntilBlocked(send func() *test.Response) <-chan *test.Respo
 }
 
 func postResume(user *test.User, sosID, holdID uuid.UUID) *test.Response {
-	return user.Post("/sos/"+sosID.String()+"/resume", api.SOSResumeRequest{ID: holdID})
+	return user.Post(test.GetSOSPath(sosID)+"/resume", api.SOSResumeRequest{ID: holdID})
 }
 
-// resume returns the next sequence number.
-func resume(user *test.User, sosID, holdID uuid.UUID) int64 {
+// resumeAlert returns the next sequence number.
+func resumeAlert(user *test.User, sosID, holdID uuid.UUID) int64 {
 	return test.Decode[api.SOSResumeResult](postResume(user, sosID, holdID), http.StatusOK).NextSequenceNumber
 }
 

@@ -29,7 +29,7 @@ func TestLockedAlertDoesNotStallOtherSenders(t *testing.T) {
 
 	require.NoError(t, tx.Commit().Error)
 	(<-responses).RequireStatus(http.StatusNoContent)
-	require.Equal(t, 2, f.countRows("sos_points"))
+	require.Equal(t, 2, f.CountRows("sos_points"))
 }
 
 func TestPointThatRacesACancelIsRefused(t *testing.T) {
@@ -39,7 +39,7 @@ func TestPointThatRacesACancelIsRefused(t *testing.T) {
 	require.NoError(t, tx.Commit().Error)
 
 	(<-responses).RequireError(http.StatusConflict, api.ErrorCodeSOSCancelled)
-	require.Zero(t, f.countRows("sos_points"))
+	require.Zero(t, f.CountRows("sos_points"))
 }
 
 func TestEachUploadInABatchGetsItsOwnResult(t *testing.T) {
@@ -63,7 +63,7 @@ func TestEachUploadInABatchGetsItsOwnResult(t *testing.T) {
 
 	require.Equal(t, map[int]int{http.StatusNoContent: 2 * uploadsPerSender, http.StatusConflict: uploadsPerSender}, statuses)
 	require.Len(t, f.sender.GetSOS(activeID).Points, uploadsPerSender)
-	require.Equal(t, uploadsPerSender, f.countRows("sos_points"))
+	require.Equal(t, uploadsPerSender, f.CountRows("sos_points"))
 }
 
 func TestPointReachesTheLastOfThreeHundredGroups(t *testing.T) {

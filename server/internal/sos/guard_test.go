@@ -69,7 +69,7 @@ func TestPointOrResumePostponesLostContact(t *testing.T) {
 	f.sender.AddSOSPoint(sosID, 0, 51.5, -0.1)
 	f.Clock.Advance(almostTimeout)
 	f.requireLeaveAndDeletionRefused()
-	resume(f.sender, sosID, uuid.New())
+	resumeAlert(f.sender, sosID, uuid.New())
 	f.Clock.Advance(almostTimeout)
 	f.requireLeaveAndDeletionRefused()
 }

@@ -77,7 +77,7 @@ func TestQueuedPointsKeepTheirOwnTimesWhateverThePhonesClock(t *testing.T) {
 	sosID, phoneNow := f.sender.StartSOS(), f.Now().Add(-10*time.Minute)
 	lastServerTime := f.Now().Add(-time.Hour)
 
-	f.sender.Post("/sos/"+sosID.String()+"/points", api.SOSPointsRequest{SentAt: phoneNow, Points: []api.SOSPointRequest{
+	f.sender.Post(test.GetSOSPath(sosID)+"/points", api.SOSPointsRequest{SentAt: phoneNow, Points: []api.SOSPointRequest{
 		{SequenceNumber: 0, Lat: 1, Lng: 1, At: phoneNow.Add(time.Hour), LastServerTime: &lastServerTime},
 		{SequenceNumber: 1, Lat: 1, Lng: 1, At: phoneNow.Add(-15 * time.Second)},
 	}}).RequireStatus(http.StatusNoContent)
@@ -98,7 +98,7 @@ func TestTwoThousandPointsWithTwoIdenticalStoreAllButOne(t *testing.T) {
 		f.sender.PostSOSPoints(sosID, upload...).RequireStatus(http.StatusNoContent)
 	}
 
-	require.Equal(t, 1999, f.countRows("sos_points"))
+	require.Equal(t, 1999, f.CountRows("sos_points"))
 	require.Equal(t, []int64{1998}, listSequenceNumbers(listActiveAlerts(f.flatmate)[0]))
 }
 
@@ -138,7 +138,7 @@ func TestMalformedPointIsSkippedWithoutFailingItsUpload(t *testing.T) {
 	f := newFixture(t)
 	sosID, now := f.sender.StartSOS(), f.Now()
 
-	f.sender.Post("/sos/"+sosID.String()+"/points", map[string]any{"sentAt": now, "points": []any{
+	f.sender.Post(test.GetSOSPath(sosID)+"/points", map[string]any{"sentAt": now, "points": []any{
 		f.NewSOSPoint(0, 1, 1),
 		map[string]any{"sequenceNumber": 1, "lat": nil, "lng": 1, "at": now},
 		map[string]any{"sequenceNumber": 2, "lat": "1", "lng": 1, "at": now},
@@ -156,7 +156,7 @@ func TestMalformedPointIsSkippedWithoutFailingItsUpload(t *testing.T) {
 func TestUploadWithOnlyMalformedPointsSucceeds(t *testing.T) {
 	f := newFixture(t)
 
-	response := f.sender.Post("/sos/"+f.sender.StartSOS().String()+"/points", map[string]any{"sentAt": f.Now(), "points": []any{"point"}})
+	response := f.sender.Post(test.GetSOSPath(f.sender.StartSOS())+"/points", map[string]any{"sentAt": f.Now(), "points": []any{"point"}})
 
 	response.RequireStatus(http.StatusNoContent)
 }
@@ -164,7 +164,7 @@ func TestUploadWithOnlyMalformedPointsSucceeds(t *testing.T) {
 func TestUploadWithoutSentAtIsRefusedWhateverItsPoints(t *testing.T) {
 	f := newFixture(t)
 
-	response := f.sender.Post("/sos/"+f.sender.StartSOS().String()+"/points", map[string]any{"points": []any{"point", f.NewSOSPoint(0, 1, 1)}})
+	response := f.sender.Post(test.GetSOSPath(f.sender.StartSOS())+"/points", map[string]any{"points": []any{"point", f.NewSOSPoint(0, 1, 1)}})
 
 	require.Contains(t, response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest).Message, "sentAt")
 }
@@ -200,7 +200,7 @@ func TestUploadOverItsLimitIsRefused(t *testing.T) {
 
 	f.sender.PostSOSPoints(f.sender.StartSOS(), points...).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 
-	require.Zero(t, f.countRows("sos_points"))
+	require.Zero(t, f.CountRows("sos_points"))
 }
 
 func TestPointsAfterACancelAreRefused(t *testing.T) {
@@ -210,7 +210,7 @@ func TestPointsAfterACancelAreRefused(t *testing.T) {
 
 	f.sender.PostSOSPoints(sosID, f.NewSOSPoint(0, 1, 1)).RequireError(http.StatusConflict, api.ErrorCodeSOSCancelled)
 
-	require.Zero(t, f.countRows("sos_points"))
+	require.Zero(t, f.CountRows("sos_points"))
 }
 
 func TestPointsForAnUnknownOrAnotherUsersAlertAreNotFound(t *testing.T) {
@@ -220,5 +220,5 @@ func TestPointsForAnUnknownOrAnotherUsersAlertAreNotFound(t *testing.T) {
 		f.flatmate.PostSOSPoints(sosID, f.NewSOSPoint(0, 1, 1)).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 	}
 
-	require.Zero(t, f.countRows("sos_points"))
+	require.Zero(t, f.CountRows("sos_points"))
 }

@@ -80,7 +80,7 @@ func TestReceiptFromBeforeAResumeIsIgnoredAndTheViewerIsReminded(t *testing.T) {
 	sosID := f.sender.StartSOS()
 	queuedReceipt := api.SOSReceiptRequest{AlertedAt: f.flatmate.GetSOS(sosID).AlertedAt}
 	f.Clock.Advance(time.Second)
-	resume(f.sender, sosID, uuid.New())
+	resumeAlert(f.sender, sosID, uuid.New())
 
 	f.flatmate.PostSOSReceipt(sosID, queuedReceipt).RequireStatus(http.StatusNoContent)
 
@@ -95,7 +95,7 @@ func TestSendersOwnReceiptIsIgnored(t *testing.T) {
 
 	f.sender.RecordSOSReceipt(f.sender.StartSOS())
 
-	require.Zero(t, f.countRows("sos_receipts"))
+	require.Zero(t, f.CountRows("sos_receipts"))
 }
 
 func TestOutsidersReceiptIsNotFound(t *testing.T) {
@@ -103,5 +103,5 @@ func TestOutsidersReceiptIsNotFound(t *testing.T) {
 
 	f.SignIn("Dev").PostSOSReceipt(f.sender.StartSOS(), api.SOSReceiptRequest{AlertedAt: f.Now()}).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 
-	require.Zero(t, f.countRows("sos_receipts"))
+	require.Zero(t, f.CountRows("sos_receipts"))
 }

@@ -86,7 +86,7 @@ func TestResumeRestartsTheReminders(t *testing.T) {
 	for range sos.MaxReminders {
 		f.runJobsAfter(time.Minute)
 	}
-	resume(f.sender, sosID, uuid.New())
+	resumeAlert(f.sender, sosID, uuid.New())
 	pushCount := len(f.flatmate.ListPushes(api.PushTypeSOSStart))
 
 	f.runJobsAfter(time.Minute)

@@ -19,7 +19,7 @@ func TestResumeAlertsEveryoneAgain(t *testing.T) {
 	socket := f.flatmate.ConnectSocket()
 	f.Clock.Advance(time.Second)
 
-	resume(f.sender, sosID, uuid.New())
+	resumeAlert(f.sender, sosID, uuid.New())
 
 	require.Equal(t, []event.Name{event.NameSOSStart}, socket.TakeEvents().ListNames())
 	require.Len(t, f.flatmate.ListPushes(api.PushTypeSOSStart), 2)
@@ -31,7 +31,7 @@ func TestResumeClearsTheReceipts(t *testing.T) {
 	sosID := f.sender.StartSOS()
 	f.flatmate.RecordSOSReceipt(sosID)
 
-	resume(f.sender, sosID, uuid.New())
+	resumeAlert(f.sender, sosID, uuid.New())
 
 	require.Empty(t, f.sender.GetSOS(sosID).Receipts)
 }
@@ -39,11 +39,11 @@ func TestResumeClearsTheReceipts(t *testing.T) {
 func TestRepeatedResumeReturnsTheFirstResultAndChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	sosID, holdID := f.sender.StartSOS(), uuid.New()
-	expectedNumber := resume(f.sender, sosID, holdID)
+	expectedNumber := resumeAlert(f.sender, sosID, holdID)
 	f.sender.AddSOSPoint(sosID, expectedNumber, 51.5, -0.1)
 	f.flatmate.RecordSOSReceipt(sosID)
 
-	require.Equal(t, expectedNumber, resume(f.sender, sosID, holdID))
+	require.Equal(t, expectedNumber, resumeAlert(f.sender, sosID, holdID))
 
 	require.Len(t, f.sender.GetSOS(sosID).Receipts, 1)
 	require.Len(t, f.flatmate.ListPushes(api.PushTypeSOSStart), 2)
@@ -54,14 +54,14 @@ func TestResumeStartsAMillionAboveEveryNumberUsedOrGivenOut(t *testing.T) {
 	sosID := f.sender.StartSOS()
 	f.sender.AddSOSPoint(sosID, 41, 51.5, -0.1)
 
-	require.EqualValues(t, 1_000_041, resume(f.sender, sosID, uuid.New()))
-	require.EqualValues(t, 2_000_041, resume(f.sender, sosID, uuid.New()))
+	require.EqualValues(t, 1_000_041, resumeAlert(f.sender, sosID, uuid.New()))
+	require.EqualValues(t, 2_000_041, resumeAlert(f.sender, sosID, uuid.New()))
 }
 
 func TestLatestHoldDecidesThePin(t *testing.T) {
 	f := newFixture(t)
 	sosID, otherPhone := f.sender.StartSOS(), f.sender.SignInAgain()
-	otherPhone.AddSOSPoint(sosID, resume(otherPhone, sosID, uuid.New()), 48.8, 2.3)
+	otherPhone.AddSOSPoint(sosID, resumeAlert(otherPhone, sosID, uuid.New()), 48.8, 2.3)
 	f.Clock.Advance(time.Minute)
 
 	f.sender.AddSOSPoint(sosID, 5, 51.5, -0.1)
@@ -74,7 +74,7 @@ func TestResumeReachesAGroupJoinedSinceAndRecordsIt(t *testing.T) {
 	sosID, colleague := f.sender.StartSOS(), f.SignIn("Dev")
 	colleague.CreateGroup("Work", f.sender)
 
-	resume(f.sender, sosID, uuid.New())
+	resumeAlert(f.sender, sosID, uuid.New())
 
 	require.Len(t, colleague.ListPushes(api.PushTypeSOSStart), 1)
 	require.Equal(t, []string{"Family", "Flat 4", "Work"}, listShares(f.sender)[0].GroupNames)

@@ -60,12 +60,12 @@ func TestFormerMemberIsNotAlerted(t *testing.T) {
 }
 
 func TestStartSucceedsWithoutAnyGroup(t *testing.T) {
-	loner := newFixture(t).SignIn("Dev")
+	sender := newFixture(t).SignIn("Dev")
 
-	sosID := loner.StartSOS()
-	loner.AddSOSPoint(sosID, 0, 51.5, -0.1)
+	sosID := sender.StartSOS()
+	sender.AddSOSPoint(sosID, 0, 51.5, -0.1)
 
-	alert := loner.GetSOS(sosID)
+	alert := sender.GetSOS(sosID)
 	require.Empty(t, alert.Recipients)
 	require.Len(t, alert.Points, 1)
 }
@@ -77,7 +77,7 @@ func TestRepeatedStartStoresAndNotifiesOnce(t *testing.T) {
 	statuses := test.SendConcurrently(10, func(int) *test.Response { return f.sender.PostSOS(sosID) })
 
 	require.Equal(t, map[int]int{http.StatusCreated: 10}, statuses)
-	require.Equal(t, 1, f.countRows("sos_alerts"))
+	require.Equal(t, 1, f.CountRows("sos_alerts"))
 	require.Len(t, socket.TakeEvents(), 1)
 	require.Len(t, f.flatmate.ListPushes(api.PushTypeSOSStart), 1)
 }

@@ -26,7 +26,7 @@ func newAddedGroupFixture(t *testing.T) addedGroupFixture {
 	f.sosID, f.colleague = f.sender.StartSOS(), f.SignIn("Dev")
 	f.sender.AddSOSPoint(f.sosID, 0, 51.5, -0.1)
 	f.work = f.colleague.CreateGroup("Work", f.sender)
-	f.nextSequenceNumber = resume(f.sender, f.sosID, uuid.New())
+	f.nextSequenceNumber = resumeAlert(f.sender, f.sosID, uuid.New())
 	return f
 }
 
@@ -73,7 +73,7 @@ func TestGroupAddedByAResumeKeepsItsLaterPointsThroughAnotherResume(t *testing.T
 	f := newAddedGroupFixture(t)
 	f.sender.AddSOSPoint(f.sosID, f.nextSequenceNumber, 48.8, 2.3)
 
-	resume(f.sender, f.sosID, uuid.New())
+	resumeAlert(f.sender, f.sosID, uuid.New())
 
 	require.Equal(t, []int64{f.nextSequenceNumber}, listSequenceNumbers(f.colleague.GetSOS(f.sosID)))
 	require.Equal(t, 48.8, f.colleague.GetMember(f.work.ID, f.sender).LastLocation.Lat)
@@ -95,7 +95,7 @@ func TestRejoiningAndResumingDoesNotRestoreTheTrail(t *testing.T) {
 	f.sender.LeaveGroup(f.flat.ID)
 	f.sender.JoinGroup(f.flat)
 
-	resume(f.sender, sosID, uuid.New())
+	resumeAlert(f.sender, sosID, uuid.New())
 
 	require.Empty(t, f.flatmate.GetSOS(sosID).Points)
 }

@@ -24,11 +24,11 @@ func TestReadTileAddressesTilesAlongTheHilbertCurve(t *testing.T) {
 	}{
 		{0, 0, 0, 0}, {1, 0, 0, 1}, {1, 0, 1, 2}, {1, 1, 1, 3}, {1, 1, 0, 4}, {2, 0, 0, 5}, {12, 3423, 1763, 19078479},
 	}
-	for _, c := range cases {
-		t.Run(fmt.Sprint(c.tileID), func(t *testing.T) {
-			archive := requireArchive(t, buildSingleTileArchive(t, c.tileID))
+	for _, testCase := range cases {
+		t.Run(fmt.Sprint(testCase.tileID), func(t *testing.T) {
+			archive := requireArchive(t, buildSingleTileArchive(t, testCase.tileID))
 
-			content, err := archive.ReadTile(c.zoom, c.x, c.y)
+			content, err := archive.ReadTile(testCase.zoom, testCase.x, testCase.y)
 
 			require.NoError(t, err)
 			require.Equal(t, "tile", string(content))
@@ -120,10 +120,10 @@ func TestNewArchiveNamesTheUnsupportedHeaderField(t *testing.T) {
 		"tile type is 2":             {tileTypeOffset, 2},
 		"zoom range 21 to 20":        {minZoomOffset, 21},
 	}
-	for expectedMessage, c := range cases {
+	for expectedMessage, testCase := range cases {
 		t.Run(expectedMessage, func(t *testing.T) {
 			content := buildSingleTileArchive(t, 0)
-			content[c.offset] = c.value
+			content[testCase.offset] = testCase.value
 
 			_, err := loadArchive(content)
 

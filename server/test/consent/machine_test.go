@@ -88,7 +88,7 @@ func (m *machine) readEverything(t *rapid.T, viewer *actor) {
 		}
 	}
 	for _, sosID := range m.sosIDs {
-		paths = append(paths, "/sos/"+sosID.String())
+		paths = append(paths, test.GetSOSPath(sosID))
 	}
 	for _, existing := range m.checks {
 		paths = append(paths, test.GetCheckPath(existing.ID))

@@ -42,7 +42,7 @@ func (m *machine) ResumeSOS(t *rapid.T) {
 	}
 	earlierHold := drawElement(t, "earlier hold", user.alert.holds)
 
-	response := m.send(t, user, http.MethodPost, "/sos/"+user.alert.id.String()+"/resume", api.SOSResumeRequest{ID: uuid.New()})
+	response := m.send(t, user, http.MethodPost, test.GetSOSPath(user.alert.id)+"/resume", api.SOSResumeRequest{ID: uuid.New()})
 	user.alert.holds = append(user.alert.holds, &hold{
 		groupIDs:           m.listGroupIDs(user),
 		nextSequenceNumber: test.Decode[api.SOSResumeResult](response, http.StatusOK).NextSequenceNumber,

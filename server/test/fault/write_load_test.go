@@ -74,7 +74,7 @@ func (l *writeLoad) newPoint(sequenceNumber int64) write {
 	point := l.instanceA.NewSOSPoint(sequenceNumber, test.AnaLat, test.AnaLng)
 	return write{
 		key:  strconv.FormatInt(sequenceNumber, 10),
-		path: "/sos/" + l.sosID.String() + "/points",
+		path: test.GetSOSPath(l.sosID) + "/points",
 		body: api.SOSPointsRequest{SentAt: point.At, Points: []api.SOSPointRequest{point}},
 	}
 }

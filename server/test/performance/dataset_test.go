@@ -65,6 +65,6 @@ func seedDataset(t testing.TB, size datasetSize) (*test.User, []route) {
 		{"activity_page_2", "/activity?cursor=" + *activityCursor},
 		{"location_shares", "/me/location-shares"},
 		{"active_alerts", "/sos"},
-		{"alert", "/sos/" + alert.ID.String()},
+		{"alert", test.GetSOSPath(alert.ID)},
 	}
 }
