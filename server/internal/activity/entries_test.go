@@ -82,6 +82,16 @@ func TestSignInThatCreatesTheAccountIsNotListed(t *testing.T) {
 	require.Empty(t, getActivity(ana, nil).Entries)
 }
 
+func TestLaterSignInIsListedForItsOwnerOnly(t *testing.T) {
+	t.Parallel()
+	f := test.NewGroupFixture(t)
+
+	f.Ana.SignInAgain()
+
+	require.Equal(t, new("Phone"), getOnlyEntry(t, f.Ana, api.ActivityTypeSignIn).DeviceName)
+	require.Empty(t, listEntries(f.Ben, api.ActivityTypeSignIn))
+}
+
 func TestCheckInIsOneEntryThatNamesOnlyTheViewersGroups(t *testing.T) {
 	t.Parallel()
 	f := test.NewGroupFixture(t)

@@ -81,6 +81,24 @@ func TestLogsHoldNoSecretEvenWhenQueriesFail(t *testing.T) {
 	require.NotRegexp(t, `[0-9]{6}`, logsWithoutNumbers, "a verification code is logged")
 }
 
+func TestMemberNeverReceivesAnotherMembersAddress(t *testing.T) {
+	household := test.NewServer(t).CreateHousehold()
+	ana, ben, groupID := household.Ana, household.Ben, household.Group.ID
+	socket := ben.ConnectSocket()
+	check, sosID := ana.RequestCheck(groupID, ben), ana.StartSOS()
+
+	received := fmt.Sprintf("%s %v", socket.TakeEvents(), ben.ListMail())
+	for _, path := range []string{
+		"/groups", test.GetGroupPath(groupID), test.GetHistoryPath(groupID, ana.ID), test.GetCheckPath(check.ID),
+		"/sos", test.GetSOSPath(sosID), "/activity", "/me/location-shares", "/me/export",
+	} {
+		received += string(ben.Get(path).RequireStatus(http.StatusOK).Body)
+	}
+
+	require.Contains(t, received, ana.Name)
+	require.NotContains(t, received, ana.Email)
+}
+
 func TestMetricsHoldNoSecret(t *testing.T) {
 	server := test.NewServer(t)
 

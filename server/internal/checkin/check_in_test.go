@@ -79,6 +79,15 @@ func TestZeroIsValidForEitherCoordinate(t *testing.T) {
 	require.Equal(t, new(0.0), f.Ana.CheckInAt(0, 32.5, f.Group.ID)[0].Lat)
 }
 
+func TestPlaceLabelOf40CodePointsIsAccepted(t *testing.T) {
+	t.Parallel()
+	f := test.NewGroupFixture(t)
+	request := f.NewCheckInRequest(f.Group.ID)
+	request.PlaceLabel = new(strings.Repeat("🏠", 40))
+
+	require.Equal(t, request.PlaceLabel, f.Ana.SendCheckIn(request)[0].PlaceLabel)
+}
+
 func TestInvalidCheckInNamesItsFieldAndStoresNothing(t *testing.T) {
 	t.Parallel()
 	f := test.NewGroupFixture(t)

@@ -179,6 +179,20 @@ func TestOneCheckInAnswersEveryRequester(t *testing.T) {
 	require.Equal(t, &checkIns[0].ID, cleo.GetCheck(secondCheck.ID).ResolvedCheckInID)
 }
 
+func TestOneCheckInAnswersTheChecksOfEveryGroup(t *testing.T) {
+	t.Parallel()
+	f := newPendingCheckFixture(t)
+	cleo := f.SignIn("Cleo")
+	clubCheck := cleo.RequestCheck(cleo.CreateGroup("Club", f.Ana).ID, f.Ana)
+
+	f.Ana.CheckInAt(51.5, -0.1, f.Group.ID)
+
+	f.requireCheck(api.LocationCheckStateAnswered, api.LocationCheckOutcomeLocationShared)
+	clubCheck = cleo.GetCheck(clubCheck.ID)
+	require.Equal(t, api.LocationCheckStateAnswered, clubCheck.State)
+	require.Equal(t, api.LocationCheckOutcomeNoLocation, clubCheck.Outcome)
+}
+
 func TestCheckInQueuedBeforeTheRequestDoesNotAnswer(t *testing.T) {
 	t.Parallel()
 	f := newPendingCheckFixture(t)

@@ -83,6 +83,13 @@ func TestAnyMemberCanRenameAndTheOthersAreTold(t *testing.T) {
 	require.Equal(t, []api.GroupEvent{{GroupID: f.Group.ID}}, test.TakePayloads[api.GroupEvent](socket, event.NameGroup))
 }
 
+func TestTimeoutShareSwitchIsOnByDefaultOnJoining(t *testing.T) {
+	t.Parallel()
+	f := test.NewGroupFixture(t)
+
+	require.True(t, f.Ben.GetGroup(f.Group.ID).IsTimeoutShareEnabled)
+}
+
 func TestTimeoutShareSwitchCanBeOffFromTheStart(t *testing.T) {
 	t.Parallel()
 	f := test.NewGroupFixture(t)

@@ -62,6 +62,12 @@ func TestVerificationAcceptsTheRightPINAndKeepsIt(t *testing.T) {
 	requireIncorrect(postVerification(user, wrongPIN))
 }
 
+func TestVerificationSucceedsWithoutAPIN(t *testing.T) {
+	t.Parallel()
+
+	postVerification(test.NewServer(t).SignIn("Ana"), wrongPIN).RequireStatus(http.StatusNoContent)
+}
+
 func TestChangeReplacesThePIN(t *testing.T) {
 	user := newUserWithPIN(t)
 

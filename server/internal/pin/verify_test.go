@@ -82,6 +82,17 @@ func TestMissingDigestIsNotAnAttempt(t *testing.T) {
 	}
 }
 
+func TestRequestRefusedDuringAnSOSIsNotAnAttempt(t *testing.T) {
+	user := newUserWithPIN(t)
+	sosID := user.StartSOS()
+
+	for _, response := range []*test.Response{postVerification(user, wrongPIN), putNewPIN(user, wrongPIN), postRemoval(user, wrongPIN)} {
+		response.RequireError(http.StatusConflict, api.ErrorCodeSOSActive)
+	}
+
+	require.Equal(t, new(4), requireIncorrect(postCancel(user, sosID, wrongPIN)).AttemptsRemaining)
+}
+
 func TestOneCounterCoversCancelVerificationChangeAndRemoval(t *testing.T) {
 	user := newUserWithPIN(t)
 	enterWrongPINs(user, uuid.New(), pin.MaxAttempts-3)

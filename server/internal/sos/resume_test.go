@@ -49,6 +49,16 @@ func TestRepeatedResumeReturnsTheFirstResultAndChangesNothing(t *testing.T) {
 	require.Len(t, f.flatmate.ListPushes(api.PushTypeSOSStart), 2)
 }
 
+func TestConcurrentRepeatsOfAResumeAlertOnce(t *testing.T) {
+	f := newFixture(t)
+	sosID, holdID := f.sender.StartSOS(), uuid.New()
+
+	statuses := test.SendConcurrently(10, func(int) *test.Response { return postResume(f.sender, sosID, holdID) })
+
+	require.Equal(t, map[int]int{http.StatusOK: 10}, statuses)
+	require.Len(t, f.flatmate.ListPushes(api.PushTypeSOSStart), 2)
+}
+
 func TestResumeStartsAMillionAboveEveryNumberUsedOrGivenOut(t *testing.T) {
 	f := newFixture(t)
 	sosID := f.sender.StartSOS()

@@ -40,6 +40,21 @@ func TestReceiverInSeveralOfTheSendersGroupsGetsOneAlert(t *testing.T) {
 	require.Len(t, listActiveAlerts(f.flatmate), 1)
 }
 
+func TestStartReachesEachOfMoreGroupsThanOneNotificationNames(t *testing.T) {
+	f := newFixture(t)
+	for range event.MaxGroupsPerNotification {
+		f.sender.CreateGroup("Club")
+	}
+	sockets := []*test.Socket{f.flatmate.ConnectSocket(), f.sister.ConnectSocket()}
+
+	sosID := f.sender.StartSOS()
+
+	require.Len(t, f.sender.GetSOS(sosID).GroupIds, event.MaxGroupsPerNotification+2)
+	for _, socket := range sockets {
+		require.Equal(t, []event.Name{event.NameSOSStart}, socket.TakeEvents().ListNames())
+	}
+}
+
 func TestSendersOtherPhoneGetsTheEventButNoAlarm(t *testing.T) {
 	f := newFixture(t)
 	socket := f.sender.SignInAgain().ConnectSocket()

@@ -30,6 +30,12 @@ func TestDisplayNameHasAtMostFortyCodePoints(t *testing.T) {
 	require.Equal(t, "displayName must have at most 40 characters", refusal.Message)
 }
 
+func TestInvisibleDisplayNameIsRefused(t *testing.T) {
+	ana := test.NewServer(t).SignIn("Ana")
+
+	ana.Patch("/me", api.ProfileRequest{DisplayName: "\u200B"}).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}
+
 func TestProfileChangeReachesFellowMembersOnly(t *testing.T) {
 	server := test.NewServer(t)
 	ana, ben, stranger := server.SignIn("Ana"), server.SignIn("Ben"), server.SignIn("Cleo")
