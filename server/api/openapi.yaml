@@ -324,7 +324,7 @@ paths:
     get:
       operationId: listActivity
       tags: [account]
-      summary: List what happened in the caller's groups, and the caller's sign-ins, newest first, 30 to a page.
+      summary: List what happened in the caller's groups, and the caller's sign-ins after the first, newest first, 30 to a page.
       parameters: [{ $ref: '#/components/parameters/Cursor' }]
       responses:
         '200':
@@ -608,7 +608,7 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/SosReceiptRequest' }
       responses:
-        '204': { description: The receipt is stored. }
+        '204': { description: The receipt is stored or ignored. }
         default: { $ref: '#/components/responses/Failure' }
   /sos/{id}/cancel:
     parameters: [{ $ref: '#/components/parameters/Id' }]
@@ -1361,7 +1361,7 @@ components:
       properties:
         sosId: { $ref: '#/components/schemas/Uuid' }
     SosPointEvent:
-      description: The newest point of an upload. It also moves the sender's pin, and is not sent to the uploading session.
+      description: The newest point of an upload. It also moves the sender's pin. It is sent neither to the uploading session nor to a group that a later resume added.
       type: object
       required: [sosId, point]
       properties:
