@@ -220,7 +220,8 @@ test('a 401 drops received alerts from storage', async () => {
 });
 
 test('an offline receipt is queued once, and its reply carries no location', async () => {
-  const app = await startSosApp({ alerts: [buildSosAlert()] });
+  const alert = buildSosAlert();
+  const app = await startSosApp({ alerts: [alert] });
   await app.setOnline(false);
   await runAndFlush(() => app.services.alerts.recordReceipt(sosId));
   await runAndFlush(() => app.services.alerts.recordReceipt(sosId));
@@ -229,15 +230,16 @@ test('an offline receipt is queued once, and its reply carries no location', asy
   await app.setOnline(true);
 
   const bodies = app.server.listRequests('POST /sos/:id/receipts').map(({ body }) => body);
-  const { alertedAt } = buildSosAlert();
+  const { alertedAt } = alert;
   expect(bodies).toEqual([{ alertedAt }, { alertedAt, replyType: 'on_my_way' }]);
 });
 
 describe('with a receipt from before a resume still in the queue', () => {
-  const resumedAlert = buildSosAlert({ alertedAt: '2027-01-11T12:30:00.000Z' });
+  const firstAlert = buildSosAlert({ alertedAt: buildTime(-MINUTE_MS) });
+  const resumedAlert = buildSosAlert();
 
   async function resumeBehindQueuedReceipt() {
-    const app = await startSosApp({ alerts: [buildSosAlert()] });
+    const app = await startSosApp({ alerts: [firstAlert] });
     const response = createHeldResponse();
     app.server.respondOnce('POST /sos/:id/receipts', response.responder);
     await runAndFlush(() => app.services.alerts.recordReceipt(sosId));
@@ -261,7 +263,7 @@ describe('with a receipt from before a resume still in the queue', () => {
     await deliverReceipt();
 
     expect(app.server.listRequests('POST /sos/:id/receipts').map(({ body }) => body)).toEqual([
-      { alertedAt: buildSosAlert().alertedAt },
+      { alertedAt: firstAlert.alertedAt },
       { alertedAt: resumedAlert.alertedAt },
     ]);
   });
