@@ -45,10 +45,7 @@ export function GroupHeader({ group, onSwitchGroup, onHeightChange }: GroupHeade
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 top-0 z-10"
-
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.height > 0) onHeightChange(layout.height);
-      }}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <StatusBarScrim height={topInset + 36} />
       <View style={{ height: topInset }} />

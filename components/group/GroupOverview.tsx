@@ -55,9 +55,7 @@ export function GroupOverview({ group, onSwitchGroup }: GroupOverviewProps) {
   return (
     <View
       className="flex-1 overflow-hidden"
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.height > 0) setContainerHeight(layout.height);
-      }}
+      onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
     >
       <GroupHeader group={group} onSwitchGroup={onSwitchGroup} onHeightChange={setHeaderHeight} />
       <View className="flex-1" style={{ marginBottom: mapMarginBottom }}>

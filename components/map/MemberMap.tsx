@@ -20,10 +20,7 @@ export function MemberMap({ insets, ...canvasProps }: MemberMapProps) {
   return (
     <View
       className="flex-1 overflow-hidden bg-neutral-tint"
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that is hidden behind another measures 0.
-        if (layout.width > 0 && layout.height > 0) setMeasuredSize(layout);
-      }}
+      onLayout={({ nativeEvent }) => setMeasuredSize(nativeEvent.layout)}
     >
       {sources.status === 'loaded' && (
         <MapCanvas {...canvasProps} urls={sources.urls} viewport={viewport} />

@@ -1,3 +1,5 @@
+import './coveredScreens.css';
+
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import { defineLocationTask } from '@/dev/adapters/browserLocation';
