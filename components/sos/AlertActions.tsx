@@ -10,6 +10,7 @@ import { useServices } from '@/hooks/useServices';
 import { formatCoordinates } from '@/services/sos/helpMessage';
 import { selectNewestPoint, useAlertsStore, type AlertSummary } from '@/store/alertsStore';
 
+import { ButtonRow } from './ButtonRow';
 import { EmergencyCallButton } from './EmergencyCallButton';
 
 /** Reads the newest point at the press, so that the buttons do not re-render with each one. */
@@ -39,7 +40,7 @@ export function AlertActions({ alert }: { alert: AlertSummary }) {
   );
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ButtonRow>
       <Button
         label="Open in Maps"
         icon={isCompact ? undefined : 'navigate'}
@@ -54,7 +55,7 @@ export function AlertActions({ alert }: { alert: AlertSummary }) {
         size={size}
         className="grow"
       />
-    </View>
+    </ButtonRow>
   );
 }
 

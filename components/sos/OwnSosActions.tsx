@@ -1,9 +1,8 @@
-import { View } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSessionStore } from '@/store/sessionStore';
 
+import { ButtonRow } from './ButtonRow';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { EmergencyNote } from './EmergencyNote';
 
@@ -17,7 +16,7 @@ export function OwnSosActions({ onCancel }: { onCancel: () => void }) {
     <>
       <EmergencyNote />
       {isCompact ? (
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           <EmergencyCallButton
             label="Emergency call"
             icon={undefined}
@@ -25,7 +24,7 @@ export function OwnSosActions({ onCancel }: { onCancel: () => void }) {
             className="grow"
           />
           <Button {...cancelProps} className="grow" />
-        </View>
+        </ButtonRow>
       ) : (
         <>
           <EmergencyCallButton variant="destructive" />

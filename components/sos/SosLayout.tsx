@@ -75,11 +75,10 @@ export function SosLayout(props: SosLayoutProps) {
         </ScrollView>
         <SharingBanners isOwnSosScreen={isOwnSos} />
       </View>
-      <View className="-my-6 min-h-[31%] flex-1">{map}</View>
-      <View className="max-h-[56%] shrink rounded-t-sheet bg-surface pt-4">
-        {children}
-        <PinnedFooter color="surface">{actions}</PinnedFooter>
-      </View>
+      {/* When height runs short the panel's content shrinks first, then the map. */}
+      <View className="-my-6 shrink grow basis-[31%]">{map}</View>
+      <View className="min-h-20 shrink-[1000] rounded-t-sheet bg-surface pt-4">{children}</View>
+      <PinnedFooter color="surface">{actions}</PinnedFooter>
     </View>
   );
 }

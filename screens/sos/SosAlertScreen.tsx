@@ -7,6 +7,7 @@ import { AlertActions, AlertLinks, GoToGroupButton } from '@/components/sos/Aler
 import { AlertFigures } from '@/components/sos/AlertFigures';
 import { AlertHeadline } from '@/components/sos/AlertHeadline';
 import { OnMyWayButton, OnMyWayConfirmation, ReceiptStatus } from '@/components/sos/AlertReply';
+import { AlertSkeleton } from '@/components/sos/AlertSkeleton';
 import { EmergencyCallButton } from '@/components/sos/EmergencyCallButton';
 import { EmergencyNote } from '@/components/sos/EmergencyNote';
 import { SOS_PANEL_CONTENT_STYLE, SosLayout } from '@/components/sos/SosLayout';
@@ -16,7 +17,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonList } from '@/components/ui/Skeleton';
 import type { ScreenProps } from '@/constants/routes';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
@@ -108,7 +108,6 @@ function SosAlert({ sosId }: { sosId: string }) {
   if (alert) return alert.userId === userId ? <ActiveSosScreen /> : <ActiveAlert alert={alert} />;
   return (
     <Screen
-      title="SOS"
       footer={
         load.status !== 'loaded' && (
           <>
@@ -118,7 +117,7 @@ function SosAlert({ sosId }: { sosId: string }) {
         )
       }
     >
-      {load.status === 'loading' && <SkeletonList label="Loading the SOS" />}
+      {load.status === 'loading' && <AlertSkeleton />}
       {load.status === 'failed' && (
         <ErrorState
           title="Couldn’t load this SOS"

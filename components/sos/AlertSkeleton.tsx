@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { PageIntro } from '@/components/ui/PageIntro';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+
+/** Has the shape of the alert's map and figures. */
+export function AlertSkeleton() {
+  return (
+    <>
+      <PageIntro icon="alert-circle" tone="danger" title="Opening the SOS…" />
+      <Skeleton label="Loading the SOS">
+        <SkeletonBlock className="h-52 rounded-card" />
+        <View className="flex-row gap-1.5">
+          <SkeletonBlock className="h-16 flex-1 rounded-field" />
+          <SkeletonBlock className="h-16 flex-1 rounded-field" />
+          <SkeletonBlock className="h-16 flex-1 rounded-field" />
+        </View>
+      </Skeleton>
+    </>
+  );
+}
