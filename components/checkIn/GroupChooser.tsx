@@ -6,6 +6,7 @@ import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footnote } from '@/components/ui/Footnote';
 import { TextField } from '@/components/ui/TextField';
+import { formatCount } from '@/utils/names';
 
 import type { CheckInValues } from './checkInForm';
 import { listOfferedGroups, MAX_OFFERED_GROUP_COUNT } from './listOfferedGroups';
@@ -35,7 +36,7 @@ export function GroupChooser({ control, groups }: GroupChooserProps) {
           label="Find a group"
           isLabelHidden
           icon="search"
-          placeholder={`Search ${groups.length} groups`}
+          placeholder="Find a group"
           autoCorrect={false}
           enterKeyHint="search"
         />
@@ -53,6 +54,11 @@ export function GroupChooser({ control, groups }: GroupChooserProps) {
         ))}
       </View>
       {matchCount === 0 && <Footnote>None of your groups has that name.</Footnote>}
+      {matchCount > MAX_OFFERED_GROUP_COUNT && (
+        <Footnote>
+          Search to see {formatCount(matchCount - MAX_OFFERED_GROUP_COUNT, 'more group')}.
+        </Footnote>
+      )}
       <FieldError message={fieldState.error?.message} />
     </View>
   );

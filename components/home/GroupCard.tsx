@@ -9,8 +9,9 @@ import { useStatusContext } from '@/hooks/useStatusContext';
 import { useActiveAlerts } from '@/store/alertsStore';
 import { useUserId } from '@/store/sessionStore';
 import { getGroupStatus } from '@/utils/memberStatus';
+import { formatCount } from '@/utils/names';
 import { formatGroupActivity } from './formatGroupActivity';
-import { formatGroupSubtitle } from './formatGroupSubtitle';
+import { formatStatusSubject } from './formatStatusSubject';
 
 /** With less room than this beside the avatars, they move under the name. */
 const MIN_NAME_WIDTH = 120;
@@ -22,6 +23,7 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
   const statusContext = useStatusContext();
   const groupStatus = getGroupStatus(group, statusContext);
   const hasSos = groupStatus.status === 'sos';
+  const statusSubject = formatStatusSubject(group, groupStatus, viewerId);
   const { fontScale } = useWindowDimensions();
 
   return (
@@ -34,19 +36,18 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
         <View className="shrink grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text variant="cardTitle">{group.name}</Text>
           <Text variant="detail" color="muted">
-            {formatGroupSubtitle(group, groupStatus, viewerId)}
+            {formatCount(group.members.length, 'member')}
           </Text>
         </View>
         <AvatarStack people={group.members} />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
-        <Text
-          variant={hasSos ? 'detailStrong' : 'detail'}
-          color={hasSos ? 'danger' : 'muted'}
-          className="shrink"
-        >
-          {formatGroupActivity(group, { viewerId, activeAlerts, nowMs: statusContext.nowMs })}
-        </Text>
+        <View className="shrink">
+          {statusSubject && <Text variant="detailStrong">{statusSubject}</Text>}
+          <Text variant={hasSos ? 'detailStrong' : 'detail'} color={hasSos ? 'danger' : 'muted'}>
+            {formatGroupActivity(group, { viewerId, activeAlerts, nowMs: statusContext.nowMs })}
+          </Text>
+        </View>
         <MemberStatusChip status={groupStatus.status} />
       </View>
     </Pressable>

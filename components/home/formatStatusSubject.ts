@@ -1,26 +1,25 @@
 import type { Group, Member } from '@/api/generated';
 import type { MemberStatus } from '@/utils/memberStatus';
-import { formatCount, formatNameList } from '@/utils/names';
+import { formatNameList } from '@/utils/names';
 
 const PREFIXES_BY_STATUS: Partial<Record<MemberStatus, string>> = {
-  pendingCheck: 'waiting for',
-  noAnswer: 'no answer from',
-  resultUnknown: 'no news of',
-  noCheckIn: 'nothing yet from',
+  pendingCheck: 'Waiting for',
+  noAnswer: 'No answer from',
+  resultUnknown: 'No news of',
+  noCheckIn: 'Nothing yet from',
 };
 
 /**
- * Returns "4 members · waiting for Leo". Without the name, the card's status would seem to be about
- * the member in its latest activity.
+ * Returns "Waiting for Leo", or null if the status needs no name. Without one, a card's status would
+ * seem to be about the member in its latest activity.
  */
-export function formatGroupSubtitle(
+export function formatStatusSubject(
   group: Group,
   { status, members }: { status: MemberStatus; members: Member[] },
   viewerId: string | undefined,
-): string {
-  const memberCount = formatCount(group.members.length, 'member');
+): string | null {
   const prefix = PREFIXES_BY_STATUS[status];
-  if (!prefix || members.length === group.members.length) return memberCount;
+  if (!prefix || members.length === group.members.length) return null;
   const names = members.map((member) => (member.userId === viewerId ? 'you' : member.displayName));
-  return `${memberCount} · ${prefix} ${formatNameList(names)}`;
+  return `${prefix} ${formatNameList(names)}`;
 }

@@ -31,11 +31,15 @@ function getRingClassName({ isSos, isSelected }: PinProps): string {
 function getLabelColors({ isSos, isSelected }: PinProps) {
   if (!isSelected)
     return {
-      className: 'bg-surface',
+      className: 'border-handle bg-surface',
       name: 'foreground',
       age: isSos ? 'danger' : 'muted',
     } as const;
-  return { className: isSos ? 'bg-sos' : 'bg-primary', name: 'white', age: 'white' } as const;
+  return {
+    className: isSos ? 'border-sos bg-sos' : 'border-primary bg-primary',
+    name: 'white',
+    age: 'white',
+  } as const;
 }
 
 function RingedAvatar({ pin, size }: { pin: PinProps; size: number }) {
@@ -70,7 +74,7 @@ export const Pin = memo(function Pin(pin: PinProps) {
       />
       <RingedAvatar pin={pin} size={44} />
       <View
-        className={`mt-2 max-w-full flex-row rounded-full px-2 py-[3px] ${colors.className}`}
+        className={`mt-2 max-w-full flex-row rounded-full border-[0.5px] px-2 py-[2.5px] ${colors.className}`}
         style={MARKER_SHADOW}
       >
         <Text {...LABEL_PROPS} color={colors.name} style={NAME_STYLE} className="shrink">
@@ -91,7 +95,7 @@ export const CompactPin = memo(function CompactPin(pin: PinProps) {
       {pin.isLive && <LivePulse diameter={64} centerY={32} />}
       <RingedAvatar pin={pin} size={38} />
       <View
-        className={`-mt-1 min-w-[52px] max-w-[76px] rounded-[10px] px-1.5 py-px ${colors.className}`}
+        className={`-mt-1 min-w-[52px] max-w-[76px] rounded-[10px] border-[0.5px] px-1.5 py-[0.5px] ${colors.className}`}
         style={MARKER_SHADOW}
       >
         <Text {...LABEL_PROPS} color={colors.name} style={NAME_STYLE} className="text-center">

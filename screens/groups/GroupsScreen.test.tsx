@@ -87,7 +87,7 @@ test('a card says whose status it shows when members differ', async () => {
   ];
   await renderGroups({ groups: [buildGroup({ members })] });
 
-  expect(getCard(/Flat 4/)).toHaveTextContent(/no answer from Leo.*You checked in.*No answer/);
+  expect(getCard(/Flat 4/)).toHaveTextContent(/No answer from Leo.*You checked in.*No answer/);
 });
 
 test('a group with an SOS comes first and names the sender', async () => {
