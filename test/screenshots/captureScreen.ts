@@ -54,6 +54,8 @@ export async function expectNoAccessibilityViolation(page: Page, name: string) {
  */
 export async function captureScreen(phone: Phone, name: string): Promise<void> {
   const { page } = phone;
+  // A sheet that is resized while it moves stops at its old position.
+  await waitForRender(page);
   for (const size of [PHONE_SIZES.small, PHONE_SIZES.large, PHONE_SIZES.regular]) {
     await resizePhone(phone, size);
     for (const colorScheme of ['dark', 'light'] as const) {

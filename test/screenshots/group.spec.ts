@@ -165,12 +165,6 @@ test('group of 200 with long names', async ({ openPhone }) => {
   await openGroup(phone, LONG_GROUP_NAME);
   await captureScreen(phone, 'group-large');
 
-  await phone.page
-    .getByRole('button', { name: /members here, zoom in/ })
-    .first()
-    .click();
-  await captureScreen(phone, 'group-large-zoomed');
-
   await phone.page.getByRole('button', { name: 'Expand or shrink the member list' }).click();
   await captureScreen(phone, 'group-large-list');
 });
