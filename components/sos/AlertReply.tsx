@@ -58,7 +58,8 @@ export function OnMyWayButton({ alert }: { alert: AlertSummary }) {
   const { alerts } = useServices();
   const isSent = useIsOnMyWay(alert);
   const isQueued = useQueuedPayloads(SOS_RECEIPT_KIND).some(
-    (receipt) => receipt.sosId === alert.id && receipt.replyType,
+    ({ sosId, alertedAt, replyType }) =>
+      sosId === alert.id && alertedAt === alert.alertedAt && replyType,
   );
 
   if (isSent) return null;

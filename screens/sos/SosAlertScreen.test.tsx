@@ -6,6 +6,7 @@ import * as AlertHeadlineModule from '@/components/sos/AlertHeadline';
 import { buildSosAlert, buildSosPoint, buildTime, LEO, SAM } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
+import { runAndFlush } from '@/test/startApp';
 import { skipTime, startSosApp, type SosTestApp } from '@/test/startSosApp';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 
@@ -99,6 +100,18 @@ test('"On my way" reads "Sending…" until the server has it', async () => {
 
   expect(screen.getByRole('button', { name: 'Sending…' })).toBeOnTheScreen();
   expect(screen.queryByText('You said you’re on your way')).toBeNull();
+});
+
+test('a reply queued before a resume leaves "On my way" available', async () => {
+  const app = await renderAlert();
+  await app.setOnline(false);
+  await pressButton('I’m on my way');
+
+  await runAndFlush(() =>
+    app.services.alerts.applyAlert(buildSosAlert({ alertedAt: buildTime(1_000) })),
+  );
+
+  expect(screen.getByRole('button', { name: 'I’m on my way' })).toBeEnabled();
 });
 
 test('names the others who are on the way', async () => {
