@@ -35,6 +35,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   unauthorized: 'You’ve been signed out. Sign in again to continue.',
   verification_code_expired: 'That code has expired. Ask for a new one.',
   verification_code_incorrect: 'That code isn’t right.',
+  verification_code_recent: 'We’ve just sent you a code.',
 };
 
 function formatNextStep({ code, details }: ApiError): string {

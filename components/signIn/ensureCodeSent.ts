@@ -12,8 +12,8 @@ export async function ensureCodeSent(requestCode: () => Promise<void>): Promise<
     await requestCode();
     return getServerNowMs();
   } catch (error) {
-    const retryAfterSeconds = isRefusal(error, 'rate_limited') && error.details.retryAfterSeconds;
-    if (!retryAfterSeconds || retryAfterSeconds > VERIFICATION_CODE_INTERVAL_SECONDS) throw error;
+    if (!isRefusal(error, 'verification_code_recent')) throw error;
+    const { retryAfterSeconds = 0 } = error.details;
     return getServerNowMs() - (VERIFICATION_CODE_INTERVAL_SECONDS - retryAfterSeconds) * SECOND_MS;
   }
 }

@@ -53,7 +53,7 @@ test('keeps the address when the server is unreachable', async () => {
 
 test('continues with the age of a code that was sent seconds ago', async () => {
   const { app, navigation } = await renderSignedOut();
-  const refusal = buildFailure(429, 'rate_limited', { retryAfterSeconds: 20 });
+  const refusal = buildFailure(429, 'verification_code_recent', { retryAfterSeconds: 20 });
   app.server.respond('POST /auth/request-code', refusal);
 
   await submitEmail('sam@example.com');
@@ -62,6 +62,16 @@ test('continues with the age of a code that was sent seconds ago', async () => {
     name: 'SignInCode',
     params: { sentAtMs: getServerNowMs() - 10 * SECOND_MS },
   });
+});
+
+test('does not ask for a code that a rate limit about to end kept from being sent', async () => {
+  const { app, navigation } = await renderSignedOut();
+  const refusal = buildFailure(429, 'rate_limited', { retryAfterSeconds: 20 });
+  app.server.respond('POST /auth/request-code', refusal);
+
+  await submitEmail('sam@example.com');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('SignIn');
 });
 
 test('states the delay of a longer rate limit', async () => {

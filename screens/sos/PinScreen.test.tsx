@@ -117,7 +117,7 @@ test('removing takes the current PIN', async () => {
 
 test('"Forgot PIN" continues with a code that was sent seconds ago', async () => {
   const app = await renderPinScreen({ user: buildUserWithPin() });
-  const refusal = buildFailure(429, 'rate_limited', { retryAfterSeconds: 20 });
+  const refusal = buildFailure(429, 'verification_code_recent', { retryAfterSeconds: 20 });
   app.server.respond('POST /me/pin/:action', refusal);
 
   await pressButton(/Forgot PIN/);

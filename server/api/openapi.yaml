@@ -42,7 +42,7 @@ paths:
       tags: [auth]
       security: []
       summary: E-mail a 6-digit code that is valid once, for 10 minutes.
-      description: 'Known and unknown addresses get the same response. Refusals: 429 `rate_limited`.'
+      description: 'Known and unknown addresses get the same response. Refusals: 429 `verification_code_recent` (one was sent in the last 30 s), `rate_limited`.'
       requestBody:
         required: true
         content:
@@ -207,7 +207,7 @@ paths:
       operationId: requestPinResetCode
       tags: [account]
       summary: E-mail a 6-digit code that removes a forgotten PIN.
-      description: 'Refusals: 409 `sos_active`; 429 `rate_limited`.'
+      description: 'Refusals: 409 `sos_active`; 429 `verification_code_recent`.'
       responses:
         '204': { description: The code was sent. }
         default: { $ref: '#/components/responses/Failure' }
@@ -766,6 +766,7 @@ components:
         - unauthorized
         - verification_code_expired
         - verification_code_incorrect
+        - verification_code_recent
     Error:
       type: object
       required: [code, message]

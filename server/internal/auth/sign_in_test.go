@@ -85,7 +85,7 @@ func TestSpellingsOfAnAddressShareOneAccountAndOneLimit(t *testing.T) {
 
 	postCodeRequest(server, " Sam@Example.COM ").RequireStatus(http.StatusNoContent)
 
-	postCodeRequest(server, email).RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+	postCodeRequest(server, email).RequireError(http.StatusTooManyRequests, api.ErrorCodeVerificationCodeRecent)
 	postCode(server, server.Mail.GetLastCode(email)).RequireStatus(http.StatusOK)
 }
 
@@ -216,7 +216,7 @@ func TestSecondCodeWaitsThirtySeconds(t *testing.T) {
 
 	response := postCodeRequest(server, email)
 
-	require.Equal(t, 20, *response.RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited).RetryAfterSeconds)
+	require.Equal(t, 20, *response.RequireError(http.StatusTooManyRequests, api.ErrorCodeVerificationCodeRecent).RetryAfterSeconds)
 	require.Equal(t, "20", response.Header.Get("Retry-After"))
 }
 

@@ -37,8 +37,11 @@ const (
 )
 
 var (
-	codePattern  = regexp.MustCompile(`^[0-9]{6}$`)
-	resendLimit  = ratelimit.Limit{Name: "codes per address", MaxCount: 1, Window: ResendInterval}
+	codePattern = regexp.MustCompile(`^[0-9]{6}$`)
+	resendLimit = ratelimit.Limit{
+		Name: "codes per address", MaxCount: 1, Window: ResendInterval,
+		ErrorCode: api.ErrorCodeVerificationCodeRecent,
+	}
 	failureLimit = ratelimit.Limit{Name: "incorrect codes per address", MaxCount: 10, Window: time.Hour}
 
 	errExpired = apierror.New(api.ErrorCodeVerificationCodeExpired, "verificationCode is expired, used or out of attempts")
@@ -68,7 +71,8 @@ func NewService(db *gorm.DB, sender mail.Sender, logger *slog.Logger, secret []b
 }
 
 // Send e-mails a new code to the normalized address email, replacing its previous code for purpose.
-// It returns rate_limited within ResendInterval, and service_unavailable if the mail did not go.
+// It returns verification_code_recent within ResendInterval, and service_unavailable if the mail
+// did not go.
 func (s *Service) Send(ctx context.Context, email string, purpose Purpose) error {
 	db := s.db.WithContext(ctx)
 	emailDigest := s.HashIdentifier(email)

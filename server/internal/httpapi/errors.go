@@ -39,6 +39,7 @@ var statusesByCode = map[api.ErrorCode]int{
 	api.ErrorCodeNudgeRateLimited:          http.StatusTooManyRequests,
 	api.ErrorCodePINLocked:                 http.StatusTooManyRequests,
 	api.ErrorCodeRateLimited:               http.StatusTooManyRequests,
+	api.ErrorCodeVerificationCodeRecent:    http.StatusTooManyRequests,
 	api.ErrorCodeInternalError:             http.StatusInternalServerError,
 	api.ErrorCodeServiceUnavailable:        http.StatusServiceUnavailable,
 }
