@@ -22,7 +22,7 @@ test('replaces the form with the new group’s invite', async () => {
 
   await pressButton('Create group');
 
-  expect(navigation.getRootState().routes).toMatchObject([
+  expect(navigation.getRootState()?.routes).toMatchObject([
     { name: 'Tabs' },
     { name: 'Invite', params: { groupId: GROUP_ID, isNewGroup: true } },
   ]);
@@ -79,6 +79,6 @@ test('an SOS alert that opened during the request stays on top', async () => {
 
   await runAndFlush(() => release(buildSuccess(buildGroup())));
 
-  const routeNames = navigation.getRootState().routes.map((route) => route.name);
+  const routeNames = navigation.getRootState()?.routes.map((route) => route.name);
   expect(routeNames).toEqual(['Tabs', 'Invite', 'SosAlert']);
 });

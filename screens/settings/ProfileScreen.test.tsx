@@ -23,7 +23,7 @@ test('saves the name without its surrounding spaces', async () => {
 
   await saveName('  Samira ');
 
-  expect(app.server.listRequests('PATCH /me')[0].body).toEqual({ displayName: 'Samira' });
+  expect(app.server.listRequests('PATCH /me')[0]?.body).toEqual({ displayName: 'Samira' });
 });
 
 test('keeps the typed name when saving fails', async () => {
