@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
 import { useEnableNotifications } from '@/hooks/useEnableNotifications';
-import { useConnectionStore } from '@/store/connectionStore';
+import { useIsPushAvailable } from '@/hooks/useIsPushAvailable';
 import { usePermissionsStore } from '@/store/permissionsStore';
 
 // Not persisted, so the warning returns at the next launch.
@@ -11,7 +11,7 @@ const usePushWarningStore = create(() => ({ isDismissed: false }));
 export function MissedAlertsBanner() {
   const enableNotifications = useEnableNotifications();
   const access = usePermissionsStore((state) => state.notifications);
-  const isPushDisabled = useConnectionStore((state) => state.config?.isPushEnabled === false);
+  const isPushAvailable = useIsPushAvailable();
   const isPushWarningDismissed = usePushWarningStore((state) => state.isDismissed);
 
   if (access && access.permission !== 'granted') {
@@ -26,12 +26,12 @@ export function MissedAlertsBanner() {
     );
   }
 
-  if (!isPushDisabled || isPushWarningDismissed) return null;
+  if (isPushAvailable || isPushWarningDismissed) return null;
   return (
     <Banner
       tone="offline"
       icon="notifications-off"
-      title="This server sends no notifications"
+      title="Notifications can’t reach this phone"
       message="Alerts reach you only while Porchlight is open, or by e-mail."
       onDismiss={() => usePushWarningStore.setState({ isDismissed: true })}
     />

@@ -99,3 +99,13 @@ test('warns when the server has no push relay', async () => {
 
   expect(screen.getByText(/only while Porchlight is open/)).toBeOnTheScreen();
 });
+
+test('warns when the phone gives no push token', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const adapters = createFakeAdapters();
+  adapters.notifications.getPushToken.mockRejectedValue(new Error('injected token failure'));
+
+  await renderBanners({ adapters });
+
+  expect(screen.getByText('Notifications can’t reach this phone')).toBeOnTheScreen();
+});

@@ -1,10 +1,10 @@
 import { requestConfirmation } from '@/components/ui/ConfirmDialog';
 import { runUserAction } from '@/components/ui/runUserAction';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useIsPushAvailable } from '@/hooks/useIsPushAvailable';
 import { useServices } from '@/hooks/useServices';
 import { useTimeoutShareCapability } from '@/hooks/useTimeoutShareCapability';
 import { useChecksStore } from '@/store/checksStore';
-import { useConnectionStore } from '@/store/connectionStore';
 import { usePermissionsStore } from '@/store/permissionsStore';
 
 /** The opt-in for a timeout share from a locked phone. Place it in a `ListCard`. */
@@ -14,11 +14,12 @@ export function LockedPhoneSwitch() {
   const hasAlwaysPermission = usePermissionsStore(
     (state) => state.location?.permission === 'always',
   );
-  const hasRelay = useConnectionStore((state) => state.config?.isPushEnabled !== false);
+  const isPushAvailable = useIsPushAvailable();
   const capability = useTimeoutShareCapability();
 
   function getSubtitle(): string {
-    if (!hasRelay) return 'Not available: this server can’t wake a locked phone.';
+    if (!isPushAvailable)
+      return 'Not available: Porchlight can’t wake this phone while it’s locked.';
     if (!isEnabled || capability === 'background') {
       return 'If a location check times out, share your location once even when your phone is locked. You’re told every time.';
     }
@@ -52,7 +53,7 @@ export function LockedPhoneSwitch() {
       title="Share while locked"
       subtitle={getSubtitle()}
       value={isEnabled}
-      isDisabled={!hasRelay && !isEnabled}
+      isDisabled={!isPushAvailable && !isEnabled}
       onValueChange={(shouldEnable) => runUserAction(() => changeOptIn(shouldEnable))}
     />
   );

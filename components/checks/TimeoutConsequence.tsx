@@ -4,13 +4,14 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { CheckParties } from '@/hooks/useCheckParties';
+import { useIsPushAvailable } from '@/hooks/useIsPushAvailable';
 import { useTimeoutShareCapability } from '@/hooks/useTimeoutShareCapability';
 import {
   findTimeoutShareBlocker,
   type TimeoutShareBlocker,
 } from '@/services/checks/timeoutSharePolicy';
 import { useChecksStore } from '@/store/checksStore';
-import { getServerNowMs, useConnectionStore } from '@/store/connectionStore';
+import { getServerNowMs } from '@/store/connectionStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { PINNED_FONT_SCALE_LIMIT } from '@/styles/theme';
 import { formatNameList } from '@/utils/names';
@@ -27,7 +28,7 @@ export function TimeoutConsequence({ parties }: { parties: CheckParties[] }) {
   const capability = useTimeoutShareCapability();
   const isMainPhone = useSessionStore((state) => state.user?.isMainPhone ?? false);
   const recordsByCheckId = useChecksStore((state) => state.recordsByCheckId);
-  const hasRelay = useConnectionStore((state) => state.config?.isPushEnabled !== false);
+  const isPushAvailable = useIsPushAvailable();
 
   const blockers = parties.map(({ check, group }) =>
     findTimeoutShareBlocker(check, {
@@ -46,7 +47,9 @@ export function TimeoutConsequence({ parties }: { parties: CheckParties[] }) {
 
   function getDetail(): string | null {
     if (willShare)
-      return capability === 'background' && hasRelay ? null : 'Only if Porchlight is still open.';
+      return capability === 'background' && isPushAvailable
+        ? null
+        : 'Only if Porchlight is still open.';
     const blocker = blockers.includes('notMainPhone') ? 'notMainPhone' : blockers[0];
     return blocker ? REASONS_BY_BLOCKER[blocker] : null;
   }

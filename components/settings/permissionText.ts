@@ -47,15 +47,15 @@ export function describeLocationAccess({
 
 export function describeNotificationAccess(
   { permission }: NotificationAccess,
-  isPushEnabled: boolean,
+  isPushAvailable: boolean,
 ): PermissionText {
   if (permission !== 'granted') {
     const explanation = 'You may miss an SOS or a location check while Porchlight is closed.';
     return { label: 'Off', explanation, isWorking: false };
   }
-  if (!isPushEnabled) {
+  if (!isPushAvailable) {
     const explanation =
-      'This server sends no notifications. Alerts reach you only while Porchlight is open, or by e-mail.';
+      'Notifications can’t reach this phone. Alerts reach you only while Porchlight is open, or by e-mail.';
     return { label: 'In the app only', explanation, isWorking: false };
   }
   return {

@@ -91,8 +91,18 @@ export function maintainPushRegistration({ adapters, client, lifecycle, storage 
 
   function setPushToken(token: PushToken) {
     pushToken = token;
+    usePushStore.setState({ hasTokenReadFailed: false });
     publishRegistration();
     syncRegistration();
+  }
+
+  async function readPushToken() {
+    try {
+      setPushToken(await adapters.notifications.getPushToken());
+    } catch (error) {
+      logError('Reading the push token', error);
+      usePushStore.setState({ hasTokenReadFailed: true });
+    }
   }
 
   lifecycle.on('restore', async () => setRegisteredToken(await storedToken.read()));
@@ -100,12 +110,7 @@ export function maintainPushRegistration({ adapters, client, lifecycle, storage 
   // Detached: getPushToken has no timeout, and rejects in a build without push credentials.
   lifecycle.on('refetch', () => {
     syncRegistration();
-    if (pushToken === null) {
-      runDetached(
-        'Reading the push token',
-        adapters.notifications.getPushToken().then(setPushToken),
-      );
-    }
+    if (pushToken === null) void readPushToken();
   });
 
   const unsubscribers = [
