@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,13 +11,13 @@ import { useServices } from '@/hooks/useServices';
 import { useGroupsStore } from '@/store/groupsStore';
 
 /** The whole screen for a group that is not in the cache: still loading, unreachable, or left. */
-export function GroupUnavailable() {
+export function GroupUnavailable({ footer }: { footer?: ReactNode }) {
   const navigation = useNavigation();
   const { groups } = useServices();
   const loadStatus = useGroupsStore((state) => state.loadStatus);
 
   return (
-    <Screen>
+    <Screen footer={footer}>
       {loadStatus === 'loading' && (
         <>
           <SkeletonBlock className="h-44 rounded-card" />

@@ -1,11 +1,9 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { FontScaleLimitContext } from '@/components/ui/FontScaleLimitContext';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SOS_HOLD_DURATION_MS } from '@/constants/sos';
-import { PINNED_FONT_SCALE_LIMIT } from '@/styles/theme';
 import { SECOND_MS } from '@/utils/time';
 
 import { useSosHold } from './useSosHold';
@@ -17,16 +15,15 @@ export function AlertAgainButton() {
       <View {...accessibilityProps} collapsable={false} className="max-w-full grow">
         <View className="min-h-touch flex-row items-center justify-center gap-1.5 rounded-field bg-danger-tint px-2.5 py-1">
           <Icon name="notifications" size={16} color="danger" />
-          <FontScaleLimitContext value={PINNED_FONT_SCALE_LIMIT}>
-            <View className="shrink">
-              <Text variant="detailStrong" color="danger" selectable={false}>
-                Alert again from this phone
-              </Text>
-              <Text variant="detail" color="danger" selectable={false}>
-                Hold for {SOS_HOLD_DURATION_MS / SECOND_MS} seconds
-              </Text>
-            </View>
-          </FontScaleLimitContext>
+
+          <View className="shrink">
+            <Text variant="detailStrong" color="danger" selectable={false}>
+              Alert again from this phone
+            </Text>
+            <Text variant="detail" color="danger" selectable={false}>
+              Hold for {SOS_HOLD_DURATION_MS / SECOND_MS} seconds
+            </Text>
+          </View>
         </View>
       </View>
     </GestureDetector>

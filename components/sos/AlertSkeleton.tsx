@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 
@@ -9,12 +10,14 @@ export function AlertSkeleton() {
     <>
       <PageIntro icon="alert-circle" tone="danger" title="Opening the SOS…" />
       <Skeleton label="Loading the SOS">
-        <SkeletonBlock className="h-52 rounded-card" />
-        <View className="flex-row gap-1.5">
-          <SkeletonBlock className="h-16 flex-1 rounded-field" />
-          <SkeletonBlock className="h-16 flex-1 rounded-field" />
-          <SkeletonBlock className="h-16 flex-1 rounded-field" />
-        </View>
+        <Card className="gap-2.5">
+          <SkeletonBlock className="h-44 rounded-field" />
+          <View className="flex-row gap-1.5">
+            <SkeletonBlock className="h-16 flex-1 rounded-field" />
+            <SkeletonBlock className="h-16 flex-1 rounded-field" />
+            <SkeletonBlock className="h-16 flex-1 rounded-field" />
+          </View>
+        </Card>
       </Skeleton>
     </>
   );

@@ -45,7 +45,7 @@ export function CancelSosSheet({ isOpen, onClose }: { isOpen: boolean; onClose: 
       {step.name === 'reason' && (
         <>
           <Text color="muted" className="pb-1 text-center">
-            Your location stops being shared, and your groups see which one you choose.
+            Your location stops being shared. Your groups see the reason you choose.
           </Text>
           <Button label="I’m safe" icon="checkmark-circle" onPress={() => chooseReason('safe')} />
           <Button

@@ -5,9 +5,11 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServerNow } from '@/hooks/useServerNow';
 import { getContactStatus, type ContactStatus } from '@/services/alerts/contactStatus';
 import { useActiveAlerts, useAlertsStore, type AlertSummary } from '@/store/alertsStore';
+import { useConnectionStore } from '@/store/connectionStore';
 import { useUserId } from '@/store/sessionStore';
 import { formatNameList } from '@/utils/names';
 
@@ -31,12 +33,16 @@ function AlertBanner({ alert, onPress }: { alert: AlertSummary; onPress: () => v
   const tone = useBannerTone();
   const nowMs = useServerNow();
   const status = useAlertsStore((state) => getContactStatus(state, alert.id, nowMs));
+  const isOffline = useConnectionStore((state) => state.status === 'offline');
+  const message = MESSAGES_BY_STATUS[isOffline && status === 'live' ? 'stale' : status];
+  // The red header has a height limit, which a compact display soon reaches.
+  const isCramped = useIsCompact() && tone === 'danger';
   return (
     <Banner
       tone={tone}
       icon="alert-circle"
       title={`${alert.displayName} needs help`}
-      message={MESSAGES_BY_STATUS[status]}
+      message={isCramped ? undefined : message}
       onPress={onPress}
     />
   );

@@ -7,6 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSosStore } from '@/store/sosStore';
 
+import { EmergencyCallButton } from './EmergencyCallButton';
 import { TextLocationButton } from './TextLocationButton';
 
 /** For sign-in after a 401, below the sharing banner: what can still be done about a running SOS. */
@@ -18,6 +19,7 @@ export function SignedOutSosNotice() {
 
   return (
     <View className="gap-2.5">
+      <EmergencyCallButton />
       <TextLocationButton variant="tinted" />
       {hasPin ? (
         <Text variant="detail" color="muted">
@@ -26,7 +28,7 @@ export function SignedOutSosNotice() {
       ) : (
         <Button
           label="Stop sharing"
-          variant="destructiveTinted"
+          variant="outline"
           onPress={() =>
             runUserAction(() => sos.cancelWithoutPin(), 'Sharing is still on. Try again.')
           }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { StatusBanners } from '@/components/banners/StatusBanners';
 
-import { buildSosAlert, LEO } from '@/test/builders';
+import { buildSosAlert, buildSosPoint, LEO } from '@/test/builders';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
 import { openSheet } from '@/test/sheetActions';
@@ -87,4 +87,22 @@ test('after a 401 an SOS with a PIN has no "Stop sharing"', async () => {
 
   expect(screen.getByText(/protected by a PIN/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Stop sharing' })).toBeNull();
+});
+
+test('after a 401 an SOS still offers the emergency call', async () => {
+  const app = await renderExpiredSos();
+
+  await pressButton('Call emergency services');
+
+  expect(app.adapters.launcher.openDialler).toHaveBeenCalledWith('911');
+});
+
+test('offline, a received alert’s banner does not promise a live location', async () => {
+  const app = await startSosApp({ alerts: [buildSosAlert({ points: [buildSosPoint()] })] });
+  await renderElement(app, <StatusBanners />);
+  expect(screen.getByText('See where they are, live')).toBeOnTheScreen();
+
+  await app.setOnline(false);
+
+  expect(screen.getByText('See where they last were')).toBeOnTheScreen();
 });

@@ -34,11 +34,11 @@ export function SosEndedSummary() {
   }
 
   const message = isCancelQueued
-    ? 'Your groups will be told as soon as there’s a connection.'
+    ? 'Your groups will be told as soon as there’s a connection. You can remove your map pin and trail then.'
     : `Everyone who was alerted has been told. ${
         isRemoved
-          ? 'Your pin and trail are removed.'
-          : 'Your location is no longer live. Any pin and trail from this SOS stay visible to your groups.'
+          ? 'Your map pin and trail are removed.'
+          : 'Your location is no longer live. Any map pin and trail from this SOS stay visible to your groups.'
       }`;
 
   return (

@@ -5,10 +5,11 @@ import { createContext, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SharingBanners } from '@/components/banners/SharingBanners';
+import { FontScaleLimitContext } from '@/components/ui/FontScaleLimitContext';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { FOOTER_FADE_HEIGHT, PinnedFooter } from '@/components/ui/PinnedFooter';
-import { radii, sizes } from '@/styles/theme';
+import { PINNED_FONT_SCALE_LIMIT, radii, sizes } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 
 const PIN_HEADER_GAP = 16;
@@ -77,7 +78,9 @@ export function SosLayout(props: SosLayoutProps) {
       </View>
       {/* When height runs short the panel's content shrinks first, then the map. */}
       <View className="-my-6 shrink grow basis-[31%]">{map}</View>
-      <View className="min-h-20 shrink-[1000] rounded-t-sheet bg-surface pt-4">{children}</View>
+      <View className="min-h-20 shrink-[1000] rounded-t-sheet bg-surface pt-4">
+        <FontScaleLimitContext value={PINNED_FONT_SCALE_LIMIT}>{children}</FontScaleLimitContext>
+      </View>
       <PinnedFooter color="surface">{actions}</PinnedFooter>
     </View>
   );

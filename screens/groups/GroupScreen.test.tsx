@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { Group } from '@/api/generated';
+import { useGroupsStore } from '@/store/groupsStore';
 import {
   buildCheckIn,
   buildGroup,
@@ -215,4 +216,12 @@ test('drops the map when the user has left on another phone', async () => {
 
   expect(screen.getByText('You’re no longer in this group')).toBeOnTheScreen();
   expect(queryPin('Maya')).not.toBeOnTheScreen();
+});
+
+test('the SOS button is there while the group cannot be loaded', async () => {
+  await renderGroup([]);
+
+  act(() => useGroupsStore.setState({ loadStatus: 'failed' }));
+
+  expect(screen.getByRole('button', { name: 'SOS, hold to send' })).toBeOnTheScreen();
 });

@@ -97,14 +97,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
               />
               <Button label="Send me a code" isLoading={isSubmitting} onPress={submitForm} />
               <SignedOutSosNotice />
-              <View className="flex-row justify-center gap-1.5 py-1">
-                <View className="pt-0.5">
-                  <Icon name="lock-closed" size={13} color="muted" />
+              {!isSosRunning && (
+                <View className="flex-row justify-center gap-1.5 py-1">
+                  <View className="pt-0.5">
+                    <Icon name="lock-closed" size={13} color="muted" />
+                  </View>
+                  <Text variant="detail" color="muted" className="shrink">
+                    Each person needs their own address. Nobody in your groups sees it.
+                  </Text>
                 </View>
-                <Text variant="detail" color="muted" className="shrink">
-                  Each person needs their own address. Nobody in your groups sees it.
-                </Text>
-              </View>
+              )}
             </View>
           </View>
         </KeyboardAwareScrollView>

@@ -205,7 +205,7 @@ test('after cancelling, offers to remove the pin and trail', async () => {
   await pressButton('Remove my pin and trail');
   await pressButton('Remove');
 
-  expect(screen.getByText(/Your pin and trail are removed/)).toBeOnTheScreen();
+  expect(screen.getByText(/Your map pin and trail are removed/)).toBeOnTheScreen();
 });
 
 test('after cancelling with no point shared, does not claim that a pin is visible', async () => {
@@ -213,7 +213,7 @@ test('after cancelling with no point shared, does not claim that a pin is visibl
 
   await chooseSafe();
 
-  expect(screen.getByText(/Any pin and trail from this SOS/)).toBeOnTheScreen();
+  expect(screen.getByText(/Any map pin and trail from this SOS/)).toBeOnTheScreen();
 });
 
 test('after cancelling offline, does not claim that the groups were told', async () => {
