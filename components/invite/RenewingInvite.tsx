@@ -20,7 +20,7 @@ export function RenewingInvite({ groupId }: { groupId: string }) {
   if (errorMessage !== null) {
     return (
       <ErrorState
-        title="The last code has expired"
+        title="Couldn’t get a new code"
         message={errorMessage}
         onRetry={() => setErrorMessage(null)}
       />

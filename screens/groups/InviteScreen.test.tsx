@@ -79,7 +79,7 @@ test('withholds an expired code until a retry has renewed it', async () => {
   const app = await startAppWithExpiredCode();
   app.server.respondOnce('POST /groups/:id/invite-code/renew', 'networkError');
   await renderInvite(app);
-  expect(screen.getByRole('button', { name: 'Share invite' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Share invite' })).toBeNull();
 
   await pressButton('Try again');
 

@@ -77,12 +77,13 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
       variant={isNewGroup ? 'bare' : 'stack'}
       footer={
         <>
-          <Button
-            label="Share invite"
-            icon="share-outline"
-            isDisabled={!isCodeValid}
-            onPress={() => runUserAction(shareInvite)}
-          />
+          {isCodeValid && (
+            <Button
+              label="Share invite"
+              icon="share-outline"
+              onPress={() => runUserAction(shareInvite)}
+            />
+          )}
           {isNewGroup && (
             <Button
               label="Go to group"
@@ -102,10 +103,12 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
         <Text role="heading" variant="title" className="text-center">
           {isNewGroup ? `${group.name} is ready` : `Invite to ${group.name}`}
         </Text>
-        <Text color="muted" className="text-center">
-          Anyone with this code can join and see everyone’s pins and past check-ins. Send it to
-          people you trust.
-        </Text>
+        {isCodeValid && (
+          <Text color="muted" className="text-center">
+            Anyone with this code can join and see everyone’s pins and past check-ins. Send it to
+            people you trust.
+          </Text>
+        )}
       </View>
       {isCodeValid ? (
         <>

@@ -67,3 +67,13 @@ test('shows "Already a member" and offers that group', async () => {
 
   expect(navigation.getCurrentRoute()).toMatchObject(GROUP_ROUTE);
 });
+
+test('"Already a member" hides the sharing switch, which would change nothing', async () => {
+  const { app } = await renderJoin('K7M2QX');
+  const refusal = buildFailure(409, 'already_member', { groupId: GROUP_ID });
+  app.server.respond('POST /groups/join', refusal);
+
+  await pressButton('Join group');
+
+  expect(screen.queryByRole('switch')).toBeNull();
+});

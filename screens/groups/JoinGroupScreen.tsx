@@ -28,7 +28,7 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
   const { groups } = useServices();
   const replaceScreen = useReplaceScreen();
   const [isTimeoutShareEnabled, setIsTimeoutShareEnabled] = useState(true);
-  const [existingGroupId, setExistingGroupId] = useState<string>();
+  const [joinError, setJoinError] = useState<unknown>(null);
 
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -41,10 +41,15 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
       const group = await groups.joinGroup({ inviteCode, isTimeoutShareEnabled });
       replaceScreen('Group', { groupId: group.id });
     } catch (error) {
-      if (isRefusal(error, 'already_member')) setExistingGroupId(error.details.groupId);
+      setJoinError(error);
       throw error;
     }
   });
+
+  // Another invite link replaces the code and clears the field's error.
+  const currentError = fieldState.error && joinError;
+  const isCodeNotFound = isRefusal(currentError, 'invite_code_not_found');
+  const joinedGroupId = isRefusal(currentError, 'already_member') && currentError.details.groupId;
 
   function handleChangeText(text: string) {
     const code = parseInviteCode(text) ?? normalizeCode(text);
@@ -53,17 +58,17 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
       return;
     }
     form.clearErrors();
-    setExistingGroupId(undefined);
+    setJoinError(null);
     field.onChange(code);
   }
 
   return (
     <Screen
       footer={
-        existingGroupId && fieldState.error ? (
+        joinedGroupId ? (
           <Button
             label="Go to group"
-            onPress={() => replaceScreen('Group', { groupId: existingGroupId })}
+            onPress={() => replaceScreen('Group', { groupId: joinedGroupId })}
           />
         ) : (
           <Button label="Join group" isLoading={isSubmitting} onPress={submitForm} />
@@ -86,16 +91,20 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
         enterKeyHint="done"
         autoFocus={!linkedCode}
       />
-      <ListCard>
-        <TimeoutShareSwitch
-          value={isTimeoutShareEnabled}
-          onValueChange={setIsTimeoutShareEnabled}
-        />
-      </ListCard>
-      <Footnote>
-        The group is told that you joined. Joining shares your name, not your location. A code lasts
-        7 days, so ask for a new one if yours isn’t found.
-      </Footnote>
+      {isCodeNotFound && <Footnote>Check it, or ask for a new one: a code lasts 7 days.</Footnote>}
+      {!joinedGroupId && (
+        <>
+          <ListCard>
+            <TimeoutShareSwitch
+              value={isTimeoutShareEnabled}
+              onValueChange={setIsTimeoutShareEnabled}
+            />
+          </ListCard>
+          <Footnote>
+            The group is told that you joined. Joining shares your name, not your location.
+          </Footnote>
+        </>
+      )}
     </Screen>
   );
 }
