@@ -4,10 +4,9 @@ import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { useScreenContentStyle } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { PagedFeed } from '@/services/activity/createPagedFeed';
 import type { Feed } from '@/store/activityStore';
@@ -77,24 +76,17 @@ export function FeedList({ feed, state, rows, header, emptyState }: FeedListProp
         <>
           {header}
           {loadStatus === 'failed' && loadedAtMs !== null && (
-            <View className="pt-3">
-              <ListCard>
-                <ListRow
-                  icon="cloud-offline"
-                  tone="neutral"
-                  title="Couldn’t update"
-                  subtitle={`Last updated ${formatTimeAgo(loadedAtMs, nowMs)}`}
-                  trailing={
-                    <Button
-                      label="Try again"
-                      variant="plain"
-                      size="inline"
-                      isLoading={isRefreshing}
-                      onPress={refreshFeed}
-                    />
-                  }
-                />
-              </ListCard>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+              <Text variant="detail" color="muted">
+                Last updated {formatTimeAgo(loadedAtMs, nowMs)}
+              </Text>
+              <Button
+                label="Try again"
+                variant="plain"
+                size="inline"
+                isLoading={isRefreshing}
+                onPress={refreshFeed}
+              />
             </View>
           )}
         </>

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/styles/theme';
-import { convertToMs, formatDuration } from '@/utils/time';
+import { convertToMs, formatDuration, MINUTE_MS } from '@/utils/time';
 
 export const FORMER_MEMBER = 'a former member';
 
@@ -35,5 +35,6 @@ export function formatCheckInTitle(name: string, placeLabel?: string): string {
 
 export function formatSosDuration({ at, endedAt }: { at: string; endedAt?: string }): string {
   if (!endedAt) return 'Still active';
-  return `Live for ${formatDuration(convertToMs(endedAt) - convertToMs(at))}`;
+  const durationMs = convertToMs(endedAt) - convertToMs(at);
+  return `Live for ${durationMs < MINUTE_MS ? 'under a minute' : formatDuration(durationMs)}`;
 }

@@ -1,6 +1,7 @@
 import { Banner } from '@/components/ui/Banner';
 import { useCheckInStore } from '@/store/checkInStore';
 import { useGroupsStore } from '@/store/groupsStore';
+import { useSessionStore } from '@/store/sessionStore';
 import { formatNameList } from '@/utils/names';
 import { areSharesDelivered, getCheckInShareTitle } from './useSharingLabel';
 
@@ -8,6 +9,9 @@ import { areSharesDelivered, getCheckInShareTitle } from './useSharingLabel';
 export function CheckInSharingBanner() {
   const shares = useCheckInStore((state) => state.locationShares);
   const groups = useGroupsStore((state) => state.groups);
+  const progress = useSessionStore(({ status }) =>
+    status === 'expired' ? 'after you sign in' : 'Sending…',
+  );
   if (shares.length === 0) return null;
 
   const groupIds = new Set(shares.flatMap((share) => share.groupIds));
@@ -19,7 +23,7 @@ export function CheckInSharingBanner() {
       tone="sharing"
       icon="bulb"
       title={getCheckInShareTitle(shares)}
-      message={areSharesDelivered(shares) ? audience : `${audience} · Sending…`}
+      message={areSharesDelivered(shares) ? audience : `${audience} · ${progress}`}
     />
   );
 }

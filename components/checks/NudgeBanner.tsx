@@ -29,7 +29,7 @@ export function NudgeBanner() {
       tone="accent"
       icon="hand-left"
       title={`${formatDistinctNames(senderNames)} nudged you`}
-      message="Reply without your location"
+      message="Replying shares no location"
       action={{ label: 'I’m OK', onPress: () => nudges.answerNudges(receivedNudges) }}
       onDismiss={nudges.dismissNudges}
     />

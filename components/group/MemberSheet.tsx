@@ -9,6 +9,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Group } from '@/api/generated';
 import { Divider } from '@/components/ui/Divider';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { FOOTER_FADE_HEIGHT } from '@/components/ui/PinnedFooter';
 import { SheetBackground } from '@/components/ui/Sheet';
@@ -62,8 +63,11 @@ function InviteRow({ groupId }: { groupId: string }) {
     <View className="px-gutter">
       <Divider />
       <ListRow
-        icon="person-add"
-        tone="accent"
+        leading={
+          <View className="px-1">
+            <IconTile icon="person-add" />
+          </View>
+        }
         title="Invite your people"
         subtitle="You’re the only one here so far."
         onPress={() => navigation.navigate('Invite', { groupId })}

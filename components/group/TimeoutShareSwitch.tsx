@@ -4,7 +4,7 @@ const FULL_SUBTITLES = {
   on: 'If a location check times out, your location goes to this group once. Only you see this setting.',
   off: 'If a location check times out, this group sees “No location available”. Only you see this setting.',
 };
-const SHORT_SUBTITLES = { on: 'Shared once on timeout', off: 'Nothing is shared' };
+const SHORT_SUBTITLES = { on: 'Share once if I don’t answer', off: 'Share nothing' };
 
 type TimeoutShareSwitchProps = {
   value: boolean;

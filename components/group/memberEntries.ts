@@ -46,7 +46,8 @@ function formatSummary(member: Member, { nowMs, activeAlerts }: EntryContext): s
   const { lastLocation, lastCheckInAt } = member;
   const checkIn = formatCheckIn(member, nowMs);
   if (!lastLocation) return lastCheckInAt === null ? checkIn : `${checkIn} · no location`;
-  if (hasSosPin(member, activeAlerts)) return `${formatLivePin(lastLocation, nowMs)}\n${checkIn}`;
+  const secondLine = lastCheckInAt === null ? '' : `\n${checkIn}`;
+  if (hasSosPin(member, activeAlerts)) return formatLivePin(lastLocation, nowMs) + secondLine;
 
   const pinAge = formatTimeAgo(lastLocation.at, nowMs);
   if (isLater(lastCheckInAt, lastLocation.at))
@@ -57,7 +58,7 @@ function formatSummary(member: Member, { nowMs, activeAlerts }: EntryContext): s
     location_check: 'Shared after timeout',
     check_in: 'Location shared',
   };
-  return `${causes[lastLocation.source]} · ${pinAge}\n${checkIn}`;
+  return `${causes[lastLocation.source]} · ${pinAge}${secondLine}`;
 }
 
 function findCheckExpiry(group: Group, { userId }: Member, nowMs: number): string | undefined {

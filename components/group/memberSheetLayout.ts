@@ -38,7 +38,7 @@ export function getMemberSheetLayout({
 }: LayoutInput): MemberSheetLayout {
   const widthScale = windowWidth < NARROW_WINDOW_WIDTH ? NARROW_ROW_SCALE : 1;
   const rowHeight = MEMBER_ROW_HEIGHT * widthScale * fontScale;
-  const collapsedHeight = HANDLE_HEIGHT + Math.round(MEMBER_ROW_HEIGHT * widthScale);
+  const collapsedHeight = HANDLE_HEIGHT + Math.round(rowHeight);
   const contentHeight =
     HANDLE_HEIGHT + Math.max(MIN_ROW_COUNT, memberCount) * rowHeight + RESTING_SLACK;
   // The library needs strictly ascending snap points.

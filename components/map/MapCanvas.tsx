@@ -26,7 +26,7 @@ import { useEasedPlacements } from './useEasedPlacements';
 import { useFollowingCamera } from './useFollowingCamera';
 
 const MOVE_DURATION_MS = 500;
-const CREDIT_HEIGHT = 18;
+const CREDIT_HEIGHT = 24;
 const NO_TRAIL: readonly Coordinates[] = [];
 
 type MapCanvasProps = Omit<MemberMapProps, 'insets'> & { urls: MapSourceUrls; viewport: Viewport };

@@ -71,7 +71,7 @@ test('a tap on a bubble zooms in on it', async () => {
   const { getView } = await renderMap(() => buildSpreadPins(200));
   const { camera, markers } = getView();
 
-  act(() => markers[0]?.onPress?.());
+  await runAndFlush(() => markers[0]?.onPress?.());
 
   expect(getView().camera.zoom).toBe(camera.zoom + 2);
   expect(getView().camera.center.lng).toBeCloseTo(markers[0]?.position.lng ?? 0);

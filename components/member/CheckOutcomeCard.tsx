@@ -61,7 +61,9 @@ function describeProgress({ check, progress, target }: CheckOutcomeCardProps, no
         tone: 'neutral',
         title: 'Result unknown',
         message:
-          'The check ended while you were offline. You’ll see the result once you reconnect.',
+          check.state === 'timed_out'
+            ? `${name} didn’t answer in time. Reconnect to see whether their phone shared a location.`
+            : 'The check ended while you were offline. You’ll see the result once you reconnect.',
       } as const;
   }
 }

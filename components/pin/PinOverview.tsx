@@ -61,7 +61,7 @@ export function PinOverview({ hasPin, isSendingCode, onSelectTask }: PinOverview
         <ListRow
           icon="warning"
           tone="neutral"
-          title="Choose one you won’t forget"
+          title={hasPin ? 'Don’t forget your PIN' : 'Choose one you won’t forget'}
           subtitle="“Forgot PIN” doesn’t work during an SOS. The only way to stop sharing then is to withdraw location permission in your phone’s settings."
         />
         <ListRow

@@ -32,7 +32,7 @@ export function PhoneCard({
   async function signOutOtherPhone() {
     assertNoActiveSos();
     const isConfirmed = await requestConfirmation({
-      icon: 'log-out',
+      icon: 'power',
       title: `Sign out ${deviceName}?`,
       message: 'It stops getting alerts, and needs a new e-mail code to sign in again.',
       confirmLabel: 'Sign out',

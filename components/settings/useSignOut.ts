@@ -9,7 +9,7 @@ export function useSignOut(): () => Promise<void> {
   return async function signOut() {
     assertNoActiveSos();
     const isConfirmed = await requestConfirmation({
-      icon: 'log-out',
+      icon: 'power',
       title: 'Sign out of this phone?',
       message: 'You stay in your groups, but their alerts won’t reach this phone.',
       confirmLabel: 'Sign out',

@@ -27,7 +27,7 @@ export function CodeExpiryRow({
   const resendInMs = VERIFICATION_CODE_INTERVAL_SECONDS * SECOND_MS - codeAgeMs;
 
   return (
-    <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
       <Text variant="detail" color={expiresInMs > 0 ? 'muted' : 'danger'} isTabular>
         {expiresInMs > 0 ? `Expires in ${formatCountdown(expiresInMs)}` : 'This code has expired'}
       </Text>

@@ -3,6 +3,7 @@ import { isRefusal } from '@/api/apiError';
 import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/ui/Button';
 import { CodeInput } from '@/components/ui/CodeInput';
+import { formatEmail } from '@/components/ui/formatEmail';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -16,6 +17,7 @@ import {
 import { CodeExpiryRow } from './CodeExpiryRow';
 
 type VerificationCodePageProps = {
+  title: string;
   email: string;
   /** The server time at which the code was sent. Defaults to now. */
   initialSentAtMs?: number;
@@ -29,7 +31,7 @@ type VerificationCodePageProps = {
 
 /** A whole screen that takes the code which has just been e-mailed to `email`. */
 export function VerificationCodePage(props: VerificationCodePageProps) {
-  const { email, initialSentAtMs, label, progressLabel, onVerify, onResend } = props;
+  const { title, email, initialSentAtMs, label, progressLabel, onVerify, onResend } = props;
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [pendingRequest, setPendingRequest] = useState<'verify' | 'resend' | null>(null);
@@ -84,9 +86,9 @@ export function VerificationCodePage(props: VerificationCodePageProps) {
         )
       }
     >
-      <PageIntro title="Check your e-mail">
+      <PageIntro title={title}>
         {`Enter the ${VERIFICATION_CODE_LENGTH}-digit code we sent to\n`}
-        <Text variant="bodyStrong">{email}</Text>
+        <Text variant="bodyStrong">{formatEmail(email)}</Text>
       </PageIntro>
       <CodeInput
         label={label}

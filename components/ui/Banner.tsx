@@ -43,7 +43,7 @@ export function Banner({
     <>
       {hasRoomForIcon && <Icon name={icon} size={22} color={color} />}
       <View className="flex-1">
-        <Text variant="calloutStrong" {...textProps}>
+        <Text variant={tone === 'sos' ? 'cardTitle' : 'calloutStrong'} {...textProps}>
           {title}
         </Text>
         {message ? (

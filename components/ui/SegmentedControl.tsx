@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string>({
             className="min-h-touch flex-1 p-[3px] active:opacity-70"
           >
             <View
-              className={`grow justify-center rounded-tile border px-0.5 py-1 ${isSelected ? 'border-handle bg-surface' : 'border-transparent bg-transparent'}`}
+              className={`grow justify-center rounded-tile border px-0.5 py-1 ${isSelected ? 'border-handle bg-raised' : 'border-transparent bg-transparent'}`}
             >
               <Text
                 variant="calloutStrong"

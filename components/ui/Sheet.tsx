@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Pressable, View } from 'react-native';
+import { BackHandler, Pressable, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SharingStrip } from '@/components/banners/SharingStrip';
@@ -18,6 +18,8 @@ import { useBottomInset } from './useBottomInset';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 1, overshootClamping: true };
+/** After a change of window size, the library ignores a position at the very top. */
+const MIN_TOP_GAP = 8;
 
 function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
   const { close } = useBottomSheet();
@@ -65,6 +67,7 @@ export function Sheet({ isOpen, onClose, title, isTitleCentered, children }: She
   const isPresentedRef = useRef(false);
   const isVisible = useIsFocused() && isOpen;
   const { top: topInset } = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const keyboardHeight = useKeyboardHeight();
 
@@ -96,6 +99,7 @@ export function Sheet({ isOpen, onClose, title, isTitleCentered, children }: She
       accessibilityRole={null}
       accessibilityLabel={null}
       topInset={topInset}
+      maxDynamicContentSize={windowHeight - topInset - MIN_TOP_GAP}
       animationConfigs={SPRING_CONFIG}
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}

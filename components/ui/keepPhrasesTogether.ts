@@ -3,7 +3,7 @@ const NO_BREAK_SPACE = '\u00A0';
 const UNBREAKABLE_PHRASES = new RegExp(
   [
     // A number and its unit: "3 min ago", "12 m", "2 groups".
-    /\d (?:s|min|minutes?|h|days?|m|km|groups?|maps?)\b(?: ago)?/,
+    /\d (?:s|min|minutes?|h|days?|m|km|groups?|maps?|tries)\b(?: ago)?/,
     // A name that ends in a number: "Flat 4".
     /[A-Z][a-z]+ \d{1,2}(?=$|[.,?]| [·a-z])(?! (?:s|min|h|days?|m|km)\b)/,
     /just now|you’re OK| ·| [AP]M\b/,

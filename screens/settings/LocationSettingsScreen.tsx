@@ -39,7 +39,7 @@ export function LocationSettingsScreen() {
             <ListCard>
               <LockedPhoneSwitch />
             </ListCard>
-            <SectionLabel>Share once with</SectionLabel>
+            <SectionLabel>After a missed check, share with</SectionLabel>
             <Footnote>
               Only you see these switches. A group that you turn off sees “No location available”.
             </Footnote>

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { formatEmail } from '@/components/settings/formatEmail';
 import { PhotoEditor } from '@/components/settings/PhotoEditor';
 import { Button } from '@/components/ui/Button';
+import { formatEmail } from '@/components/ui/formatEmail';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AccountRows } from '@/components/settings/AccountRows';
-import { formatEmail } from '@/components/settings/formatEmail';
 import { SafetyRows } from '@/components/settings/SafetyRows';
+import { formatEmail } from '@/components/ui/formatEmail';
 import { UserAvatar } from '@/components/ui/UserAvatar';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';

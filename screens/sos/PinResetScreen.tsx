@@ -17,6 +17,7 @@ export function PinResetScreen({ navigation, route }: ScreenProps<'PinReset'>) {
 
   return (
     <VerificationCodePage
+      title="Remove your PIN"
       email={email}
       initialSentAtMs={route.params.sentAtMs}
       label="Code to remove your PIN"

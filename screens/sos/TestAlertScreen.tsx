@@ -64,7 +64,7 @@ export function TestAlertScreen() {
         )
       }
     >
-      <PageIntro icon="notifications" title="Test my alert">
+      <PageIntro icon="volume-high" tone="success" title="Test my alert">
         Hear what an SOS sounds like. Only this phone is alerted, and no location is shared.
       </PageIntro>
       {route && <Banner {...BANNERS_BY_ROUTE[route]} />}

@@ -108,7 +108,7 @@ test('a check without a reachable phone', async ({ openPhone }) => {
   await captureWhenVisible(phone, 'Waiting for location…', 'member-check-waiting');
 
   await phone.setState({ isOffline: true });
-  await captureWhenVisible(phone, 'ended while you were offline', 'member-check-unknown');
+  await captureWhenVisible(phone, 'Result unknown', 'member-check-unknown');
 
   await requestCheck(phone);
   await captureWhenVisible(phone, 'hasn’t been asked yet', 'member-check-sending');

@@ -23,7 +23,7 @@ test('Groups with activity, an SOS and no connection', async ({ openPhone }) => 
   await checkIn(leo, [flat, hikers]);
   await createLocationCheck({
     client: maya.client,
-    body: { id: randomUUID(), groupId: flat.id, targetId: leo.id },
+    body: { id: randomUUID(), groupId: flat.id, targetId: ana.id },
   });
   const phone = await openPhone(maya);
   await phone.page.getByText('Sunday hikers').waitFor();
@@ -133,7 +133,7 @@ test('inviting to an existing group, and renewing its code', async ({ openPhone 
   await page.route('**/invite-code/renew', (route) => route.abort());
   await phone.restartApp();
   await openInvite();
-  await page.getByText('The last code has expired').waitFor();
+  await page.getByText('Couldn’t get a new code').waitFor();
   await captureScreen(phone, 'invite-renewal-failed');
 });
 

@@ -245,7 +245,7 @@ test('the PIN and the test alert', async ({ openPhone }) => {
   await waitForHeading(page, 'Your PIN is on');
   await captureScreen(phone, 'pin-on');
   await page.getByRole('button', { name: /Forgot PIN/ }).click();
-  await waitForHeading(page, 'Check your e-mail');
+  await waitForHeading(page, 'Remove your PIN');
   await captureScreen(phone, 'pin-reset');
   await page.getByRole('button', { name: 'Back' }).click();
 
