@@ -21,7 +21,7 @@ async function renderMap(createPins: () => MemberPin[]) {
   return {
     app,
     getView: app.adapters.map.getViewProps,
-    setProps: (props: Partial<MemberMapProps>) => act(() => useProps.setState(props)),
+    setProps: (props: Partial<MemberMapProps>) => runAndFlush(() => useProps.setState(props)),
   };
 }
 
@@ -46,7 +46,7 @@ test('draws an SOS above the selected pin', async () => {
     buildPin('Leo'),
   ]);
 
-  setProps({ selectedUserId: 'Leo' });
+  await setProps({ selectedUserId: 'Leo' });
 
   const topFirst = [...getView().markers].sort((first, second) => second.zIndex - first.zIndex);
   expect(topFirst.map(({ id }) => id)).toEqual(['Ana', 'Leo']);
@@ -80,7 +80,7 @@ test('a tap on a bubble zooms in on it', async () => {
 test('eases a pin to its new position', async () => {
   const { getView, setProps } = await renderMap(() => [buildPin('Leo')]);
 
-  setProps({ pins: [buildPin('Leo', WORK)] });
+  await setProps({ pins: [buildPin('Leo', WORK)] });
   await advanceTime(200);
   const midwayLat = getView().markers[0]?.position.lat;
   await advanceTime(SECOND_MS);
@@ -94,7 +94,7 @@ describe('the camera', () => {
   test('follows a pin', async () => {
     const { getView, setProps } = await renderMap(() => [buildPin('Leo')]);
 
-    setProps({ pins: [buildPin('Leo', WORK)] });
+    await setProps({ pins: [buildPin('Leo', WORK)] });
 
     expect(getView().camera.center.lng).toBeCloseTo(WORK.lng, 3);
   });
@@ -103,16 +103,16 @@ describe('the camera', () => {
     const { getView, setProps } = await renderMap(() => [buildPin('Leo')]);
     const { camera } = getView();
 
-    act(() => getView().onUserMove());
-    setProps({ pins: [buildPin('Leo', WORK)] });
+    await runAndFlush(() => getView().onUserMove());
+    await setProps({ pins: [buildPin('Leo', WORK)] });
 
     expect(getView().camera).toBe(camera);
   });
 
   test('follows again after the recentre button', async () => {
     const { getView, setProps } = await renderMap(() => [buildPin('Leo')]);
-    act(() => getView().onUserMove());
-    setProps({ pins: [buildPin('Leo', WORK)] });
+    await runAndFlush(() => getView().onUserMove());
+    await setProps({ pins: [buildPin('Leo', WORK)] });
 
     fireEvent.press(screen.getByRole('button', { name: 'Centre the map on the pin' }));
 
@@ -121,9 +121,9 @@ describe('the camera', () => {
 
   test('goes to a selected member after the user has moved the map', async () => {
     const { getView, setProps } = await renderMap(() => [buildPin('Ana'), buildPin('Leo', WORK)]);
-    act(() => getView().onUserMove());
+    await runAndFlush(() => getView().onUserMove());
 
-    setProps({ selectedUserId: 'Leo' });
+    await setProps({ selectedUserId: 'Leo' });
 
     expect(getView().camera.center.lng).toBeCloseTo(WORK.lng, 3);
   });
