@@ -5,7 +5,7 @@ import { buildFix, buildTime, GROUP_ID, SAM } from '@/test/builders';
 import { buildFailure, buildSuccess, createHeldResponse } from '@/test/fakeHttpServer';
 import { listQueuedTypes, listStoredEntryKeys } from '@/test/queueInspection';
 import { advanceTime, runAndFlush } from '@/test/startApp';
-import { startSosApp, type SosTestApp } from '@/test/startSosApp';
+import { RESUMED_SEQUENCE_NUMBER, startSosApp, type SosTestApp } from '@/test/startSosApp';
 import { findMember } from '@/utils/members';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
 
@@ -149,6 +149,26 @@ describe('a batch that keeps getting a 500', () => {
     await app.holdSos();
 
     expect(app.listSosWrites()).toContain('resume');
+  });
+
+  test('is not renumbered into a later hold, which may reach more groups', async () => {
+    await app.holdSos();
+    isFailing = false;
+
+    await app.deliverFixes(1);
+    await advanceTime(5 * SECOND_MS);
+
+    expect([...storedNumbers]).toEqual([449, RESUMED_SEQUENCE_NUMBER + 450]);
+  });
+
+  test('is kept while a later hold is undelivered', async () => {
+    app.server.respond('POST /sos', buildFailure(500, 'internal_error'));
+    await app.holdSos();
+    isFailing = false;
+
+    await advanceTime(5 * SECOND_MS);
+
+    expect(storedNumbers.size).toBe(450);
   });
 
   test('does not block the cancel', async () => {

@@ -3,8 +3,9 @@ import { isInternalError, isRefusal } from '@/api/apiError';
 import { addSosPoints, type SosPoint } from '@/api/generated';
 import { SOS_POINT_BATCH_SIZE } from '@/constants/sos';
 import type { AlertsService } from '@/services/alerts/createAlertsService';
-import type { RequestOptions } from '@/services/queue/queueTypes';
+import { selectEntries, type RequestOptions } from '@/services/queue/queueTypes';
 import type { ServiceContext } from '@/services/serviceContext';
+import { useQueueStore } from '@/store/queueStore';
 import { getLocalSos, useSosStore, type UnsentPoint } from '@/store/sosStore';
 import { logError, runLogged } from '@/utils/errors';
 import { convertToMs } from '@/utils/time';
@@ -12,7 +13,7 @@ import { mergeTrail } from '@/utils/trail';
 
 import { getTracking, type TrackingRepository } from './createTrackingRepository';
 import { filterFixes } from './pointFilter';
-import { SOS_POINTS_KIND, type PointRow, type QueuedPoints } from './sosFormats';
+import { SOS_POINTS_KIND, SOS_START_KIND, type PointRow, type QueuedPoints } from './sosFormats';
 
 /** Six decimals resolve 11 cm. */
 const COORDINATE_DECIMAL_COUNT = 6;
@@ -157,5 +158,23 @@ export function createPointSender(context: ServiceContext, { alerts, repository 
     },
 
     removeQueued: () => pointQueue.remove(() => true),
+
+    /**
+     * Removes the batches that the start of `holdId` overtook after a 500. They would get its
+     * `sequenceOffset`, and so reach a group that may see only the points from that hold on.
+     */
+    async removeQueuedBeforeHold(holdId: string): Promise<void> {
+      const { entries } = useQueueStore.getState();
+      const start = selectEntries(entries, SOS_START_KIND).find(
+        ({ payload }) => payload.holdId === holdId,
+      );
+      if (!start) return;
+      const earlierBatches = selectEntries(entries, SOS_POINTS_KIND)
+        .filter(({ index }) => index < start.index)
+        .map(({ payload }) => payload);
+      await pointQueue.remove((batch) => earlierBatches.includes(batch));
+    },
   };
 }
+
+export type PointSender = ReturnType<typeof createPointSender>;

@@ -31,8 +31,8 @@ export function createSosService(context: ServiceContext, dependencies: Dependen
   const { adapters, lifecycle, queue } = context;
   const { alerts, permissions } = dependencies;
   const repository = createTrackingRepository(context);
-  const startSender = createStartSender(context, { alerts, repository });
   const pointSender = createPointSender(context, { alerts, repository });
+  const startSender = createStartSender(context, { alerts, pointSender, repository });
   const canceller = createSosCanceller(context, { ...dependencies, beginTracking, endTracking });
 
   function reconcileInBackground(): void {

@@ -7,22 +7,31 @@ import { getLocalSos } from '@/store/sosStore';
 import { raiseToast } from '@/store/toastStore';
 import { runDetached } from '@/utils/errors';
 
+import type { PointSender } from './createPointSender';
 import type { TrackingRepository } from './createTrackingRepository';
 import { SOS_START_KIND, type QueuedStart } from './sosFormats';
 
-type Dependencies = { alerts: AlertsService; repository: TrackingRepository };
+type Dependencies = {
+  alerts: AlertsService;
+  pointSender: PointSender;
+  repository: TrackingRepository;
+};
 
 /** Delivers a hold: as a new alert, or as a resume of the alert that the user already has. */
-export function createStartSender(context: ServiceContext, { alerts, repository }: Dependencies) {
+export function createStartSender(context: ServiceContext, dependencies: Dependencies) {
+  const { alerts, pointSender, repository } = dependencies;
   const { adapters, clock, queue } = context;
 
   async function markDelivered(holdId: string, sosId: string, sequenceOffset: number) {
     const localSos = getLocalSos();
     if (localSos?.holdId !== holdId || localSos.deliveredAtMs !== null) return;
     adapters.haptics.playEffect('success');
-    await repository.update({
-      localSos: { ...localSos, sosId, sequenceOffset, deliveredAtMs: Date.now() },
-    });
+    await Promise.all([
+      pointSender.removeQueuedBeforeHold(holdId),
+      repository.update({
+        localSos: { ...localSos, sosId, sequenceOffset, deliveredAtMs: Date.now() },
+      }),
+    ]);
   }
 
   async function sendResume(start: QueuedStart, sosId: string, request: RequestOptions) {
