@@ -13,6 +13,8 @@ export type QueueEntry<Payload = unknown> = {
 type QueueState = {
   /** The writes that the server has not answered yet, oldest first. */
   entries: QueueEntry[];
+  /** Storage was unreadable, so it may hold entries that `entries` lacks. */
+  hasRestoreFailed: boolean;
 };
 
-export const useQueueStore = create<QueueState>()(() => ({ entries: [] }));
+export const useQueueStore = create<QueueState>()(() => ({ entries: [], hasRestoreFailed: false }));

@@ -31,6 +31,8 @@ type SosState = {
   /** When the newest uploaded point was taken, on the phone's clock. */
   uploadedPointAtMs: number | null;
   hasLocationStartFailed: boolean;
+  /** Storage was unreadable, so it may hold an SOS although `localSos` is null. */
+  hasRestoreFailed: boolean;
 };
 
 export const useSosStore = create<SosState>()(() => ({
@@ -40,6 +42,7 @@ export const useSosStore = create<SosState>()(() => ({
   unsentTrail: [],
   uploadedPointAtMs: null,
   hasLocationStartFailed: false,
+  hasRestoreFailed: false,
 }));
 
 /** The id of the user's active SOS, even an unsent one or one raised on another of their phones. */

@@ -34,14 +34,19 @@ export function createQueueEntries(storage: Storage, createId: () => string) {
 
   return {
     list,
-    clear: () => setEntries([]),
+    clear: () => useQueueStore.setState(useQueueStore.getInitialState()),
 
     /** Storage runs writes in order, so this covers every change made so far. */
     waitUntilStored: () => lastWrite,
 
     async restore(parseEntry: (entry: QueueEntry) => QueueEntry | null) {
-      const entries = (await storedEntries.readAll()).flatMap((entry) => parseEntry(entry) ?? []);
-      setEntries(entries.sort((first, second) => first.index - second.index));
+      try {
+        const entries = (await storedEntries.readAll()).flatMap((entry) => parseEntry(entry) ?? []);
+        setEntries(entries.sort((first, second) => first.index - second.index));
+      } catch (error) {
+        useQueueStore.setState({ hasRestoreFailed: true });
+        throw error;
+      }
     },
 
     append(type: string, payload: unknown) {

@@ -3,9 +3,15 @@ import * as api from '@/api/generated';
 import type { ServiceContext } from '@/services/serviceContext';
 import { assertNoActiveSos } from '@/services/sos/sosGuard';
 import { useQueueStore } from '@/store/queueStore';
-import { getLocalSos } from '@/store/sosStore';
+import { getLocalSos, useSosStore } from '@/store/sosStore';
 
 import type { SessionManager } from './createSessionManager';
+
+/** Unreadable storage counts, since it may hold a write or a running SOS. */
+function mayHaveUnsentData(): boolean {
+  const { entries, hasRestoreFailed } = useQueueStore.getState();
+  return entries.length > 0 || hasRestoreFailed || useSosStore.getState().hasRestoreFailed;
+}
 
 /**
  * Signs out or deletes the account. If the response is lost, the session decides what happened:
@@ -34,7 +40,7 @@ export function createAccountRemoval(
   lifecycle.on('expire', async ({ isAccountDeleted }) => {
     if (getLocalSos()) await abandonRemoval();
     else if (isAccountDeleted || manager.isRemovalRequested()) await manager.removeAccount();
-    else if (useQueueStore.getState().entries.length === 0) await manager.removeAccount('expired');
+    else if (!mayHaveUnsentData()) await manager.removeAccount('expired');
   });
   lifecycle.on('refetch', async () => {
     if (!manager.isRemovalRequested() || isRequestInFlight) return;

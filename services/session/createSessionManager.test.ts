@@ -119,6 +119,40 @@ describe('a 401', () => {
     expect([...app.adapters.storage.items.keys()]).toEqual(['device/clock']);
   });
 
+  test('keeps a stored SOS that was unreadable at launch', async () => {
+    const app = await startSosApp();
+    await app.holdSos();
+    const { storage } = app.adapters;
+    const { getItem } = storage;
+    storage.getItem = (key) =>
+      key.endsWith('/sos') ? Promise.reject(new Error('Database is locked')) : getItem(key);
+    app.server.respond('GET /me', buildFailure(401, 'unauthorized'));
+    await app.restart();
+    storage.getItem = getItem;
+
+    await app.deliverFixes(1);
+
+    expect(app.adapters.location.isUpdating).toBe(true);
+    expect(listQueuedTypes()).toEqual(['sosPoints']);
+  });
+
+  test('keeps a stored queue that was unreadable at launch', async () => {
+    const app = await startSosApp();
+    await app.setOnline(false);
+    await checkIn(app);
+    const { storage } = app.adapters;
+    const { multiGet } = storage;
+    storage.multiGet = () => Promise.reject(new Error('Database is locked'));
+    app.server.respond('GET /me', buildFailure(401, 'unauthorized'));
+    await app.restart(() => (app.server.isReachable = true));
+    storage.multiGet = multiGet;
+
+    await app.restart();
+
+    expect(getSession().status).toBe('expired');
+    expect(listQueuedTypes()).toEqual(['checkIn']);
+  });
+
   test('deletes the token, tiles, exports and notifications although an SOS is kept', async () => {
     const app = await startSosApp();
     const { map, notifications, secureStorage, share } = app.adapters;

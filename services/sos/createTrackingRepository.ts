@@ -15,7 +15,7 @@ export function getTracking(): Tracking | null {
  */
 export function createTrackingRepository({ storage }: ServiceContext) {
   const storedTracking = storage.defineValue(TRACKING_FORMAT);
-  let hasReadFailed = false;
+  const hasRestoreFailed = () => useSosStore.getState().hasRestoreFailed;
 
   async function storeTracking(): Promise<void> {
     const tracking = getTracking();
@@ -29,18 +29,17 @@ export function createTrackingRepository({ storage }: ServiceContext) {
   async function restore(): Promise<void> {
     try {
       const tracking = await storedTracking.read();
-      hasReadFailed = false;
-      if (tracking && !getTracking()) useSosStore.setState(tracking);
+      useSosStore.setState({ ...(getTracking() ?? tracking), hasRestoreFailed: false });
     } catch (error) {
-      hasReadFailed = true;
+      useSosStore.setState({ hasRestoreFailed: true });
       logError('Reading the SOS', error);
     }
   }
 
   /** Resolves to whether it is known if this phone has an SOS. */
   async function retryFailedRestore(): Promise<boolean> {
-    if (hasReadFailed) await restore();
-    return !hasReadFailed;
+    if (hasRestoreFailed()) await restore();
+    return !hasRestoreFailed();
   }
 
   return {
@@ -54,8 +53,7 @@ export function createTrackingRepository({ storage }: ServiceContext) {
     },
 
     update(changes: Partial<Tracking>): Promise<void> {
-      hasReadFailed = false;
-      useSosStore.setState(changes);
+      useSosStore.setState({ ...changes, hasRestoreFailed: false });
       return storeTracking();
     },
 
