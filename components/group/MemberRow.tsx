@@ -53,7 +53,7 @@ export const MemberRow = memo(function MemberRow({
       >
         <Avatar person={member} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+          <View className="max-w-full grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
             <Text variant="bodyStrong" className="text-left">
               {name}
             </Text>

@@ -33,7 +33,7 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
       className={`gap-3 rounded-card border bg-surface p-4 active:opacity-70 ${hasSos ? 'border-sos' : 'border-border'}`}
     >
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="shrink grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
+        <View className="max-w-full grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text variant="cardTitle">{group.name}</Text>
           <Text variant="detail" color="muted">
             {formatCount(group.members.length, 'member')}

@@ -23,7 +23,7 @@ export function CheckStatusCard({ leading, title, message, children }: CheckStat
     <Card className="gap-3">
       <View accessible className="flex-row flex-wrap items-center gap-3">
         {leading}
-        <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+        <View className="max-w-full grow gap-0.5" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
           <Text variant="cardTitle">{title}</Text>
           <Text variant="callout" color="muted">
             {message}

@@ -45,7 +45,7 @@ export function ListRow({
       {/* The value or the control moves below a title that leaves it no room, as with large text. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View
-          className="shrink grow"
+          className="max-w-full grow"
           style={{ flexBasis: value ? 'auto' : MIN_TEXT_WIDTH * fontScale }}
         >
           <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
