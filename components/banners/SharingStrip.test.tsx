@@ -50,14 +50,17 @@ test('a failed screen says that a check-in is sharing the location', async () =>
   expect(screen.getByText('Sharing your location once')).toBeOnTheScreen();
 });
 
-test('an SOS without location permission does not claim to share the location', async () => {
-  const app = await startSosApp();
-  await app.setOnScreen(false);
-  app.adapters.location.access.permission = 'denied';
-  await app.setOnScreen(true);
-  await app.holdSos();
+test.each([{ permission: 'denied' }, { areServicesEnabled: false }])(
+  'an SOS with the location access %j does not claim to share the location',
+  async (access) => {
+    const app = await startSosApp();
+    await app.setOnScreen(false);
+    Object.assign(app.adapters.location.access, access);
+    await app.setOnScreen(true);
+    await app.holdSos();
 
-  await renderElement(app, <SharingStrip />);
+    await renderElement(app, <SharingStrip />);
 
-  expect(screen.getByText('Your SOS is on')).toBeOnTheScreen();
-});
+    expect(screen.getByText('Your SOS is on')).toBeOnTheScreen();
+  },
+);
