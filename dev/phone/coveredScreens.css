@@ -3,3 +3,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* Nothing throttles a map that is never composited, so its frames would back up in the GPU process. */
+[aria-hidden='true'][style*='display: none'] .maplibregl-map {
+  display: none;
+}
