@@ -9,6 +9,7 @@ import { FontScaleLimitContext } from '@/components/ui/FontScaleLimitContext';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { FOOTER_FADE_HEIGHT, PinnedFooter } from '@/components/ui/PinnedFooter';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { PINNED_FONT_SCALE_LIMIT, radii, sizes } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 
@@ -43,6 +44,7 @@ export function SosLayout(props: SosLayoutProps) {
   const { isEnded, isOwnSos, headline, banners, map, children, actions } = props;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isCompact = useIsCompact();
   const colors = useThemeColors();
   const { top: topInset } = useSafeAreaInsets();
 
@@ -78,7 +80,9 @@ export function SosLayout(props: SosLayoutProps) {
       </View>
       {/* When height runs short the panel's content shrinks first, then the map. */}
       <View className="-my-6 shrink grow basis-[31%]">{map}</View>
-      <View className="min-h-20 shrink-[1000] rounded-t-sheet bg-surface pt-4">
+      <View
+        className={`shrink-[1000] rounded-t-sheet bg-surface pt-4 ${isCompact ? 'min-h-20' : 'min-h-14'}`}
+      >
         <FontScaleLimitContext value={PINNED_FONT_SCALE_LIMIT}>{children}</FontScaleLimitContext>
       </View>
       <PinnedFooter color="surface">{actions}</PinnedFooter>

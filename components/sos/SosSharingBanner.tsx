@@ -9,8 +9,7 @@ import { formatDuration } from '@/utils/time';
 import { useSharingFacts } from './useSharingFacts';
 import { useSosAudience } from './useSosAudience';
 
-/** In a narrower window, the running age would wrap and unwrap, and resize the map each time. */
-const FULL_MESSAGE_MIN_WINDOW_WIDTH = 375;
+const MIN_WIDTHS = { fullMessage: 375, oneLine: 300 };
 const NO_LOCATION_TITLE = 'No location available';
 const STALLED_TITLE = 'Your location isn’t getting through';
 
@@ -26,6 +25,12 @@ const TEXTS_BY_STATUS: Record<Exclude<SharingStatus, 'live'>, [title: string, me
   fixStalled: [STALLED_TITLE, 'Your phone can’t tell where it is. Try near a window or outside.'],
 };
 
+/** Keeps the running age from wrapping and unwrapping, which would resize the map each time. */
+function getAgeSeparator(scaledWindowWidth: number): string {
+  if (scaledWindowWidth >= MIN_WIDTHS.fullMessage) return ' · sent ';
+  return scaledWindowWidth >= MIN_WIDTHS.oneLine ? ' · ' : '\nsent ';
+}
+
 type SosSharingBannerProps = { onPress?: () => void };
 
 /** The amber banner of an SOS: what the groups are getting from this phone, or why they are not. */
@@ -35,7 +40,7 @@ export function SosSharingBanner({ onPress }: SosSharingBannerProps) {
   const facts = useSharingFacts();
   const status = getSharingStatus(facts);
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < FULL_MESSAGE_MIN_WINDOW_WIDTH;
+  const ageSeparator = getAgeSeparator(width / fontScale);
 
   if (status === 'live') {
     const age = formatDuration(facts.nowMs - (facts.uploadedPointAtMs ?? facts.nowMs));
@@ -44,7 +49,7 @@ export function SosSharingBanner({ onPress }: SosSharingBannerProps) {
         tone="sharing"
         icon="bulb"
         title="Sharing your location live"
-        message={`with ${audience.label} · ${isNarrow ? '' : 'sent '}${age} ago`}
+        message={`with ${audience.label}${ageSeparator}${age} ago`}
         onPress={onPress}
       />
     );
