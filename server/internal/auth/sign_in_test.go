@@ -271,3 +271,12 @@ func TestNewSignInIsAnnouncedByEventPushAndMail(t *testing.T) {
 	require.Len(t, messages, 1)
 	require.Contains(t, messages[0].Paragraphs[0], "Pixel 9")
 }
+
+func TestUsedCodeIsNotReportedAsRecent(t *testing.T) {
+	server := test.NewServer(t)
+	postCode(server, requestCode(server)).RequireStatus(http.StatusOK)
+
+	response := postCodeRequest(server, email)
+
+	response.RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+}

@@ -37,11 +37,8 @@ const (
 )
 
 var (
-	codePattern = regexp.MustCompile(`^[0-9]{6}$`)
-	resendLimit = ratelimit.Limit{
-		Name: "codes per address", MaxCount: 1, Window: ResendInterval,
-		ErrorCode: api.ErrorCodeVerificationCodeRecent,
-	}
+	codePattern  = regexp.MustCompile(`^[0-9]{6}$`)
+	resendLimit  = ratelimit.Limit{Name: "codes per address", MaxCount: 1, Window: ResendInterval}
 	failureLimit = ratelimit.Limit{Name: "incorrect codes per address", MaxCount: 10, Window: time.Hour}
 
 	errExpired = apierror.New(api.ErrorCodeVerificationCodeExpired, "verificationCode is expired, used or out of attempts")
@@ -71,14 +68,14 @@ func NewService(db *gorm.DB, sender mail.Sender, logger *slog.Logger, secret []b
 }
 
 // Send e-mails a new code to the normalized address email, replacing its previous code for purpose.
-// It returns verification_code_recent within ResendInterval, and service_unavailable if the mail
-// did not go.
+// Within ResendInterval it returns verification_code_recent if the previous code can still be used,
+// and else rate_limited. It returns service_unavailable if the mail did not go.
 func (s *Service) Send(ctx context.Context, email string, purpose Purpose) error {
 	db := s.db.WithContext(ctx)
 	emailDigest := s.HashIdentifier(email)
 	resendSubject := emailDigest + string(purpose)
 	if err := db.Transaction(func(tx *gorm.DB) error { return resendLimit.Consume(tx, resendSubject) }); err != nil {
-		return err
+		return refineResendError(db, emailDigest, purpose, err)
 	}
 
 	code, err := s.storeNewCode(db, emailDigest, purpose)
@@ -97,6 +94,27 @@ func (s *Service) Send(ctx context.Context, email string, purpose Purpose) error
 		return err
 	}
 	return apierror.New(api.ErrorCodeServiceUnavailable, "the mail server did not accept the message")
+}
+
+// refineResendError turns rate_limited into verification_code_recent if the address has a usable code.
+func refineResendError(db *gorm.DB, emailDigest string, purpose Purpose, resendErr error) error {
+	refusal, isRefusal := errors.AsType[*apierror.Error](resendErr)
+	if !isRefusal {
+		return resendErr
+	}
+	var usableCount int64
+	if err := selectUsableCode(db, emailDigest, purpose).Model(&emailCode{}).Count(&usableCount).Error; err != nil {
+		return fmt.Errorf("count usable %s codes: %w", purpose, err)
+	}
+	if usableCount > 0 {
+		refusal.Body.Code = api.ErrorCodeVerificationCodeRecent
+	}
+	return refusal
+}
+
+func selectUsableCode(db *gorm.DB, emailDigest string, purpose Purpose) *gorm.DB {
+	return db.Where("email_digest = ? AND purpose = ?", emailDigest, purpose).
+		Where("expires_at > ? AND attempt_count < ?", db.NowFunc(), maxAttemptsPerCode)
 }
 
 func (s *Service) storeNewCode(db *gorm.DB, emailDigest string, purpose Purpose) (string, error) {
@@ -168,9 +186,7 @@ func countAttempt(db *gorm.DB, emailDigest string, purpose Purpose) (emailCode, 
 		if err := failureLimit.Consume(tx, emailDigest); err != nil {
 			return err
 		}
-		update := tx.Model(&stored).Clauses(clause.Returning{}).
-			Where("email_digest = ? AND purpose = ?", emailDigest, purpose).
-			Where("expires_at > ? AND attempt_count < ?", tx.NowFunc(), maxAttemptsPerCode).
+		update := selectUsableCode(tx, emailDigest, purpose).Model(&stored).Clauses(clause.Returning{}).
 			Update("attempt_count", gorm.Expr("attempt_count + 1"))
 		if update.Error != nil {
 			return fmt.Errorf("count attempt on %s code: %w", purpose, update.Error)

@@ -3,7 +3,6 @@
 package ratelimit
 
 import (
-	"cmp"
 	"crypto/sha256"
 	"encoding/binary"
 	"fmt"
@@ -21,8 +20,6 @@ type Limit struct {
 	Name     string
 	MaxCount int
 	Window   time.Duration
-	// ErrorCode replaces rate_limited, for a limit that a client handles differently.
-	ErrorCode api.ErrorCode
 }
 
 type rateLimitEvent struct {
@@ -51,8 +48,7 @@ func (l Limit) Check(tx *gorm.DB, subject string) error {
 		return nil
 	}
 	message := fmt.Sprintf("%s: limit of %d in %s reached", l.Name, l.MaxCount, l.Window)
-	errorCode := cmp.Or(l.ErrorCode, api.ErrorCodeRateLimited)
-	return apierror.New(errorCode, message).WithRetryAfter(blockingEvents[0].ExpiresAt.Sub(now))
+	return apierror.New(api.ErrorCodeRateLimited, message).WithRetryAfter(blockingEvents[0].ExpiresAt.Sub(now))
 }
 
 // Record counts one event for subject. The event counts only if tx commits.
