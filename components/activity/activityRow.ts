@@ -33,8 +33,11 @@ export function formatCheckInTitle(name: string, placeLabel?: string): string {
   return placeLabel ? `${name} checked in at ${placeLabel}` : `${name} checked in`;
 }
 
-export function formatSosDuration({ at, endedAt }: { at: string; endedAt?: string }): string {
+export function formatSosDuration(
+  prefix: string,
+  { at, endedAt }: { at: string; endedAt?: string },
+): string {
   if (!endedAt) return 'Still active';
   const durationMs = convertToMs(endedAt) - convertToMs(at);
-  return `Live for ${durationMs < MINUTE_MS ? 'under a minute' : formatDuration(durationMs)}`;
+  return `${prefix} ${durationMs < MINUTE_MS ? 'under a minute' : formatDuration(durationMs)}`;
 }

@@ -61,7 +61,7 @@ function formatText(
     case 'join':
       return [`${actor} joined`, groupNames];
     case 'sos':
-      return [`${actor} sent an SOS`, joinDetails(formatSosDuration(entry), groupNames)];
+      return [`${actor} sent an SOS`, joinDetails(formatSosDuration('Lasted', entry), groupNames)];
     case 'sign_in':
       return ['New sign-in to your account', entry.deviceName ?? ''];
   }

@@ -28,7 +28,7 @@ export function describeLocationShare(share: LocationShare): ActivityRow {
   const groupNames = formatNameList(share.groupNames, Infinity) || 'no group';
   const subtitle =
     share.cause === 'sos'
-      ? `${joinDetails(formatSosDuration(share), `seen by ${share.seenCount || 'nobody'}`)}\nShared with ${groupNames}`
+      ? `${joinDetails(formatSosDuration('Live for', share), `seen by ${share.seenCount || 'nobody'}`)}\nShared with ${groupNames}`
       : `Shared once with ${groupNames}`;
 
   return {

@@ -42,7 +42,7 @@ paths:
       tags: [auth]
       security: []
       summary: E-mail a 6-digit code that is valid once, for 10 minutes.
-      description: 'Known and unknown addresses get the same response. Refusals: 429 `verification_code_recent` (one was sent in the last 30 s), `rate_limited`.'
+      description: 'Known and unknown addresses get the same response. Refusals: 429 `verification_code_recent` (a usable one was sent in the last 30 s), `rate_limited`.'
       requestBody:
         required: true
         content:
@@ -207,7 +207,7 @@ paths:
       operationId: requestPinResetCode
       tags: [account]
       summary: E-mail a 6-digit code that removes a forgotten PIN.
-      description: 'Refusals: 409 `sos_active`; 429 `verification_code_recent`.'
+      description: 'Refusals: 409 `sos_active`; 429 `verification_code_recent`, `rate_limited`.'
       responses:
         '204': { description: The code was sent. }
         default: { $ref: '#/components/responses/Failure' }
@@ -1325,7 +1325,7 @@ components:
         nextCursor: { type: string, nullable: true }
     LocationShareCause: { type: string, enum: [check_in, check_response, timeout_share, sos] }
     LocationShare:
-      description: Holds no coordinates, and outlives the groups and the requester's account.
+      description: Holds no coordinates, and outlives the groups and the requester's account. An SOS that ends without a point has none.
       type: object
       required: [id, cause, at, groupNames]
       properties:

@@ -100,6 +100,7 @@ func TestSOSShareHasItsEndAndSeenCount(t *testing.T) {
 	t.Parallel()
 	f := test.NewGroupFixture(t)
 	startedAt, sosID := f.Now(), f.Ana.StartSOS()
+	f.Ana.AddSOSPoint(sosID, 0, 1, 2)
 	f.Ben.RecordSOSReceipt(sosID)
 	f.Clock.Advance(time.Minute)
 
@@ -126,4 +127,13 @@ func TestSharesArePagedNewestFirst(t *testing.T) {
 	require.Len(t, lastPage.Shares, 1)
 	require.Equal(t, oldestShareAt, lastPage.Shares[0].At)
 	require.Nil(t, lastPage.NextCursor)
+}
+
+func TestSOSThatEndsWithoutAPointIsNoShare(t *testing.T) {
+	t.Parallel()
+	f := test.NewGroupFixture(t)
+
+	f.Ana.CancelSOS(f.Ana.StartSOS())
+
+	require.Empty(t, getShares(f.Ana, nil).Shares)
 }

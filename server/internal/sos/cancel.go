@@ -69,6 +69,9 @@ func endAlert(tx *gorm.DB, sender model.User, alert model.SOSAlert) error {
 	if err := storeFinalPin(tx, alert); err != nil {
 		return err
 	}
+	if err := deleteShareWithoutPoints(tx, alert); err != nil {
+		return err
+	}
 	if err := notifyReceiversOfEnd(tx, sender, alert); err != nil {
 		return err
 	}
@@ -90,6 +93,18 @@ func storeFinalPin(tx *gorm.DB, alert model.SOSAlert) error {
 	return query.MovePin(tx, alert.UserID, groupIDs, query.Pin{
 		Lat: point.Lat, Lng: point.Lng, AccuracyM: point.AccuracyM, At: point.At, Source: api.LocationSourceSOS,
 	})
+}
+
+// deleteShareWithoutPoints keeps an alert that never had a location out of the sender's shares.
+func deleteShareWithoutPoints(tx *gorm.DB, alert model.SOSAlert) error {
+	err := tx.Exec(`
+		DELETE FROM location_shares WHERE user_id = ? AND id = ? AND cause = 'sos'
+			AND NOT EXISTS (SELECT FROM sos_points WHERE sos_id = location_shares.id)`,
+		alert.UserID, alert.ID).Error
+	if err != nil {
+		return fmt.Errorf("delete empty location share of SOS alert %s: %w", alert.ID, err)
+	}
+	return nil
 }
 
 // notifyReceiversOfEnd pushes to every receiver, and e-mails those who were alerted by e-mail.
