@@ -70,7 +70,7 @@ test('a queued cancel is marked "Sending…"', async () => {
 
   await runAndFlush(() => app.services.sos.cancelWithoutPin('safe'));
 
-  expect(screen.getByText('Your groups don’t know yet that your SOS has ended.')).toBeOnTheScreen();
+  expect(screen.getByText(/doesn’t know yet that it has ended/)).toBeOnTheScreen();
 });
 
 test('after a 401 the banner stays, and "Stop sharing" stops location updates', async () => {

@@ -16,7 +16,7 @@ export function SosBanners() {
           tone="offline"
           icon="time"
           title="Sending…"
-          message="Your groups don’t know yet that your SOS has ended."
+          message="Anyone who got your SOS doesn’t know yet that it has ended."
         />
       )}
       <ReceivedAlertBanners />

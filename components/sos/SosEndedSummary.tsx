@@ -34,8 +34,8 @@ export function SosEndedSummary() {
   }
 
   const message = isCancelQueued
-    ? 'Your groups will be told as soon as there’s a connection. You can remove your map pin and trail then.'
-    : `Everyone who was alerted has been told. ${
+    ? 'Once there’s a connection, anyone who was alerted will be told, and you can remove your map pin and trail.'
+    : `Anyone who was alerted has been told. ${
         isRemoved
           ? 'Your map pin and trail are removed.'
           : 'Your location is no longer live. Any map pin and trail from this SOS stay visible to your groups.'

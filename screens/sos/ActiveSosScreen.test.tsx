@@ -222,7 +222,9 @@ test('after cancelling offline, does not claim that the groups were told', async
 
   await chooseSafe();
 
-  expect(screen.getByText(/will be told as soon as there’s a connection/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/Once there’s a connection, anyone who was alerted will be told/),
+  ).toBeOnTheScreen();
 });
 
 describe('with a PIN', () => {

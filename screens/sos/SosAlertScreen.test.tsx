@@ -92,6 +92,15 @@ test('records a new receipt after the sender alerts again', async () => {
   expect(listReceipts(app)).toHaveLength(2);
 });
 
+test('says that the sender has alerted again', async () => {
+  const app = await renderAlert();
+  app.server.data.alerts = [buildSosAlert({ alertedAt: buildTime(1_000) })];
+
+  await app.emitEvent('sos:start', { sosId });
+
+  expect(screen.getByText('Maya alerted everyone again')).toBeOnTheScreen();
+});
+
 test('"On my way" reads "Sending…" until the server has it', async () => {
   const app = await renderAlert();
   await app.setOnline(false);

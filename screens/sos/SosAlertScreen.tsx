@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { NoticeBanners } from '@/components/banners/NoticeBanners';
@@ -17,6 +17,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
 import type { ScreenProps } from '@/constants/routes';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
@@ -41,9 +42,19 @@ function useReceipt({ id, alertedAt }: AlertSummary): void {
   }, [alerts, id, alertedAt, isVisible]);
 }
 
+/** A resume clears the viewer's reply, which would otherwise look like a failure. */
+function useResumeToast({ alertedAt, displayName }: AlertSummary): void {
+  const shownAlertedAtRef = useRef(alertedAt);
+  useEffect(() => {
+    if (shownAlertedAtRef.current !== alertedAt) showToast(`${displayName} alerted everyone again`);
+    shownAlertedAtRef.current = alertedAt;
+  }, [alertedAt, displayName]);
+}
+
 function ActiveAlert({ alert }: { alert: AlertSummary }) {
   const isCompact = useIsCompact();
   useReceipt(alert);
+  useResumeToast(alert);
 
   return (
     <SosLayout

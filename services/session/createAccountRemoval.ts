@@ -4,6 +4,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import { assertNoActiveSos } from '@/services/sos/sosGuard';
 import { useQueueStore } from '@/store/queueStore';
 import { getLocalSos, useSosStore } from '@/store/sosStore';
+import { raiseToast } from '@/store/toastStore';
 
 import type { SessionManager } from './createSessionManager';
 
@@ -38,6 +39,7 @@ export function createAccountRemoval(
 
   // A running SOS outlives even a deletion, so that "Text my location" is still offered.
   lifecycle.on('expire', async ({ isAccountDeleted }) => {
+    if (isAccountDeleted) raiseToast({ tone: 'info', message: 'This account has been deleted.' });
     if (getLocalSos()) await abandonRemoval();
     else if (isAccountDeleted || manager.isRemovalRequested()) await manager.removeAccount();
     else if (!mayHaveUnsentData()) await manager.removeAccount('expired');
