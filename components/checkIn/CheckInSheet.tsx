@@ -4,6 +4,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useGroupsStore } from '@/store/groupsStore';
 import { usePermissionsStore } from '@/store/permissionsStore';
+import { useIsSosActive } from '@/store/sosStore';
 
 import { AudiencePicker } from './AudiencePicker';
 import { LocationDeniedNotice } from './LocationDeniedNotice';
@@ -21,6 +22,7 @@ type CheckInSheetProps = {
 function CheckInForm({ groupId, onClose }: Omit<CheckInSheetProps, 'isVisible'>) {
   const groups = useGroupsStore((state) => state.groups);
   const isLocationDenied = usePermissionsStore((state) => state.location?.permission === 'denied');
+  const isSosActive = useIsSosActive();
   const { form, progress, submitCheckIn } = useCheckInForm(groupId, onClose);
   const isLocating = progress.phase === 'locating';
   const failure = progress.phase === 'failed' ? progress : null;
@@ -53,7 +55,7 @@ function CheckInForm({ groupId, onClose }: Omit<CheckInSheetProps, 'isVisible'>)
         variant={isLocationDenied ? 'primary' : 'tinted'}
         onPress={() => submitCheckIn(false)}
       />
-      {!isLocationDenied && (
+      {!isLocationDenied && !isSosActive && (
         <Text variant="caption" color="muted" className="text-center">
           Your location is sent once. It won’t follow you.
         </Text>

@@ -17,7 +17,7 @@ export function GroupChooser({ control, groups }: GroupChooserProps) {
   const { field, fieldState } = useController({ control, name: 'chosenGroupIds' });
   const query = useWatch({ control, name: 'groupQuery' });
   const chosenIds = field.value;
-  const { offeredGroups, matchCount } = listOfferedGroups(groups, query, chosenIds);
+  const { offeredGroups, matchCount, omittedCount } = listOfferedGroups(groups, query, chosenIds);
 
   function toggleGroup(groupId: string) {
     field.onChange(
@@ -54,10 +54,8 @@ export function GroupChooser({ control, groups }: GroupChooserProps) {
         ))}
       </View>
       {matchCount === 0 && <Footnote>None of your groups has that name.</Footnote>}
-      {matchCount > MAX_OFFERED_GROUP_COUNT && (
-        <Footnote>
-          Search to see {formatCount(matchCount - MAX_OFFERED_GROUP_COUNT, 'more group')}.
-        </Footnote>
+      {omittedCount > 0 && (
+        <Footnote>Search to see {formatCount(omittedCount, 'more group')}.</Footnote>
       )}
       <FieldError message={fieldState.error?.message} />
     </View>

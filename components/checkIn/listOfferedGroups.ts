@@ -15,5 +15,7 @@ export function listOfferedGroups(groups: Group[], query: string, chosenIds: str
   const otherChosenGroups = groups.filter(
     (group) => chosenIds.includes(group.id) && !firstMatches.includes(group),
   );
-  return { offeredGroups: [...firstMatches, ...otherChosenGroups], matchCount: matches.length };
+  const offeredGroups = [...firstMatches, ...otherChosenGroups];
+  const omittedCount = matches.filter((group) => !offeredGroups.includes(group)).length;
+  return { offeredGroups, matchCount: matches.length, omittedCount };
 }

@@ -11,7 +11,8 @@ import { MemberStatusChip, STATUS_CHIPS } from './MemberStatusChip';
 
 export const MEMBER_ROW_HEIGHT = 68;
 /** With less room than this beside the chip, the chip moves under the text. */
-const MIN_TEXT_WIDTH = 120;
+const MIN_TEXT_WIDTHS = { shortName: 120, longName: 180 };
+const MAX_SHORT_NAME_LENGTH = 14;
 
 type MemberRowProps = MemberEntry & {
   isSelected: boolean;
@@ -32,6 +33,8 @@ export const MemberRow = memo(function MemberRow({
 }: MemberRowProps) {
   const { fontScale } = useWindowDimensions();
   const { userId, lastLocation } = member;
+  const minTextWidth =
+    MIN_TEXT_WIDTHS[name.length > MAX_SHORT_NAME_LENGTH ? 'longName' : 'shortName'];
   const opensDetails = isSelected || !lastLocation;
   const accuracy = lastLocation?.accuracyM
     ? `Pin within ${formatAccuracy(lastLocation.accuracyM)}`
@@ -53,7 +56,7 @@ export const MemberRow = memo(function MemberRow({
       >
         <Avatar person={member} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="max-w-full grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+          <View className="max-w-full grow" style={{ flexBasis: minTextWidth * fontScale }}>
             <Text variant="bodyStrong" className="text-left">
               {name}
             </Text>
