@@ -129,7 +129,9 @@ export function BrowserMapView(props: BrowserMapViewProps) {
   }, [map, mapStyle]);
 
   useEffect(() => {
-    map?.easeTo({ ...camera, duration: cameraDurationMs });
+    // Nothing throttles the frames of a covered map, so an animation would back up in the GPU process.
+    const isCovered = !map?.getContainer().checkVisibility({ visibilityProperty: true });
+    map?.easeTo({ ...camera, duration: isCovered ? 0 : cameraDurationMs });
   }, [map, camera, cameraDurationMs]);
 
   useEffect(() => {

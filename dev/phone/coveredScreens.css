@@ -4,7 +4,7 @@
   visibility: hidden;
 }
 
-/* Nothing throttles a map that is never composited, so its frames would back up in the GPU process. */
+/* A covered map keeps no full-size canvas, which would be redrawn at each resize. */
 [aria-hidden='true'][style*='display: none'] .maplibregl-map {
   display: none;
 }
