@@ -25,6 +25,8 @@ function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
   const { close } = useBottomSheet();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+    // If the window is resized while a sheet closes, the library leaves it mounted out of view.
+    display: animatedIndex.get() <= -1 ? 'none' : 'flex',
   }));
   return (
     <Animated.View style={[style, fadeStyle]}>

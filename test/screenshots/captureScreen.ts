@@ -5,6 +5,7 @@ import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_DURATION_MS = 500;
+const SHEET_SPRING_DURATION_MS = 1500;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** A resize or a new colour scheme reaches React with the next frame, and may start an animation. */
@@ -13,6 +14,12 @@ async function waitForRender(page: Page) {
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
+/** A sheet that is resized while it moves stops at the wrong position. */
+async function waitForSheet(page: Page) {
+  if ((await page.getByRole('dialog').count()) > 0)
+    await page.waitForTimeout(SHEET_SPRING_DURATION_MS);
 }
 
 /** Sets the insets first: a sheet reads them only when the height of its container changes. */
@@ -54,8 +61,7 @@ export async function expectNoAccessibilityViolation(page: Page, name: string) {
  */
 export async function captureScreen(phone: Phone, name: string): Promise<void> {
   const { page } = phone;
-  // A sheet that is resized while it moves stops at its old position.
-  await waitForRender(page);
+  await waitForSheet(page);
   for (const size of [PHONE_SIZES.small, PHONE_SIZES.large, PHONE_SIZES.regular]) {
     await resizePhone(phone, size);
     for (const colorScheme of ['dark', 'light'] as const) {
@@ -68,4 +74,5 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
   await setFontScale(phone, 2);
   await saveScreenshot(page, `${name}.390.large-text`);
   await setFontScale(phone, 1);
+  await waitForSheet(page);
 }
