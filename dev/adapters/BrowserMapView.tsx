@@ -129,9 +129,19 @@ export function BrowserMapView(props: BrowserMapViewProps) {
   }, [map, mapStyle]);
 
   useEffect(() => {
-    // Nothing throttles the frames of a covered map, so an animation would back up in the GPU process.
-    const isCovered = !map?.getContainer().checkVisibility({ visibilityProperty: true });
-    map?.easeTo({ ...camera, duration: isCovered ? 0 : cameraDurationMs });
+    if (!map) return;
+    if (map.getContainer().checkVisibility()) {
+      map.easeTo({ ...camera, duration: cameraDurationMs });
+      return;
+    }
+    // Nothing throttles a covered map's frames, which would back up in the GPU process. It is
+    // resized when it is uncovered, and moves then.
+    const subscription = map.on('resize', () => {
+      if (!map.getContainer().checkVisibility()) return;
+      subscription.unsubscribe();
+      map.jumpTo(camera);
+    });
+    return subscription.unsubscribe;
   }, [map, camera, cameraDurationMs]);
 
   useEffect(() => {

@@ -4,7 +4,7 @@
   visibility: hidden;
 }
 
-/* A covered map keeps no full-size canvas, which would be redrawn at each resize. */
+/* A covered map is not laid out, so `BrowserMapView` does not draw it. */
 [aria-hidden='true'][style*='display: none'] .maplibregl-map {
   display: none;
 }
