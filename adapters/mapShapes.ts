@@ -54,11 +54,18 @@ export const SHAPE_LAYERS: ShapeLayer[] = [
     },
   },
   {
+    id: 'leader-line-outline',
+    type: 'line',
+    ...selectShapes('leaderLine'),
+    layout: { 'line-cap': 'round' },
+    paint: { 'line-color': OUTLINE_COLOR, 'line-width': 3.5, 'line-opacity': 0.8 },
+  },
+  {
     id: 'leader-line',
     type: 'line',
     ...selectShapes('leaderLine'),
     layout: { 'line-cap': 'round' },
-    paint: { 'line-color': ['get', 'color'], 'line-width': 1.5, 'line-opacity': 0.8 },
+    paint: { 'line-color': ['get', 'color'], 'line-width': 1.75 },
   },
   {
     id: 'leader-origin',

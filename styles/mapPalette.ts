@@ -23,7 +23,7 @@ export type MapPalette = typeof lightPalette;
 
 const darkPalette: MapPalette = {
   land: '#1E2430',
-  water: '#132C4A',
+  water: '#17385F',
   park: '#1D3B34',
   beach: '#34352F',
   campus: '#222937',

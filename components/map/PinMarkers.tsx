@@ -48,9 +48,7 @@ function RingedAvatar({ pin, size }: { pin: PinProps; size: number }) {
   return (
     <View className={`rounded-full p-[3px] ${getRingClassName(pin)}`} style={MARKER_SHADOW}>
       <View className="rounded-full bg-white" style={{ padding: gap }}>
-        <View style={{ opacity: pin.opacity }}>
-          <Avatar person={pin.person} size={size - 2 * gap} />
-        </View>
+        <Avatar person={pin.person} size={size - 2 * gap} fillOpacity={pin.opacity} />
       </View>
     </View>
   );

@@ -6,9 +6,9 @@ import type { MemberPin } from './types';
 const OPACITY_STEPS = [
   { maxAgeMs: HOUR_MS, opacity: 1 },
   { maxAgeMs: 12 * HOUR_MS, opacity: 0.85 },
-  { maxAgeMs: 3 * DAY_MS, opacity: 0.72 },
+  { maxAgeMs: 3 * DAY_MS, opacity: 0.65 },
 ];
-const MIN_OPACITY = 0.6;
+const MIN_OPACITY = 0.45;
 
 export type PinAppearance = { ageLabel: string; opacity: number; isLive: boolean };
 

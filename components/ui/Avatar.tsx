@@ -9,10 +9,19 @@ const INITIAL_SIZE_RATIO = 0.4;
 
 export type AvatarPerson = { userId: string; displayName: string; photoId?: string | null };
 
-type AvatarProps = { person: AvatarPerson; size?: number };
+type AvatarProps = {
+  person: AvatarPerson;
+  size?: number;
+  /** Below 1, the colour or the photo fades towards slate, on which the initial stays legible. */
+  fillOpacity?: number;
+};
 
 /** Decorative: show or label the name beside it. The initial shows until the photo has loaded. */
-export function Avatar({ person: { userId, displayName, photoId }, size = 44 }: AvatarProps) {
+export function Avatar({
+  person: { userId, displayName, photoId },
+  size = 44,
+  fillOpacity = 1,
+}: AvatarProps) {
   const getPhotoSource = use(PhotoSourceContext);
   const photoSource = useMemo(
     () => (photoId ? getPhotoSource?.(photoId) : undefined),
@@ -22,9 +31,15 @@ export function Avatar({ person: { userId, displayName, photoId }, size = 44 }: 
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-full"
-      style={{ width: size, height: size, backgroundColor: getAvatarColor(userId) }}
+      className="items-center justify-center overflow-hidden rounded-full bg-slate"
+      style={{ width: size, height: size }}
     >
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: getAvatarColor(userId), opacity: fillOpacity },
+        ]}
+      />
       <Text
         allowFontScaling={false}
         className="font-bold text-white"
@@ -41,6 +56,9 @@ export function Avatar({ person: { userId, displayName, photoId }, size = 44 }: 
           recyclingKey={photoId}
           style={StyleSheet.absoluteFill}
         />
+      )}
+      {photoSource && fillOpacity < 1 && (
+        <View className="absolute inset-0 bg-slate" style={{ opacity: 1 - fillOpacity }} />
       )}
     </View>
   );
