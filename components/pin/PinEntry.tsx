@@ -6,6 +6,7 @@ import { getErrorMessage } from '@/api/errorMessage';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { PIN_LOCK_DURATION_MS } from '@/constants/sos';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
 import { useSessionStore } from '@/store/sessionStore';
@@ -59,6 +60,7 @@ export function PinEntry({ onSubmit, failureNote, initialError = null }: PinEntr
   const [pin, setPin] = useState('');
   const [error, setError] = useState(initialError);
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const isCompact = useIsCompact();
   const lockRemainingMs = useLockRemainingMs();
   const isLocked = lockRemainingMs > 0;
   // The countdown reports a lock, and its message would be wrong once that has run out.
@@ -87,7 +89,7 @@ export function PinEntry({ onSubmit, failureNote, initialError = null }: PinEntr
 
   return (
     <View className="gap-3">
-      <PinDots digitCount={pin.length} />
+      {!(isLocked && isCompact) && <PinDots digitCount={pin.length} />}
       {isLocked && (
         <Banner
           tone="danger"

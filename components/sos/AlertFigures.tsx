@@ -10,6 +10,8 @@ import { formatAccuracy } from '@/utils/accuracy';
 import { convertToMs, formatDuration, SECOND_MS } from '@/utils/time';
 
 const LOW_BATTERY_PERCENT = 15;
+/** The three figures share one row up to this scale. */
+const FIGURE_FONT_SCALE_LIMIT = 1.25;
 const UNKNOWN_VALUE = 'Unknown';
 
 function Figure({
@@ -26,10 +28,15 @@ function Figure({
       accessible
       className="min-w-[26%] grow rounded-field border border-border bg-field px-2.5 py-2.5"
     >
-      <Text variant="detail" color="muted">
+      <Text variant="detail" color="muted" maxFontSizeMultiplier={FIGURE_FONT_SCALE_LIMIT}>
         {label}
       </Text>
-      <Text variant="cardTitle" color={isWarning ? 'danger' : 'foreground'} isTabular>
+      <Text
+        variant="cardTitle"
+        color={isWarning ? 'danger' : 'foreground'}
+        isTabular
+        maxFontSizeMultiplier={FIGURE_FONT_SCALE_LIMIT}
+      >
         {value}
       </Text>
     </View>

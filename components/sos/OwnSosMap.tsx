@@ -24,7 +24,7 @@ export function OwnSosMap({ sosId, user }: { sosId: string; user: User }) {
       isActive
       unsentTrail={unsentTrail}
       statusLabel={isBacklogged ? 'not sent yet' : undefined}
-      emptyMessage="No location yet"
+      emptyMessage="No location to show"
     />
   );
 }

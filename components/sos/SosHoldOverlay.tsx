@@ -82,7 +82,7 @@ function HoldProgress({ hold }: { hold: Hold }) {
     opacity: interpolate(reveal.get(), [0.6, 1], [0, 1], 'clamp'),
   }));
 
-  const ringSize = Math.min(MAX_RING_SIZE, height * 0.36);
+  const ringSize = 2 * Math.floor(Math.min(MAX_RING_SIZE, height * 0.36) / 2);
   const textProps = { color: 'white', maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT } as const;
 
   return (

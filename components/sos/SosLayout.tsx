@@ -71,7 +71,9 @@ export function SosLayout(props: SosLayoutProps) {
             />
           </View>
           <View className="gap-2 px-gutter">
-            <IsOnRedContext value={!isEnded}>{banners}</IsOnRedContext>
+            <FontScaleLimitContext value={PINNED_FONT_SCALE_LIMIT}>
+              <IsOnRedContext value={!isEnded}>{banners}</IsOnRedContext>
+            </FontScaleLimitContext>
             {/* Adds one gap below the last banner. */}
             <View />
           </View>

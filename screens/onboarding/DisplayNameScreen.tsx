@@ -29,7 +29,7 @@ export function DisplayNameScreen() {
       variant="bare"
       footer={<Button label="Continue" isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <View className="mt-5 h-16 w-16 items-center justify-center rounded-full bg-accent-tint">
+      <View className="mt-3 h-16 w-16 items-center justify-center rounded-full bg-accent-tint">
         {userId && typedName ? (
           <Avatar person={{ userId, displayName: typedName }} size={64} />
         ) : (

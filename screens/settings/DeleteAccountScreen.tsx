@@ -31,12 +31,22 @@ export function DeleteAccountScreen() {
   return (
     <Screen
       footer={
-        <Button
-          label="Delete my account"
-          variant="destructive"
-          isLoading={deleteAction.isRunning}
-          onPress={() => deleteAction.runAction(deleteAccount)}
-        />
+        <>
+          <Button
+            label="Download my data first"
+            icon="download-outline"
+            variant="plain"
+            size="small"
+            isLoading={exportAction.isRunning}
+            onPress={() => exportAction.runAction(account.shareExport)}
+          />
+          <Button
+            label="Delete my account"
+            variant="destructive"
+            isLoading={deleteAction.isRunning}
+            onPress={() => deleteAction.runAction(deleteAccount)}
+          />
+        </>
       }
     >
       <PageIntro title="Delete your account">
@@ -62,13 +72,6 @@ export function DeleteAccountScreen() {
           subtitle="All of your phones are signed out."
         />
       </ListCard>
-      <Button
-        label="Download my data first"
-        icon="download-outline"
-        variant="plain"
-        isLoading={exportAction.isRunning}
-        onPress={() => exportAction.runAction(account.shareExport)}
-      />
     </Screen>
   );
 }

@@ -79,7 +79,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
                 <Text role="heading" aria-level={2} variant="heading">
                   {isSessionExpired ? 'Sign in again' : 'Sign in or sign up'}
                 </Text>
-                <Text color="muted">{getIntroduction(isSessionExpired, hasInvite)}</Text>
+                {!(isSosRunning && isCompact) && (
+                  <Text color="muted">{getIntroduction(isSessionExpired, hasInvite)}</Text>
+                )}
               </View>
               <TextField
                 control={form.control}
