@@ -78,7 +78,7 @@ export function FeedList({ feed, state, rows, header, emptyState }: FeedListProp
           {loadStatus === 'failed' && loadedAtMs !== null && (
             <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
               <Text variant="detail" color="muted">
-                Last updated {formatTimeAgo(loadedAtMs, nowMs)}
+                Activity from {formatTimeAgo(loadedAtMs, nowMs)}
               </Text>
               <Button
                 label="Try again"

@@ -23,7 +23,8 @@ export function OwnPinCard() {
         .filter(({ members }) =>
           members.some((each) => each.userId === userId && each.lastLocation),
         )
-        .map(({ name }) => name),
+        .map(({ name }) => name)
+        .sort(),
     ),
   );
   const { runAction, isRunning } = useUserAction();

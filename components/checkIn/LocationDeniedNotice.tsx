@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { runUserAction } from '@/components/ui/runUserAction';
@@ -6,16 +6,20 @@ import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { PINNED_FONT_SCALE_LIMIT } from '@/styles/theme';
 
+const MIN_MESSAGE_WIDTH = 130;
+
 /** Explains a disabled "with location" button. With large text, the link wraps below `message`. */
 export function LocationDeniedNotice({ message }: { message: string }) {
   const { permissions } = useServices();
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="-my-1 flex-row flex-wrap items-center gap-x-3 px-1">
       <Text
         variant="detail"
         color="muted"
         maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
-        className="min-w-[45%] flex-1"
+        className="max-w-full grow"
+        style={{ flexBasis: MIN_MESSAGE_WIDTH * fontScale }}
       >
         {message}
       </Text>

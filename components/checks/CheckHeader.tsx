@@ -28,7 +28,7 @@ export function CheckHeader({ title, parties }: CheckHeaderProps) {
 
   return (
     <View className="items-center gap-3">
-      <View aria-hidden className={`flex-row pl-4 ${isCompact ? 'pt-1' : 'pt-4'}`}>
+      <View aria-hidden className={`flex-row pl-4 ${isCompact ? 'pt-2.5' : 'pt-4'}`}>
         {requesters.slice(0, MAX_AVATAR_COUNT).map((requester) => (
           <View
             key={requester.userId}

@@ -20,8 +20,8 @@ export function GroupUnavailable({ footer }: { footer?: ReactNode }) {
     <Screen footer={footer}>
       {loadStatus === 'loading' && (
         <>
-          <SkeletonBlock className="h-44 rounded-card" />
-          <SkeletonList label="Loading the group" />
+          <SkeletonBlock className="min-h-24 grow rounded-card" />
+          <SkeletonList label="Loading the group" rowCount={3} />
         </>
       )}
       {loadStatus === 'failed' && (

@@ -50,8 +50,11 @@ export function getMemberSheetLayout({
   );
   const restingHeight = Math.max(collapsedHeight + 1, Math.floor(preferredHeight));
 
+  // With enlarged text, a selected row's extra line and chip make it taller than the others.
+  const selectionGrowth = Math.max(0, fontScale - 1) * MEMBER_ROW_HEIGHT;
+
   return {
     snapPoints: [collapsedHeight, restingHeight, expandedHeight],
-    restingRowCount: Math.floor((restingHeight - HANDLE_HEIGHT) / rowHeight),
+    restingRowCount: Math.floor((restingHeight - HANDLE_HEIGHT - selectionGrowth) / rowHeight),
   };
 }

@@ -14,7 +14,8 @@ import { formatGroupActivity } from './formatGroupActivity';
 import { formatStatusSubject } from './formatStatusSubject';
 
 /** With less room than this beside the avatars, they move under the name. */
-const MIN_NAME_WIDTH = 120;
+const MIN_NAME_WIDTHS = { short: 120, long: 170 };
+const MAX_SHORT_NAME_LENGTH = 20;
 
 export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
   const navigation = useNavigation();
@@ -25,6 +26,8 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
   const hasSos = groupStatus.status === 'sos';
   const statusSubject = formatStatusSubject(group, groupStatus, viewerId);
   const { fontScale } = useWindowDimensions();
+  const minNameWidth =
+    MIN_NAME_WIDTHS[group.name.length > MAX_SHORT_NAME_LENGTH ? 'long' : 'short'];
 
   return (
     <Pressable
@@ -33,7 +36,7 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
       className={`gap-3 rounded-card border bg-surface p-4 active:opacity-70 ${hasSos ? 'border-sos' : 'border-border'}`}
     >
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="max-w-full grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
+        <View className="max-w-full grow" style={{ flexBasis: minNameWidth * fontScale }}>
           <Text variant="cardTitle">{group.name}</Text>
           <Text variant="detail" color="muted">
             {formatCount(group.members.length, 'member')}

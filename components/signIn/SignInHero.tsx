@@ -21,7 +21,7 @@ export function SignInHero() {
           </Text>
         </FontScaleLimitContext>
       </View>
-      <View className="-mt-8">
+      <View className="-mb-px -mt-7">
         <PorchIllustration />
       </View>
     </LinearGradient>

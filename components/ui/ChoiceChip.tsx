@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { tones } from '@/styles/theme';
+import { PINNED_FONT_SCALE_LIMIT, tones } from '@/styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { ToneView } from './ToneView';
@@ -18,7 +18,12 @@ export function ChoiceChip({ label, icon, isSelected, onPress }: ChoiceChipProps
     >
       <ToneView tone={tone} className="flex-row items-center gap-1.5 rounded-full px-3 py-[9px]">
         {icon && <Icon name={icon} size={14} color={tones[tone].content} />}
-        <Text className="shrink" variant="detailStrong" color={tones[tone].content}>
+        <Text
+          className="shrink"
+          variant="detailStrong"
+          maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
+          color={tones[tone].content}
+        >
           {label}
         </Text>
       </ToneView>

@@ -36,9 +36,10 @@ export function CodeInput({
         <CodeCells
           code={value}
           length={length}
-          getCellClassName={(index) =>
-            `border-[1.5px] bg-surface ${getFieldBorderClassName(Boolean(errorMessage), isFocused && index === activeIndex)}`
-          }
+          getCellClassName={(index) => {
+            const isActive = isFocused && index === activeIndex;
+            return `bg-surface ${isActive ? 'border-[2.5px]' : 'border-[1.5px]'} ${getFieldBorderClassName(Boolean(errorMessage), isActive)}`;
+          }}
         />
         {/* One input covers the cells, so that paste and autofill work. iOS ignores touches below
             0.01 opacity. The 1-point text makes any tap put the hidden caret at its end. */}

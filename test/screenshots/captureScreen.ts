@@ -5,7 +5,7 @@ import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_DURATION_MS = 500;
-const SHEET_SPRING_DURATION_MS = 1500;
+export const SHEET_SPRING_DURATION_MS = 1500;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** A resize or a new colour scheme reaches React with the next frame, and may start an animation. */

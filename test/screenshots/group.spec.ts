@@ -9,7 +9,7 @@ import { createFlatmates, startSosAt } from '@/test/e2e/support/flatmates';
 import { checkInFromSheet, getMemberRow, getPin, openGroup } from '@/test/e2e/support/groupScreen';
 import { PHONE_SIZES } from '@/test/e2e/support/phone';
 
-import { captureScreen } from './captureScreen';
+import { captureScreen, SHEET_SPRING_DURATION_MS } from './captureScreen';
 import { replaceGroups, stallRequests } from './network';
 
 const LONG_GROUP_NAME = 'Everyone who went to the lake house in summer 2026';
@@ -56,6 +56,7 @@ test('group with its list dragged down', async ({ openPhone }) => {
   await phone.page.mouse.move(195, 700, { steps: 10 });
   await phone.page.mouse.up();
   await expect(getMemberRow(phone, 'You')).not.toBeInViewport();
+  await phone.page.waitForTimeout(SHEET_SPRING_DURATION_MS);
   await captureScreen(phone, 'group-collapsed-list');
 
   await sheetHandle.click();
@@ -105,6 +106,8 @@ test('check-in sheet from the home screen', async ({ openPhone }) => {
   await page.getByRole('checkbox', { name: 'Family' }).click();
   await page.getByRole('checkbox', { name: 'Other' }).click();
   await page.getByLabel('Where are you?').fill('Library');
+  // The browser would scroll the page to a focused field at each resize.
+  await page.getByLabel('Where are you?').blur();
   await captureScreen(phone, 'check-in-chosen-groups');
 });
 
