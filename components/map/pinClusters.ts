@@ -72,13 +72,8 @@ export function listGridCells(members: readonly ProjectedPin[]): Box[] {
 }
 
 function createCluster(members: ProjectedPin[]): PinCluster {
-  if (members.length === 1) return { members, box: mergeBoxes(members.map(getPinBox)) };
-  if (isSpreadCluster(members)) {
-    const boxes = members.map((member) =>
-      member.pin.isSos ? getPinBox(member) : createBox(member.point, BUBBLE_SIZE / 2),
-    );
-    return { members, box: mergeBoxes(boxes) };
-  }
+  if (members.length === 1 || isSpreadCluster(members))
+    return { members, box: mergeBoxes(members.map(getPinBox)) };
   const centerDot = createBox(getBoxCenter(getMemberBounds(members)), DOT_RADIUS);
   return { members, box: mergeBoxes([...listGridCells(members), centerDot]) };
 }

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/adapters/types';
 import { createProjection, getCentralLongitude, type Projection } from '@/utils/mercator';
-import { convertToMs } from '@/utils/time';
+import { convertToMs, isLater } from '@/utils/time';
 
 import { getBoxCenter } from './box';
 import { listBubbles } from './pinBubbles';
@@ -67,13 +67,17 @@ function layOutCluster(
   });
 }
 
-/** An SOS and the selected member keep their pins, which are drawn over the bubbles. */
+/** An SOS, the selected member and the newest share keep their pins, which are drawn over the bubbles. */
 function layOutSpreadCluster(
   members: ProjectedPin[],
   projection: Projection,
   selectedUserId: string | null,
 ): MarkerPlacement[] {
-  const keepsPin = ({ pin }: ProjectedPin) => pin.isSos || pin.person.userId === selectedUserId;
+  const newest = members.reduce((found, each) =>
+    isLater(each.pin.at, found.pin.at) ? each : found,
+  );
+  const keepsPin = ({ pin }: ProjectedPin) =>
+    pin.isSos || pin === newest.pin || pin.person.userId === selectedUserId;
   const bubbles = listBubbles(members.filter((member) => !keepsPin(member)));
   const keptPins = members.filter(keepsPin).map(({ pin }) => pin);
   return [

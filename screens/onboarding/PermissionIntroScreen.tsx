@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
 import { useUserAction } from '@/hooks/useUserAction';
 import { isLocationGranted, usePermissionsStore } from '@/store/permissionsStore';
@@ -29,7 +28,6 @@ function LockedPhoneStep({ onDone }: { onDone: () => void }) {
 export function PermissionIntroScreen() {
   const { permissions, session } = useServices();
   const { runAction, isRunning } = useUserAction();
-  const isCompact = useIsCompact();
   const [isLockedPhoneStep, setIsLockedPhoneStep] = useState(false);
 
   async function requestPermissions() {
@@ -41,20 +39,20 @@ export function PermissionIntroScreen() {
 
   if (isLockedPhoneStep) return <LockedPhoneStep onDone={() => session.completeOnboarding()} />;
 
-  const buttons = (
-    <>
-      <Button
-        label="Continue"
-        isLoading={isRunning}
-        onPress={() => runAction(requestPermissions)}
-      />
-      <Button label="Not now" variant="plain" onPress={() => session.completeOnboarding()} />
-    </>
-  );
-
-  // Where the explanation does not fit above the buttons, they follow it, so that it is read first.
   return (
-    <Screen variant="bare" footer={!isCompact && buttons}>
+    <Screen
+      variant="bare"
+      footer={
+        <>
+          <Button
+            label="Continue"
+            isLoading={isRunning}
+            onPress={() => runAction(requestPermissions)}
+          />
+          <Button label="Not now" variant="plain" onPress={() => session.completeOnboarding()} />
+        </>
+      }
+    >
       <PageIntro icon="bulb" tone="sharing" title="Your location is shared in only three cases">
         Whenever it happens, an amber banner tells you, and it’s written down in Activity.
       </PageIntro>
@@ -63,7 +61,6 @@ export function PermissionIntroScreen() {
         Next, your phone asks about location, and about notifications so that an SOS reaches you.
       </Footnote>
       <Footnote>Porchlight alerts your groups. It doesn’t contact emergency services.</Footnote>
-      {isCompact && buttons}
     </Screen>
   );
 }
