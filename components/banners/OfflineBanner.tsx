@@ -10,7 +10,7 @@ export function OfflineBanner() {
   const cacheUpdatedAtMs = useConnectionStore((state) => state.cacheUpdatedAtMs);
   const nowMs = useServerNow();
   const age =
-    cacheUpdatedAtMs === null ? '' : ` · groups from ${formatTimeAgo(cacheUpdatedAtMs, nowMs)}`;
+    cacheUpdatedAtMs === null ? '' : ` · last synced ${formatTimeAgo(cacheUpdatedAtMs, nowMs)}`;
 
   return (
     <Banner tone="offline" icon="cloud-offline" title={HEADLINE + age} announcement={HEADLINE} />

@@ -72,7 +72,7 @@ test('the offline banner gives the age of the cached data', async () => {
   await app.setOnline(false);
   await advanceTime(2.5 * MINUTE_MS);
 
-  expect(screen.getByText('You’re offline · groups from 2 min ago')).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline · last synced 2 min ago')).toBeOnTheScreen();
 });
 
 test('the warning about denied notifications opens the system settings', async () => {

@@ -12,12 +12,13 @@ const PLACES = [
   { label: 'School', icon: 'school' },
   { label: OTHER_PLACE, icon: 'create' },
 ] as const;
-/** In a narrower window, the four chips fit on one line only without their icons. */
+/** In a narrower window, or with larger text, the four chips fit on one line only without their icons. */
 const ICONS_MIN_WINDOW_WIDTH = 375;
 
 export function PlacePicker({ form }: { form: UseFormReturn<CheckInValues> }) {
   const place = useWatch({ control: form.control, name: 'place' });
-  const hasIcons = useWindowDimensions().width >= ICONS_MIN_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= ICONS_MIN_WINDOW_WIDTH;
 
   function togglePlace(label: string) {
     form.setValue('place', label === place ? '' : label);

@@ -6,9 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
 import { useUserAction } from '@/hooks/useUserAction';
 import { isLocationGranted, usePermissionsStore } from '@/store/permissionsStore';
+
+const VISIBILITY_NOTE =
+  'Whenever your location is shared, an amber banner tells you, and it’s written down in Activity.';
 
 function LockedPhoneStep({ onDone }: { onDone: () => void }) {
   return (
@@ -28,6 +32,7 @@ function LockedPhoneStep({ onDone }: { onDone: () => void }) {
 export function PermissionIntroScreen() {
   const { permissions, session } = useServices();
   const { runAction, isRunning } = useUserAction();
+  const isCompact = useIsCompact();
   const [isLockedPhoneStep, setIsLockedPhoneStep] = useState(false);
 
   async function requestPermissions() {
@@ -54,13 +59,15 @@ export function PermissionIntroScreen() {
       }
     >
       <PageIntro icon="bulb" tone="sharing" title="Your location is shared in only three cases">
-        Whenever it happens, an amber banner tells you, and it’s written down in Activity.
+        {!isCompact && VISIBILITY_NOTE}
       </PageIntro>
       <SharingCases />
+      <Footnote>Porchlight alerts your groups. It doesn’t contact emergency services.</Footnote>
+      {/* On a compact display the three cases take its room above the buttons. */}
+      {isCompact && <Footnote>{VISIBILITY_NOTE}</Footnote>}
       <Footnote>
         Next, your phone asks about location, and about notifications so that an SOS reaches you.
       </Footnote>
-      <Footnote>Porchlight alerts your groups. It doesn’t contact emergency services.</Footnote>
     </Screen>
   );
 }

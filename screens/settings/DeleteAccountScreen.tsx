@@ -68,8 +68,8 @@ export function DeleteAccountScreen() {
         <ListRow
           icon="person"
           tone="danger"
-          title="Your name, photo and e-mail"
-          subtitle="All of your phones are signed out."
+          title="Your profile"
+          subtitle="Your name, photo and e-mail address. All of your phones are signed out."
         />
       </ListCard>
     </Screen>

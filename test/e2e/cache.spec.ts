@@ -43,7 +43,7 @@ test('a cold start without a network shows the cached groups with their age, the
 
   await phone.restartApp();
 
-  await expect(phone.page.getByText('You’re offline · groups from')).toBeVisible();
+  await expect(phone.page.getByText('You’re offline · last synced')).toBeVisible();
   await openGroup(phone, 'Flat 4');
   await expect(getPin(phone, 'Leo')).toBeVisible();
   await expect(getPin(phone, 'Priya')).toBeHidden();

@@ -102,12 +102,10 @@ test('check-in sheet from the home screen', async ({ openPhone }) => {
   // The sheet must grow to the full height of a small phone.
   await phone.resize(PHONE_SIZES.small);
   await phone.setState({ locationPermission: 'whileInUse' });
-  await page.getByRole('switch', { name: 'All my groups' }).click();
-  await page.getByRole('checkbox', { name: 'Family' }).click();
   await page.getByRole('checkbox', { name: 'Other' }).click();
   await page.getByLabel('Where are you?').fill('Library');
-  // The browser would scroll the page to a focused field at each resize.
-  await page.getByLabel('Where are you?').blur();
+  await page.getByRole('switch', { name: 'All my groups' }).click();
+  await page.getByRole('checkbox', { name: 'Family' }).click();
   await captureScreen(phone, 'check-in-chosen-groups');
 });
 
