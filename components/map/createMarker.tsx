@@ -49,7 +49,8 @@ function createBubbleMarker(
     element: <BubbleMarker pins={hiddenPins} />,
     accessibilityLabel: `${formatCount(hiddenPins.length, 'member')} here, zoom in`,
     isSelected: false,
-    onPress: () => context.onZoomIn(position),
+    // The bubble may have been moved clear of a pin, so this zooms in on one of its members.
+    onPress: () => context.onZoomIn(hiddenPins[0] ?? position),
   };
 }
 

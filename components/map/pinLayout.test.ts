@@ -96,6 +96,10 @@ test('200 members across a city become bubbles, and the newest share keeps its p
   expect(listIds(placements.filter(({ kind }) => kind !== 'bubble'))).toEqual(['Ana']);
 });
 
+test('bubbles keep clear of a pin among them', () => {
+  expect(countOverlaps(layOutPins(buildSpreadPins(200), 12, null), 12)).toBe(0);
+});
+
 test('an SOS and the selected member keep their pins among bubbles', () => {
   const pins = [...buildSpreadPins(200), buildPin('Ana', { at: buildTime(-HOUR_MS), isSos: true })];
 
@@ -116,10 +120,7 @@ test('no markers overlap and nobody is lost, for any positions and zoom', () => 
 
       const placements = layOutPins(pins, zoom, null);
 
-      // A pin may be drawn over bubbles, so each of the two layers is checked alone.
-      const bubbles = placements.filter(({ kind }) => kind === 'bubble');
-      const others = placements.filter(({ kind }) => kind !== 'bubble');
-      expect(countOverlaps(bubbles, zoom) + countOverlaps(others, zoom)).toBe(0);
+      expect(countOverlaps(placements, zoom)).toBe(0);
       expect(
         placements.flatMap((each) => ('pin' in each ? each.pin : each.hiddenPins)),
       ).toHaveLength(pins.length);

@@ -67,7 +67,7 @@ function layOutCluster(
   });
 }
 
-/** An SOS, the selected member and the newest share keep their pins, which are drawn over the bubbles. */
+/** An SOS, the selected member and the newest share keep their pins among the bubbles. */
 function layOutSpreadCluster(
   members: ProjectedPin[],
   projection: Projection,
@@ -78,8 +78,12 @@ function layOutSpreadCluster(
   );
   const keepsPin = ({ pin }: ProjectedPin) =>
     pin.isSos || pin === newest.pin || pin.person.userId === selectedUserId;
-  const bubbles = listBubbles(members.filter((member) => !keepsPin(member)));
   const keptPins = members.filter(keepsPin).map(({ pin }) => pin);
+  const keptClusters = clusterPins(keptPins, projection);
+  const bubbles = listBubbles(
+    members.filter((member) => !keepsPin(member)),
+    keptClusters.map(({ box }) => box),
+  );
   return [
     ...bubbles.map(({ id, point, pins }): MarkerPlacement => ({
       kind: 'bubble',
@@ -87,7 +91,7 @@ function layOutSpreadCluster(
       position: projection.unproject(point),
       hiddenPins: pins,
     })),
-    ...clusterPins(keptPins, projection).flatMap((cluster) =>
+    ...keptClusters.flatMap((cluster) =>
       layOutCluster(cluster.members, projection, selectedUserId),
     ),
   ];
