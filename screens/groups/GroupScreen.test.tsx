@@ -23,7 +23,8 @@ import { GroupScreen } from './GroupScreen';
 
 /** Maya has a pin; Sam and Leo have never shared. */
 function buildFlat(overrides: Partial<Group> = {}): Group {
-  const maya = buildMember({ lastCheckInAt: buildTime(), lastLocation: buildLastLocation() });
+  const at = buildTime();
+  const maya = buildMember({ lastCheckInAt: at, lastLocation: buildLastLocation({ at }) });
   return buildGroup({ members: [buildMember(SAM), maya, buildMember(LEO)], ...overrides });
 }
 
