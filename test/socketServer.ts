@@ -5,8 +5,9 @@ import { Server } from 'socket.io';
 
 import type { SocketEvents } from '@/api/generated';
 
-/** Starts a Socket.IO server on a free loopback port. Its tests need real timers. */
+/** Starts a Socket.IO server on a free loopback port, and switches the test to real timers. */
 export async function startSocketServer() {
+  jest.useRealTimers();
   const httpServer = createServer().listen(0, '127.0.0.1');
   const io = new Server(httpServer, { transports: ['websocket'] });
   const rejectedTokens = new Set<string>();

@@ -13,10 +13,20 @@ import { resetStores } from './storeRegistry';
 
 export const API_URL = 'https://porchlight.test';
 
+/** Local noon, so that no fixture's age crosses midnight. */
+const START_TIME = new Date(2027, 0, 12, 12);
+
+function freezeClock(): void {
+  jest.useFakeTimers({ now: START_TIME });
+}
+
+// Fixtures at the top level of a test file read the clock before any `beforeEach` runs.
+freezeClock();
+
 export type AppOptions = Partial<ServerData> & {
   isSignedIn?: boolean;
   adapters?: FakeAdapters;
-  /** Connects the real Socket.IO client to a `startSocketServer()` and keeps real timers. */
+  /** Connects the real Socket.IO client to a `startSocketServer()`. */
   socketServerUrl?: string;
 };
 
@@ -75,7 +85,6 @@ function startProcess(
  */
 export async function startApp(options: AppOptions = {}) {
   const { isSignedIn = true, adapters = createFakeAdapters(), socketServerUrl, ...data } = options;
-  if (!socketServerUrl) jest.useFakeTimers({ now: Date.now() });
   const server = createFakeApi({
     user: buildUser(),
     groups: [buildGroup()],
@@ -160,6 +169,7 @@ const EXPECTED_WARNINGS = [
 const printWarning = console.warn;
 
 beforeEach(() => {
+  freezeClock();
   jest.spyOn(console, 'warn').mockImplementation((...parts: unknown[]) => {
     if (!EXPECTED_WARNINGS.some((pattern) => pattern.test(String(parts[0]))))
       printWarning(...parts);
