@@ -19,6 +19,11 @@ export const useConnectionStore = create<ConnectionState>()(() => ({
   config: null,
 }));
 
+/** True until the server's settings say that it has no push relay. */
+export function selectHasPushRelay({ config }: ConnectionState): boolean {
+  return config?.isPushEnabled !== false;
+}
+
 export function getServerNowMs(): number {
   return Date.now() + useConnectionStore.getState().serverClockOffsetMs;
 }

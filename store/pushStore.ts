@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { NotificationPayload } from '@/adapters/types';
 
-import { useConnectionStore } from './connectionStore';
+import { selectHasPushRelay, useConnectionStore } from './connectionStore';
 
 type PushState = {
   /** A notification tap that navigation has not handled yet, for example during a cold start. */
@@ -21,6 +21,5 @@ export const usePushStore = create<PushState>()(() => ({
 
 /** While this is false, the app posts local notifications in place of the server's pushes. */
 export function canReceivePush(): boolean {
-  const hasRelay = useConnectionStore.getState().config?.isPushEnabled !== false;
-  return hasRelay && usePushStore.getState().isRegistered;
+  return selectHasPushRelay(useConnectionStore.getState()) && usePushStore.getState().isRegistered;
 }

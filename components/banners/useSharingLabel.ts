@@ -1,8 +1,8 @@
+import { useSharingConditions } from '@/components/sos/useSharingFacts';
 import { describeShareNotices } from '@/services/checks/checkMessages';
+import { getBlockedStatus } from '@/services/sos/sharingStatus';
 import { useCheckInStore, type CheckInShare } from '@/store/checkInStore';
 import { useChecksStore } from '@/store/checksStore';
-import { isLocationGranted, usePermissionsStore } from '@/store/permissionsStore';
-import { useSessionStore } from '@/store/sessionStore';
 import { useIsSosActive, useSosStore } from '@/store/sosStore';
 
 export function getCheckInShareTitle(shares: CheckInShare[]): string {
@@ -15,21 +15,11 @@ export function areSharesDelivered(shares: CheckInShare[]): boolean {
   return shares.every((share) => share.phase === 'delivered');
 }
 
-function useIsSosSharing(): boolean {
-  const isTracking = useSosStore(
-    (state) => state.localSos !== null && !state.hasLocationStartFailed,
-  );
-  const canLocate = usePermissionsStore(
-    ({ location }) => isLocationGranted(location) && location?.areServicesEnabled === true,
-  );
-  const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
-  return isTracking && canLocate && isSignedIn;
-}
-
 /** Returns one line for the first of the amber banners, or null while there is none. */
 export function useSharingLabel(): string | null {
   const isSosActive = useIsSosActive();
-  const isSosSharing = useIsSosSharing();
+  const hasLocalSos = useSosStore((state) => state.localSos !== null);
+  const isSosSharing = getBlockedStatus(useSharingConditions()) === null && hasLocalSos;
   const checkInShares = useCheckInStore((state) => state.locationShares);
   const timeoutShare = useChecksStore((state) => state.shareNotices.at(-1));
 

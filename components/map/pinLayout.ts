@@ -97,7 +97,7 @@ function layOutSpreadCluster(
   ];
 }
 
-/** Positions markers so that none overlaps another at `zoom`, except a pin over bubbles. */
+/** Positions markers apart at `zoom`. Only a bubble that moved off one pin may still meet another. */
 export function layOutPins(
   pins: readonly MemberPin[],
   zoom: number,

@@ -1,12 +1,20 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServerNow } from '@/hooks/useServerNow';
-import type { SharingFacts } from '@/services/sos/sharingStatus';
+import type { SharingConditions, SharingFacts } from '@/services/sos/sharingStatus';
 import { useConnectionStore } from '@/store/connectionStore';
 import { usePermissionsStore } from '@/store/permissionsStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSosStore } from '@/store/sosStore';
 import { SECOND_MS } from '@/utils/time';
+
+export function useSharingConditions(): SharingConditions {
+  return {
+    access: usePermissionsStore((state) => state.location),
+    hasLocationStartFailed: useSosStore((state) => state.hasLocationStartFailed),
+    isSessionExpired: useSessionStore((state) => state.status === 'expired'),
+  };
+}
 
 /** Re-renders every second, so call it in a leaf component. */
 export function useSharingFacts(): SharingFacts {
@@ -15,15 +23,13 @@ export function useSharingFacts(): SharingFacts {
       localSos: state.localSos,
       uploadedPointAtMs: state.uploadedPointAtMs,
       hasUnsentPoints: state.unsentTrail.length > 0,
-      hasLocationStartFailed: state.hasLocationStartFailed,
     })),
   );
   const clockOffsetMs = useConnectionStore((state) => state.serverClockOffsetMs);
 
   return {
     ...sosFacts,
-    isSessionExpired: useSessionStore((state) => state.status === 'expired'),
-    access: usePermissionsStore((state) => state.location),
+    ...useSharingConditions(),
     nowMs: useServerNow(SECOND_MS) - clockOffsetMs,
   };
 }

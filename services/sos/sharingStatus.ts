@@ -31,13 +31,25 @@ function isUploadOverdue(localSos: LocalSos, uploadedPointAtMs: number | null, n
   return nowMs - (uploadedPointAtMs ?? localSos.heldAtMs) >= SOS_LIVE_MAX_AGE_MS;
 }
 
-export function getSharingStatus(facts: SharingFacts): SharingStatus {
-  const { localSos, uploadedPointAtMs, hasUnsentPoints, access, nowMs } = facts;
-  if (!localSos) return 'otherPhone';
-  if (facts.isSessionExpired) return 'sessionExpired';
+export type SharingConditions = Pick<
+  SharingFacts,
+  'access' | 'hasLocationStartFailed' | 'isSessionExpired'
+>;
+
+/** Returns the reason that this phone cannot share its location at all, or null if it can. */
+export function getBlockedStatus(conditions: SharingConditions): SharingStatus | null {
+  const { access, hasLocationStartFailed, isSessionExpired } = conditions;
+  if (isSessionExpired) return 'sessionExpired';
   if (access && !isLocationGranted(access)) return 'permissionDenied';
   if (access && !access.areServicesEnabled) return 'servicesDisabled';
-  if (facts.hasLocationStartFailed) return 'startFailed';
+  return hasLocationStartFailed ? 'startFailed' : null;
+}
+
+export function getSharingStatus(facts: SharingFacts): SharingStatus {
+  const { localSos, uploadedPointAtMs, hasUnsentPoints, nowMs } = facts;
+  if (!localSos) return 'otherPhone';
+  const blockedStatus = getBlockedStatus(facts);
+  if (blockedStatus) return blockedStatus;
 
   const isDelivered = localSos.deliveredAtMs !== null;
   if (isUploadOverdue(localSos, uploadedPointAtMs, nowMs)) {
