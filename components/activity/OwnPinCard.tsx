@@ -1,32 +1,20 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmDialog';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/Toast';
+import { useOwnPinGroupNames } from '@/hooks/useOwnPinGroupNames';
 import { useServices } from '@/hooks/useServices';
 import { useUserAction } from '@/hooks/useUserAction';
 import { assertNoActiveSos } from '@/services/sos/sosGuard';
 import { useGroupsStore } from '@/store/groupsStore';
-import { useUserId } from '@/store/sessionStore';
 import { formatCount, formatNameList } from '@/utils/names';
 
 /** Says on which groups' maps the user's pin is, and removes it from all of them. */
 export function OwnPinCard() {
   const services = useServices();
-  const userId = useUserId();
   const hasGroupData = useGroupsStore((state) => state.loadStatus === 'loaded');
-  const groupNames = useGroupsStore(
-    useShallow(({ groups }) =>
-      groups
-        .filter(({ members }) =>
-          members.some((each) => each.userId === userId && each.lastLocation),
-        )
-        .map(({ name }) => name)
-        .sort(),
-    ),
-  );
+  const groupNames = useOwnPinGroupNames();
   const { runAction, isRunning } = useUserAction();
 
   async function removePin() {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { ApiError, isRefusal } from '@/api/apiError';
@@ -9,12 +9,17 @@ import { PIN_LOCK_DURATION_MS } from '@/constants/sos';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
+import { useConnectionStore } from '@/store/connectionStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { PIN_MAX_LENGTH, PIN_MIN_LENGTH } from '@/utils/codes';
 import { formatCount } from '@/utils/names';
 import { convertToMs, formatCountdown, SECOND_MS } from '@/utils/time';
 
 import { PinKeypad } from './PinKeypad';
+
+function isRetryable(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === 'retryable';
+}
 
 function useLockRemainingMs(): number {
   const lockedUntil = useSessionStore((state) => state.user?.pinLockedUntil);
@@ -66,6 +71,13 @@ export function PinEntry({ onSubmit, failureNote, initialError = null }: PinEntr
   // The countdown reports a lock, and its message would be wrong once that has run out.
   const isLockError = isRefusal(error) && error.details.retryAfterSeconds !== undefined;
 
+  useEffect(() => {
+    if (!isRetryable(error)) return;
+    return useConnectionStore.subscribe(({ status }, previous) => {
+      if (status === 'online' && previous.status !== 'online') setError(null);
+    });
+  }, [error]);
+
   function addDigit(digit: string): void {
     haptics.playEffect('light');
     setError(null);
@@ -80,8 +92,7 @@ export function PinEntry({ onSubmit, failureNote, initialError = null }: PinEntr
     } catch (submitError) {
       haptics.playEffect('error');
       setError(submitError);
-      const canRetry = submitError instanceof ApiError && submitError.kind === 'retryable';
-      if (!canRetry) setPin('');
+      if (!isRetryable(submitError)) setPin('');
     } finally {
       setIsSubmitting(false);
     }

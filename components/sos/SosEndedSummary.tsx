@@ -6,6 +6,7 @@ import { requestConfirmation } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useOwnPinGroupNames } from '@/hooks/useOwnPinGroupNames';
 import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
 import { useServices } from '@/hooks/useServices';
 import { useUserAction } from '@/hooks/useUserAction';
@@ -16,7 +17,11 @@ export function SosEndedSummary() {
   const { groups } = useServices();
   const isCancelQueued = useQueuedPayloads(SOS_CANCEL_KIND).length > 0;
   const { runAction, isRunning } = useUserAction();
-  const [isRemoved, setIsRemoved] = useState(false);
+  const [isRemovedHere, setIsRemovedHere] = useState(false);
+  const hasPin = useOwnPinGroupNames().length > 0;
+  // A pin that disappears was removed on another phone. One that is absent may only be uncached.
+  const [hadPin] = useState(hasPin);
+  const isRemoved = isRemovedHere || (hadPin && !hasPin);
   const title = isCancelQueued ? 'Sharing has stopped' : 'Your SOS has ended';
   useAnnouncement(title);
 
@@ -30,7 +35,7 @@ export function SosEndedSummary() {
     });
     if (!isConfirmed) return;
     await groups.removeMyLocations();
-    setIsRemoved(true);
+    setIsRemovedHere(true);
   }
 
   const message = isCancelQueued

@@ -269,6 +269,17 @@ describe('with a PIN', () => {
     expect(screen.getByLabelText('4 digits entered')).toBeOnTheScreen();
   });
 
+  test('the connection error disappears on reconnecting', async () => {
+    const app = await openKeypad();
+    await goOffline(app);
+    await enterPin(PIN);
+    expect(screen.getByText(/Can’t reach Porchlight/)).toBeOnTheScreen();
+
+    await app.setOnline(true);
+
+    expect(screen.queryByText(/Can’t reach Porchlight/)).toBeNull();
+  });
+
   test('"Can’t cancel?" explains withdrawing location permission', async () => {
     await openKeypad();
 
