@@ -1,18 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Banner } from '@/components/ui/Banner';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useConnectionStore } from '@/store/connectionStore';
 import { formatTimeAgo } from '@/utils/time';
 
 const HEADLINE = 'You’re offline';
+const ONE_LINE_MIN_WIDTH = 360;
 
 /** States the age of the cached groups and map. */
 export function OfflineBanner() {
   const cacheUpdatedAtMs = useConnectionStore((state) => state.cacheUpdatedAtMs);
   const nowMs = useServerNow();
-  const age =
-    cacheUpdatedAtMs === null ? '' : ` · last synced ${formatTimeAgo(cacheUpdatedAtMs, nowMs)}`;
+  const { width, fontScale } = useWindowDimensions();
 
-  return (
-    <Banner tone="offline" icon="cloud-offline" title={HEADLINE + age} announcement={HEADLINE} />
-  );
+  function getText() {
+    if (cacheUpdatedAtMs === null) return { title: HEADLINE };
+    const age = formatTimeAgo(cacheUpdatedAtMs, nowMs);
+    return width / fontScale >= ONE_LINE_MIN_WIDTH
+      ? { title: `${HEADLINE} · last synced ${age}` }
+      : { title: HEADLINE, message: `Last synced ${age}` };
+  }
+
+  return <Banner tone="offline" icon="cloud-offline" announcement={HEADLINE} {...getText()} />;
 }

@@ -14,9 +14,13 @@ import { QrCode } from './QrCode';
 const QR_SIZE = 184;
 const COMPACT_QR_SIZE = 132;
 
+export function useQrSize(): number {
+  return useIsCompact() ? COMPACT_QR_SIZE : QR_SIZE;
+}
+
 export function InviteCard({ inviteCode }: { inviteCode: string }) {
   const { adapters, apiUrl } = useServices();
-  const qrSize = useIsCompact() ? COMPACT_QR_SIZE : QR_SIZE;
+  const qrSize = useQrSize();
   const qrRef = useRef<Svg>(null);
 
   async function copyCode() {

@@ -1,13 +1,16 @@
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errorMessage';
 import { Card } from '@/components/ui/Card';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useServices } from '@/hooks/useServices';
+import { useQrSize } from './InviteCard';
 
 /** Renews the expired invite code of `groupId`. The parent unmounts it once the new code arrives. */
 export function RenewingInvite({ groupId }: { groupId: string }) {
   const { groups } = useServices();
+  const qrSize = useQrSize();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   useEffect(() => {
@@ -29,7 +32,9 @@ export function RenewingInvite({ groupId }: { groupId: string }) {
   return (
     <Skeleton label="Getting a new code">
       <Card className="items-center gap-3 pb-16">
-        <SkeletonBlock className="h-[184px] w-[184px] rounded-field" />
+        <View style={{ width: qrSize, height: qrSize }}>
+          <SkeletonBlock className="flex-1 rounded-field" />
+        </View>
         <SkeletonBlock className="h-[58px] w-full rounded-field" />
       </Card>
     </Skeleton>

@@ -7,6 +7,8 @@ import { Text } from './Text';
 
 const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 py-2.5';
 const MIN_TEXT_WIDTH = 100;
+/** From this scale every value is below its title, so that the rows of one list match. */
+const STACKED_VALUE_MIN_FONT_SCALE = 1.5;
 
 type ListRowProps = {
   title: string;
@@ -39,6 +41,7 @@ export function ListRow({
   'aria-label': label,
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
+  const basisBesideValue = fontScale >= STACKED_VALUE_MIN_FONT_SCALE ? '100%' : 'auto';
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
@@ -46,7 +49,7 @@ export function ListRow({
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View
           className="max-w-full grow"
-          style={{ flexBasis: value ? 'auto' : MIN_TEXT_WIDTH * fontScale }}
+          style={{ flexBasis: value ? basisBesideValue : MIN_TEXT_WIDTH * fontScale }}
         >
           <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
             {title}

@@ -103,12 +103,10 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
         <Text role="heading" variant="title" className="text-center">
           {isNewGroup ? `${group.name} is ready` : `Invite to ${group.name}`}
         </Text>
-        {isCodeValid && (
-          <Text color="muted" className="text-center">
-            Anyone with this code can join and see everyone’s pins and past check-ins. Send it to
-            people you trust.
-          </Text>
-        )}
+        <Text color="muted" className="text-center">
+          Anyone with the code can join and see everyone’s pins and past check-ins. Send it to
+          people you trust.
+        </Text>
       </View>
       {isCodeValid ? (
         <>

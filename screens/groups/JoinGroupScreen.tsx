@@ -4,9 +4,10 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { isRefusal } from '@/api/apiError';
 import { TimeoutShareSwitch } from '@/components/group/TimeoutShareSwitch';
-import { Footnote } from '@/components/ui/Footnote';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { CodeInput } from '@/components/ui/CodeInput';
+import { Footnote } from '@/components/ui/Footnote';
 import { ListCard } from '@/components/ui/ListCard';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
@@ -20,6 +21,8 @@ import {
   normalizeCode,
   parseInviteCode,
 } from '@/utils/codes';
+
+const TRUST_NOTE = 'Join only if you know who sent it.';
 
 const formSchema = z.object({ inviteCode: inviteCodeSchema });
 
@@ -77,7 +80,7 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
     >
       <PageIntro title="Join a group">
         {linkedCode
-          ? 'The code from your invite is filled in. Join only if you know who sent it.'
+          ? `The code from your invite is filled in.${joinedGroupId ? '' : ` ${TRUST_NOTE}`}`
           : `Enter the ${INVITE_CODE_LENGTH}-character code, or paste the whole invite.`}
       </PageIntro>
       <CodeInput
@@ -85,14 +88,21 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
         length={INVITE_CODE_LENGTH}
         value={field.value}
         onChangeText={handleChangeText}
-        errorMessage={fieldState.error?.message}
+        errorMessage={joinedGroupId ? null : fieldState.error?.message}
         autoCapitalize="characters"
         autoComplete="off"
         enterKeyHint="done"
         autoFocus={!linkedCode}
       />
       {isCodeNotFound && <Footnote>Check it, or ask for a new one: a code lasts 7 days.</Footnote>}
-      {!joinedGroupId && (
+      {joinedGroupId ? (
+        <Banner
+          tone="success"
+          icon="checkmark-circle"
+          title="Already a member"
+          message="This code is for one of your groups."
+        />
+      ) : (
         <>
           <ListCard>
             <TimeoutShareSwitch
