@@ -24,7 +24,7 @@ test('a new user passes the code, name and permission screens on the way to Grou
   const app = await renderApp({ isSignedIn: false, user, groups: [] });
   app.server.respond('PATCH /me', ({ body }) => buildSuccess(Object.assign(user, body)));
 
-  await enterText('E-mail address', user.email);
+  await enterText('Email address', user.email);
   await pressButton('Send me a code');
   await enterText('Sign-in code', '482913');
   await enterText('Display name', 'Sam');

@@ -65,7 +65,7 @@ function createDigitsSchema(minLength: number, maxLength: number, message: strin
     .regex(new RegExp(`^[0-9]{${minLength},${maxLength}}$`), message);
 }
 
-export const VERIFICATION_CODE_HINT = `Enter the ${VERIFICATION_CODE_LENGTH} digits from the e-mail.`;
+export const VERIFICATION_CODE_HINT = `Enter the ${VERIFICATION_CODE_LENGTH} digits from the email.`;
 
 export const verificationCodeSchema = createDigitsSchema(
   VERIFICATION_CODE_LENGTH,

@@ -7,7 +7,7 @@ describe('the cases shared with the server', () => {
     expect(displayNameSchema.safeParse(input).data ?? null).toBe(expected);
   });
 
-  test.each(cases.emails)('e-mail address: $title', ({ input, expected }) => {
+  test.each(cases.emails)('email address: $title', ({ input, expected }) => {
     expect(emailSchema.safeParse(input).data ?? null).toBe(expected);
   });
 });

@@ -50,6 +50,6 @@ export const placeLabelSchema = createTextSchema(PLACE_LABEL_MAX_LENGTH).overwri
 export const emailSchema = z
   .string()
   .overwrite((text) => normalizeText(text.replace(/\p{Cf}/gu, '')).toLowerCase())
-  .min(1, 'Enter your e-mail address.')
-  .max(EMAIL_MAX_LENGTH, 'That e-mail address is too long.')
+  .min(1, 'Enter your email address.')
+  .max(EMAIL_MAX_LENGTH, 'That email address is too long.')
   .regex(EMAIL_PATTERN, 'Enter an address like name@example.com.');

@@ -32,7 +32,7 @@ export function MissedAlertsBanner() {
       tone="offline"
       icon="notifications-off"
       title="Notifications can’t reach this phone"
-      message="Alerts reach you only while Porchlight is open, or by e-mail."
+      message="Alerts reach you only while Porchlight is open, or by email."
       onDismiss={() => usePushWarningStore.setState({ isDismissed: true })}
     />
   );

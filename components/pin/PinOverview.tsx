@@ -46,7 +46,7 @@ export function PinOverview({ hasPin, isSendingCode, onSelectTask }: PinOverview
           <ListRow
             icon="mail"
             title="Forgot PIN"
-            subtitle={isSendingCode ? 'Sending a code…' : 'Remove it with a code by e-mail'}
+            subtitle={isSendingCode ? 'Sending a code…' : 'Remove it with a code by email'}
             onPress={() => onSelectTask('reset')}
           />
           <ListRow

@@ -34,7 +34,7 @@ export function PhoneCard({
     const isConfirmed = await requestConfirmation({
       icon: 'power',
       title: `Sign out ${deviceName}?`,
-      message: 'It stops getting alerts, and needs a new e-mail code to sign in again.',
+      message: 'It stops getting alerts, and needs a new email code to sign in again.',
       confirmLabel: 'Sign out',
     });
     if (isConfirmed) await account.signOutPhone(id);

@@ -55,7 +55,7 @@ export function describeNotificationAccess(
   }
   if (!isPushAvailable) {
     const explanation =
-      'Notifications can’t reach this phone. Alerts reach you only while Porchlight is open, or by e-mail.';
+      'Notifications can’t reach this phone. Alerts reach you only while Porchlight is open, or by email.';
     return { label: 'In the app only', explanation, isWorking: false };
   }
   return {

@@ -29,7 +29,7 @@ type VerificationCodePageProps = {
   onResend: () => Promise<void>;
 };
 
-/** A whole screen that takes the code which has just been e-mailed to `email`. */
+/** A whole screen that takes the code which has just been emailed to `email`. */
 export function VerificationCodePage(props: VerificationCodePageProps) {
   const { title, email, initialSentAtMs, label, progressLabel, onVerify, onResend } = props;
   const [code, setCode] = useState('');

@@ -69,7 +69,7 @@ export function DeleteAccountScreen() {
           icon="person"
           tone="danger"
           title="Your profile"
-          subtitle="Your name, photo and e-mail address. All of your phones are signed out."
+          subtitle="Your name, photo and email address. All of your phones are signed out."
         />
       </ListCard>
     </Screen>

@@ -32,7 +32,7 @@ export function NotificationSettingsScreen() {
           icon="alert-circle"
           tone="danger"
           title="An SOS"
-          subtitle="With its own long sound, and again each minute until you open it, up to five times. If you haven’t after a minute, you get an e-mail too."
+          subtitle="With its own long sound, and again each minute until you open it, up to five times. If you haven’t after a minute, you get an email too."
         />
         <ListRow
           icon="timer"

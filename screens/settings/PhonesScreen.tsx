@@ -29,7 +29,7 @@ function PhoneList() {
         Every phone gets your alerts. Only the main phone can share your location after a missed
         check, so a spare one at home never answers for you.
       </Footnote>
-      <Footnote>We e-mail you whenever your account signs in on a new phone.</Footnote>
+      <Footnote>We email you whenever your account signs in on a new phone.</Footnote>
     </>
   );
 }

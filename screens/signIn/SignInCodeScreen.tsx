@@ -7,7 +7,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const { session } = useServices();
   return (
     <VerificationCodePage
-      title="Check your e-mail"
+      title="Check your email"
       email={email}
       initialSentAtMs={sentAtMs}
       label="Sign-in code"

@@ -17,7 +17,7 @@ async function renderSignedOut() {
 }
 
 async function submitEmail(email: string) {
-  await enterText('E-mail address', email);
+  await enterText('Email address', email);
   await pressButton('Send me a code');
 }
 
@@ -90,7 +90,7 @@ test('does not fill in the address of an account that is still being signed out'
 
   await renderScreen(app, 'SignIn', SignInScreen);
 
-  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue('');
 });
 
 describe('after a 401', () => {

@@ -30,8 +30,8 @@ const formSchema = z.object({ email: emailSchema });
 
 function getIntroduction(isSessionExpired: boolean, hasInvite: boolean): string {
   if (isSessionExpired) return 'This phone was signed out. Get a new code to carry on.';
-  if (hasInvite) return 'Sign in to open your invite. We’ll e-mail you a code.';
-  return 'No password: we’ll e-mail you a code.';
+  if (hasInvite) return 'Sign in to open your invite. We’ll email you a code.';
+  return 'No password: we’ll email you a code.';
 }
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -86,10 +86,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
               <TextField
                 control={form.control}
                 name="email"
-                label="E-mail address"
+                label="Email address"
                 isLabelHidden
                 icon="mail-outline"
-                placeholder="E-mail address"
+                placeholder="Email address"
                 inputMode="email"
                 autoComplete="email"
                 autoCapitalize="none"

@@ -8,7 +8,7 @@ import { buildUserWithPin, startSosApp } from '@/test/startSosApp';
 
 import { PinResetScreen } from './PinResetScreen';
 
-test('a pasted e-mail code removes the PIN and closes the screen', async () => {
+test('a pasted email code removes the PIN and closes the screen', async () => {
   const app = await startSosApp({ user: buildUserWithPin() });
   app.server.respond('POST /me/pin/reset', buildSuccess());
   const navigation = await renderScreen(app, 'PinReset', PinResetScreen, { sentAtMs: Date.now() });

@@ -27,7 +27,7 @@ const BANNERS_BY_ROUTE = {
     icon: 'information-circle',
     title: 'Played on this phone',
     message:
-      'Alerts can’t be pushed to it, so an SOS reaches you only while Porchlight is open, or by e-mail.',
+      'Alerts can’t be pushed to it, so an SOS reaches you only while Porchlight is open, or by email.',
   },
 } as const;
 

@@ -41,7 +41,7 @@ paths:
       operationId: requestSignInCode
       tags: [auth]
       security: []
-      summary: E-mail a 6-digit code that is valid once, for 10 minutes.
+      summary: Email a 6-digit code that is valid once, for 10 minutes.
       description: 'Known and unknown addresses get the same response. Refusals: 429 `verification_code_recent` (a usable one was sent in the last 30 s), `rate_limited`.'
       requestBody:
         required: true
@@ -206,7 +206,7 @@ paths:
     post:
       operationId: requestPinResetCode
       tags: [account]
-      summary: E-mail a 6-digit code that removes a forgotten PIN.
+      summary: Email a 6-digit code that removes a forgotten PIN.
       description: 'Refusals: 409 `sos_active`; 429 `verification_code_recent`, `rate_limited`.'
       responses:
         '204': { description: The code was sent. }
@@ -215,7 +215,7 @@ paths:
     post:
       operationId: resetPin
       tags: [account]
-      summary: Remove the PIN, given the e-mailed code.
+      summary: Remove the PIN, given the emailed code.
       description: 'Refusals: 403 `verification_code_incorrect`, `verification_code_expired`; 409 `sos_active`; 429 `rate_limited`.'
       requestBody:
         required: true

@@ -46,7 +46,7 @@ CREATE TABLE sos_resumes (
     PRIMARY KEY (sos_id, hold_id)
 );
 
--- The receivers who were e-mailed about an alert. They are e-mailed again when it ends.
+-- The receivers who were emailed about an alert. They are emailed again when it ends.
 CREATE TABLE sos_mail_recipients (
     sos_id  uuid NOT NULL REFERENCES sos_alerts ON DELETE CASCADE,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

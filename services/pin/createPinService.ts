@@ -89,7 +89,7 @@ export function createPinService(context: ServiceContext, session: SessionServic
       await requestPinResetCode({ client });
     },
 
-    /** Removes a forgotten PIN, given the e-mailed code. */
+    /** Removes a forgotten PIN, given the emailed code. */
     async resetPin(code: string): Promise<void> {
       assertNoActiveSos();
       await resetPin({ client, body: { verificationCode: verificationCodeSchema.parse(code) } });

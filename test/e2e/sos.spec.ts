@@ -85,9 +85,7 @@ test('a second phone shows the SOS, resumes it with a hold and keeps it across a
   expect((await readActiveAlert(leo))?.id).toBe(sosId);
 });
 
-test('a PIN is set, cancels an SOS, and is removed with an e-mailed code', async ({
-  openPhone,
-}) => {
+test('a PIN is set, cancels an SOS, and is removed with an emailed code', async ({ openPhone }) => {
   const { ana } = await createFlatmatePair();
   const { page } = await openPhone(ana);
   await openPinSettings(page);

@@ -99,7 +99,7 @@ func run(ctx context.Context, settings config.Config, logger *slog.Logger) error
 func newPushGateway(settings config.Config, db *gorm.DB, logger *slog.Logger) push.Gateway {
 	tokens := push.NewTokenStore(db)
 	if !settings.IsPushEnabled() {
-		logger.Warn("PUSH_RELAY_URL is not set: alerts reach a phone only while the app is open, or by e-mail")
+		logger.Warn("PUSH_RELAY_URL is not set: alerts reach a phone only while the app is open, or by email")
 		return push.DisabledGateway{TokenStore: tokens}
 	}
 	return push.NewRelayGateway(tokens, settings.PushRelayURL, settings.PushIOSBundleID)

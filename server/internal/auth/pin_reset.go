@@ -10,7 +10,7 @@ import (
 	"porchlight/server/internal/query"
 )
 
-// SendPINResetCode e-mails userID a code that removes a forgotten PIN.
+// SendPINResetCode emails userID a code that removes a forgotten PIN.
 func (s *Service) SendPINResetCode(ctx context.Context, userID uuid.UUID) error {
 	user, err := query.GetCaller(s.db.WithContext(ctx), userID)
 	if err != nil {

@@ -1,4 +1,4 @@
-// Package auth signs people in by e-mail code, and manages their sessions.
+// Package auth signs people in by email code, and manages their sessions.
 package auth
 
 import (

@@ -28,7 +28,7 @@ const (
 	ipv6SubscriberPrefixBits = 64
 )
 
-// RequestCode e-mails a sign-in code, whether or not the address has an account.
+// RequestCode emails a sign-in code, whether or not the address has an account.
 func (s *Service) RequestCode(ctx context.Context, clientIP string, request api.SignInCodeRequest) error {
 	email, err := text.ParseEmail(request.Email)
 	if err != nil {
@@ -41,7 +41,7 @@ func (s *Service) RequestCode(ctx context.Context, clientIP string, request api.
 }
 
 // SignIn exchanges a code for a session, which becomes the main phone. It creates the account on
-// first use, and otherwise announces the sign-in in Activity, to the other phones and by e-mail.
+// first use, and otherwise announces the sign-in in Activity, to the other phones and by email.
 func (s *Service) SignIn(ctx context.Context, clientIP string, request api.SignInRequest) (api.SignInResult, error) {
 	email, err := text.ParseEmail(request.Email)
 	if err != nil {
@@ -158,7 +158,7 @@ func announceSignIn(tx *gorm.DB, session model.Session) error {
 			fmt.Sprintf("“%s” signed in to your account on %s. It is now your main phone.",
 				session.DeviceName, session.CreatedAt.Format("2 January 2006 at 15:04 MST")),
 			"If this was you, there is nothing to do.",
-			"If it wasn't, open Settings in Porchlight and sign that phone out. Then change your e-mail password, because signing in takes a code sent to this address.",
+			"If it wasn't, open Settings in Porchlight and sign that phone out. Then change your email password, because signing in takes a code sent to this address.",
 		},
 	}, expiresAt)
 }

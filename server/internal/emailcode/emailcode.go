@@ -1,4 +1,4 @@
-// Package emailcode proves that someone reads an e-mail address, with a single-use 6-digit code.
+// Package emailcode proves that someone reads an email address, with a single-use 6-digit code.
 package emailcode
 
 import (
@@ -67,7 +67,7 @@ func NewService(db *gorm.DB, sender mail.Sender, logger *slog.Logger, secret []b
 	return &Service{db: db, sender: sender, logger: logger, secret: secret, bcryptCost: bcryptCost}
 }
 
-// Send e-mails a new code to the normalized address email, replacing its previous code for purpose.
+// Send emails a new code to the normalized address email, replacing its previous code for purpose.
 // Within ResendInterval it returns verification_code_recent if the previous code can still be used,
 // and else rate_limited. It returns service_unavailable if the mail did not go.
 func (s *Service) Send(ctx context.Context, email string, purpose Purpose) error {
@@ -199,7 +199,7 @@ func countAttempt(db *gorm.DB, emailDigest string, purpose Purpose) (emailCode, 
 	return stored, err
 }
 
-// HashIdentifier returns a keyed digest of an e-mail or IP address. Unlike a plain hash, it cannot
+// HashIdentifier returns a keyed digest of an email or IP address. Unlike a plain hash, it cannot
 // be reversed from a copy of the database by trying addresses.
 func (s *Service) HashIdentifier(identifier string) string {
 	mac := hmac.New(sha256.New, s.secret)

@@ -31,6 +31,6 @@ func buildMessage(purpose Purpose, code string) mail.Message {
 		Heading:    "Sign in to Porchlight",
 		Paragraphs: []string{"Enter this code in the app. " + validity},
 		Code:       code,
-		Footnote:   "Never share this code. If you didn't ask for it, you can ignore this e-mail.",
+		Footnote:   "Never share this code. If you didn't ask for it, you can ignore this email.",
 	}
 }

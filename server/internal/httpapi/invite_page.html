@@ -85,7 +85,7 @@
         <h2>No app yet?</h2>
         <ol>
           <li>Install Porchlight on your phone. Whoever invited you can tell you where to get it.</li>
-          <li>Sign in with your own e-mail address.</li>
+          <li>Sign in with your own email address.</li>
           <li>Tap Join and enter the code. A code lasts up to 7 days.</li>
         </ol>
       </section>

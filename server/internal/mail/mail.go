@@ -1,4 +1,4 @@
-// Package mail renders e-mail and sends it over SMTP.
+// Package mail renders email and sends it over SMTP.
 package mail
 
 import (
@@ -11,13 +11,13 @@ import (
 // ErrUnknownRecipient reports that the mail server says the address does not exist.
 var ErrUnknownRecipient = errors.New("unknown recipient")
 
-// Sender delivers e-mail.
+// Sender delivers email.
 type Sender interface {
 	// Send delivers message to one bare address. Its error never contains the address.
 	Send(ctx context.Context, address string, message Message) error
 }
 
-// Message is the content of one e-mail. All fields are plain text, which rendering escapes.
+// Message is the content of one email. All fields are plain text, which rendering escapes.
 type Message struct {
 	Subject    string   `json:"subject"`
 	Heading    string   `json:"heading"`

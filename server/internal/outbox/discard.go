@@ -13,7 +13,7 @@ import (
 // makes untrue. Call them after locking or enqueueing for the recipients: locking a recipient
 // afterwards could deadlock with their account's deletion.
 
-// DiscardUrgent deletes the undelivered urgent pushes and e-mail whose ID is sosID.
+// DiscardUrgent deletes the undelivered urgent pushes and email whose ID is sosID.
 func DiscardUrgent(tx *gorm.DB, sosID uuid.UUID) error {
 	err := tx.Exec(`
 		DELETE FROM outbox_messages WHERE id IN (

@@ -1,4 +1,4 @@
-// Package outbox stores pushes and e-mail in the transaction of the write that causes them, and
+// Package outbox stores pushes and email in the transaction of the write that causes them, and
 // delivers them at least once after it commits.
 package outbox
 

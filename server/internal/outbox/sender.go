@@ -62,7 +62,7 @@ func NewSender(db *gorm.DB, clock clockwork.Clock, logger *slog.Logger, registry
 		workers: workers,
 		deliveries: promauto.With(registry).NewCounterVec(prometheus.CounterOpts{
 			Name: "porchlight_outbox_deliveries_total",
-			Help: "Attempts to deliver a push or an e-mail.",
+			Help: "Attempts to deliver a push or an email.",
 		}, []string{"channel", "result"}),
 	}
 }

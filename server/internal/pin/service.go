@@ -16,7 +16,7 @@ import (
 	"porchlight/server/internal/query"
 )
 
-// ResetCodes issues and verifies the e-mailed codes that remove a forgotten PIN.
+// ResetCodes issues and verifies the emailed codes that remove a forgotten PIN.
 type ResetCodes interface {
 	SendPINResetCode(ctx context.Context, userID uuid.UUID) error
 	ConsumePINResetCode(ctx context.Context, userID uuid.UUID, code string) error
@@ -68,7 +68,7 @@ func (s *Service) Remove(ctx context.Context, userID uuid.UUID, currentDigest st
 	})
 }
 
-// RequestResetCode e-mails userID a code for Reset.
+// RequestResetCode emails userID a code for Reset.
 func (s *Service) RequestResetCode(ctx context.Context, userID uuid.UUID) error {
 	if err := query.RequireNoActiveSOS(s.db.WithContext(ctx), userID); err != nil {
 		return err

@@ -107,7 +107,7 @@ func deleteShareWithoutPoints(tx *gorm.DB, alert model.SOSAlert) error {
 	return nil
 }
 
-// notifyReceiversOfEnd pushes to every receiver, and e-mails those who were alerted by e-mail.
+// notifyReceiversOfEnd pushes to every receiver, and emails those who were alerted by email.
 func notifyReceiversOfEnd(tx *gorm.DB, sender model.User, alert model.SOSAlert) error {
 	receiverIDs, err := listReceiverIDs(tx, alert)
 	if err != nil {

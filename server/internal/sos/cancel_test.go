@@ -135,7 +135,7 @@ func TestPINIsComparedWithoutLockingTheAlert(t *testing.T) {
 	response.RequireError(http.StatusForbidden, api.ErrorCodePINIncorrect)
 }
 
-// failDeliveries makes one failed attempt at every due push and e-mail.
+// failDeliveries makes one failed attempt at every due push and email.
 func (f fixture) failDeliveries() {
 	failDelivery := func(context.Context) error { return errors.New("delivery failed") }
 	f.Push.Intercept(failDelivery)

@@ -11,7 +11,7 @@ import (
 	"porchlight/server/internal/push"
 )
 
-// messageLifetime is how long delivery of a push or an e-mail about an alert is attempted.
+// messageLifetime is how long delivery of a push or an email about an alert is attempted.
 const messageLifetime = 24 * time.Hour
 
 // No message holds coordinates or a group's name: only the app shows those, to current members.

@@ -27,7 +27,7 @@ const (
 )
 
 // ReminderJob returns the job that repeats the push to the receivers who have not seen an active
-// alert, and sends each of them one e-mail.
+// alert, and sends each of them one email.
 func (s *Service) ReminderJob() job.Job {
 	return job.Job{Name: reminderJobName, Interval: reminderScanInterval, Run: s.sendDueReminders}
 }

@@ -16,7 +16,7 @@ const maxEmailLength = 254
 // ParseEmail returns the bare address in input, trimmed and lower-cased, with its domain in
 // punycode. It returns invalid_request for anything else, including "Name <address>".
 func ParseEmail(input string) (string, error) {
-	errInvalid := apierror.NewInvalid("email", "must be one e-mail address, such as name@example.com")
+	errInvalid := apierror.NewInvalid("email", "must be one email address, such as name@example.com")
 
 	withoutFormatting := removeRunes(input, func(r rune) bool { return unicode.Is(unicode.Cf, r) })
 	localPart, domain, _ := strings.Cut(strings.ToLower(Normalize(withoutFormatting)), "@")

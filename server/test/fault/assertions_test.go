@@ -39,10 +39,10 @@ func (c *cluster) waitForPushes(recipient *test.User, pushType api.PushType, sub
 	})
 }
 
-// waitForSOSMail waits for the e-mail that tells Ben of Ana's unseen alert.
+// waitForSOSMail waits for the email that tells Ben of Ana's unseen alert.
 func (c *cluster) waitForSOSMail() {
 	c.t.Helper()
-	waitForRecovery(c.t, "Ben gets the e-mail about the SOS", func() bool {
+	waitForRecovery(c.t, "Ben gets the email about the SOS", func() bool {
 		return slices.ContainsFunc(c.inbox.ListSent(c.ben.Email), func(message mail.Message) bool { return message.Subject == "SOS from Ana" })
 	})
 }

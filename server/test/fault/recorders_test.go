@@ -21,7 +21,7 @@ import (
 	"porchlight/server/test"
 )
 
-// codeLinePattern matches the verification code in the plain-text part of an e-mail.
+// codeLinePattern matches the verification code in the plain-text part of an email.
 var codeLinePattern = regexp.MustCompile(`(?m)^(\d{6})\r?$`)
 
 // smtpSession records the subject and the code of each message in inbox.

@@ -3,7 +3,7 @@ import { createEmail, readCodeFromMail } from './accounts';
 
 /** Submits `email` on the sign-in screen, and resolves to the code that arrives over SMTP. */
 export async function requestCodeOnScreen(page: Page, email: string): Promise<string> {
-  await page.getByLabel('E-mail address').fill(email);
+  await page.getByLabel('Email address').fill(email);
   return readCodeFromMail(email, () =>
     page.getByRole('button', { name: 'Send me a code' }).click(),
   );
