@@ -23,7 +23,7 @@ async function waitForSheet(page: Page) {
 }
 
 /** Sets the insets first: a sheet reads them only when the height of its container changes. */
-async function resizePhone(phone: Phone, size: typeof PHONE_SIZES.regular) {
+export async function resizePhone(phone: Phone, size: typeof PHONE_SIZES.regular) {
   const { page } = phone;
   await phone.resize({ insets: size.insets, viewport: page.viewportSize() ?? size.viewport });
   await waitForRender(page);

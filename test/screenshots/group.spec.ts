@@ -9,7 +9,7 @@ import { createFlatmates, startSosAt } from '@/test/e2e/support/flatmates';
 import { checkInFromSheet, getMemberRow, getPin, openGroup } from '@/test/e2e/support/groupScreen';
 import { PHONE_SIZES } from '@/test/e2e/support/phone';
 
-import { captureScreen, SHEET_SPRING_DURATION_MS } from './captureScreen';
+import { captureScreen, resizePhone, SHEET_SPRING_DURATION_MS } from './captureScreen';
 import { replaceGroups, stallRequests } from './network';
 
 const LONG_GROUP_NAME = 'Everyone who went to the lake house in summer 2026';
@@ -100,7 +100,7 @@ test('check-in sheet from the home screen', async ({ openPhone }) => {
   await captureScreen(phone, 'check-in-denied');
 
   // The sheet must grow to the full height of a small phone.
-  await phone.resize(PHONE_SIZES.small);
+  await resizePhone(phone, PHONE_SIZES.small);
   await phone.setState({ locationPermission: 'whileInUse' });
   await page.getByRole('checkbox', { name: 'Other' }).click();
   await page.getByLabel('Where are you?').fill('Library');

@@ -39,10 +39,11 @@ const HOLD_VARIANTS = {
   '390.light': { size: PHONE_SIZES.regular, fontScale: 1 },
   '430.light': { size: PHONE_SIZES.large, fontScale: 1 },
   '320.light': { size: PHONE_SIZES.small, fontScale: 1 },
+  '390.dark': { size: PHONE_SIZES.regular, fontScale: 1 },
+  '320.dark': { size: PHONE_SIZES.small, fontScale: 1 },
   '390.large-text': { size: PHONE_SIZES.regular, fontScale: 2 },
 };
 
-// The overlay is the same in both colour schemes.
 for (const [variant, { size, fontScale }] of Object.entries(HOLD_VARIANTS)) {
   test(`the hold, ${variant}`, async ({ openPhone }) => {
     const { ana } = await createFlatmatePair();
@@ -50,6 +51,7 @@ for (const [variant, { size, fontScale }] of Object.entries(HOLD_VARIANTS)) {
     const { page } = phone;
     await phone.resize(size);
     await phone.setState({ fontScale });
+    await page.emulateMedia({ colorScheme: variant.endsWith('dark') ? 'dark' : 'light' });
     await expect(page.getByText('Flat 4')).toBeVisible();
     // Pausing the page's clock keeps the hold from completing while it is captured.
     await page.clock.install();
