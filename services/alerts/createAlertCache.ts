@@ -106,6 +106,7 @@ export function createAlertCache(context: ServiceContext) {
 
   return {
     applyUpdate: sync.applyUpdate,
+    moveGroupPins,
     refreshAlert,
     refreshActiveAlerts,
 

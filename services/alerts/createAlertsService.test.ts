@@ -118,6 +118,16 @@ test('points 3, 1, 2 give the trail 1, 2, 3 and put the group’s pin on 3', asy
   expect(maya?.lastLocation).toMatchObject({ lat: 3, source: 'sos' });
 });
 
+test('a point that arrives before its alert is read still moves the group’s pin', async () => {
+  const app = await startSosApp();
+  app.server.data.alerts = [buildSosAlert()];
+
+  await emitPoint(app, 0, 7);
+
+  const maya = findGroup(GROUP_ID)?.members.find((member) => member.userId === MAYA.userId);
+  expect(maya?.lastLocation).toMatchObject({ lat: 7, source: 'sos' });
+});
+
 test('a gap in a watched trail is filled by a refetch', async () => {
   const app = await startSosApp({ alerts: [buildSosAlert({ points: buildPoints(0) })] });
   app.services.alerts.watchAlert(sosId);

@@ -55,10 +55,12 @@ export function createAlertsService(context: ServiceContext) {
   lifecycle.on('refetch', () => cache.refreshAll({ isUrgent: true }));
   events.on('sos:start', () => cache.refreshActiveAlerts({ isUrgent: true }));
   events.on('sos:receipt', () => cache.refreshActiveAlerts());
-  events.on('sos:point', ({ sosId, point }) => {
+  events.on('sos:point', async ({ sosId, point }) => {
     cache.applyPoints(sosId, [point]);
-    // The read after `sos:start` may have failed, and an alert must not stay hidden.
-    return useAlertsStore.getState().alertsById[sosId] ?? cache.refreshActiveAlerts();
+    if (useAlertsStore.getState().alertsById[sosId]) return;
+    // The read after `sos:start` is in flight or has failed, and only the alert names its groups.
+    await cache.refreshActiveAlerts();
+    cache.moveGroupPins(sosId);
   });
   events.on('sos:cancel', ({ sosId }) => {
     markAlertCancelled(sosId);
