@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { geoArea, geoEquirectangular } from 'd3-geo';
 import { geoProject } from 'd3-geo-projection';
 import type { Geometry, Point, Polygon, Position } from 'geojson';
-import { feature, mesh } from 'topojson-client';
+import { feature, mesh, neighbors } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import { writeArchive } from './archive';
@@ -29,6 +29,12 @@ const COUNTRY_ZOOMS_BY_AREA_KM2 = [
   [2e5, 3],
   [2e4, 4],
   [0, 6],
+];
+/** An island has few other names near it, so its own appears earlier. */
+const ISLAND_ZOOMS_BY_AREA_KM2 = [
+  [2e6, 1],
+  [1e3, 3],
+  [0, 4],
 ];
 const TOWN_ZOOMS_BY_POPULATION = [
   [6e6, 3],
@@ -87,7 +93,12 @@ function buildBoundary(topology: Atlas, objectName: string, properties: object) 
 
 /** Labels each country inside its largest polygon. */
 function buildCountryLabels() {
-  return listFeatures(namedCountries, 'countries').flatMap(({ geometry, properties }) => {
+  const { geometries } = namedCountries.objects.countries;
+  const neighborIndexes = neighbors(geometries);
+  const islandIds = geometries
+    .filter((_, index) => neighborIndexes[index].length === 0)
+    .map(({ id }) => id);
+  return listFeatures(namedCountries, 'countries').flatMap(({ id, geometry, properties }) => {
     const [mainland] = listValidPolygons(geometry).sort((a, b) => geoArea(b) - geoArea(a));
     if (!mainland) return [];
     const parts = cutAtAntimeridian(mainland).flatMap(listPolygons);
@@ -95,10 +106,11 @@ function buildCountryLabels() {
     if (!rings) return [];
 
     const areaKm2 = geoArea(mainland) * EARTH_RADIUS_KM ** 2;
+    const zooms = islandIds.includes(id) ? ISLAND_ZOOMS_BY_AREA_KM2 : COUNTRY_ZOOMS_BY_AREA_KM2;
     return createFeature(findLabelPoint(rings, 0.05), {
       kind: 'country',
       name: properties.name,
-      min_zoom: getMinZoom(areaKm2, COUNTRY_ZOOMS_BY_AREA_KM2),
+      min_zoom: getMinZoom(areaKm2, zooms),
     });
   });
 }

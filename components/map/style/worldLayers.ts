@@ -55,7 +55,8 @@ export function createWorldLabelLayers(palette: MapPalette): LayerSpecification[
       type: 'symbol',
       ...selectLayer('places'),
       maxzoom: 12,
-      filter: matchLabelKind('locality'),
+      // This map has little else to show, so towns appear a zoom early, where they have room.
+      filter: ['all', matchKind('locality'), ['>=', ['zoom'], ['-', ['get', 'min_zoom'], 1]]],
       layout: {
         'text-field': ['get', 'name'],
         'text-font': [MAP_FONTS.regular],
