@@ -50,7 +50,7 @@ function describeProgress({ check, progress, target }: CheckOutcomeCardProps, no
         : 'They haven’t checked in yet.';
       return {
         icon: 'help-circle',
-        tone: 'pending',
+        tone: 'neutral',
         title: 'No location available',
         message: `${name} didn’t answer. ${lastCheckIn}`,
       } as const;

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { Member } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +19,12 @@ import { CheckOutcomeCard } from './CheckOutcomeCard';
 import { NudgeButton } from './NudgeButton';
 import { PendingCheckCard, QueuedCheckCard } from './PendingCheckCard';
 
-type MemberActionsProps = { groupId: string; member: Member };
+type MemberActionsProps = {
+  groupId: string;
+  member: Member;
+  /** Follows the buttons, or precedes them once a check has brought a location. */
+  locationCard: ReactNode;
+};
 
 function formatTimeout(timeoutMs: number): string {
   return timeoutMs % MINUTE_MS === 0
@@ -26,7 +33,7 @@ function formatTimeout(timeoutMs: number): string {
 }
 
 /** The location check on a fellow member, from request to outcome, and the nudge. */
-export function MemberActions({ groupId, member }: MemberActionsProps) {
+export function MemberActions({ groupId, member, locationCard }: MemberActionsProps) {
   const { checks } = useServices();
   const { userId: targetId, displayName } = member;
   const userId = useUserId();
@@ -40,44 +47,36 @@ export function MemberActions({ groupId, member }: MemberActionsProps) {
   );
   const check = useGroupsStore(({ groups }) => findNewestCheck(groups, userId, targetId));
   const progress = check && getCheckProgress(check, member, { nowMs, isOnline });
-  const nudgeButton = <NudgeButton groupId={groupId} toId={targetId} />;
+  const isPending = progress === 'pending';
+  const isRunning = isPending || queuedRequest !== undefined;
+  // Another group's outcome would seem to describe this group's pin.
+  const outcome = progress && !isRunning && check.groupId === groupId && { check, progress };
+  const hasNewLocation =
+    outcome && (progress === 'sharedAfterTimeout' || check.outcome === 'location_shared');
 
-  if (check && progress === 'pending') {
-    return (
-      <>
-        <PendingCheckCard check={check} targetName={displayName} />
-        {nudgeButton}
-      </>
-    );
-  }
-  if (queuedRequest) {
-    return (
-      <>
-        <QueuedCheckCard checkId={queuedRequest.id} targetName={displayName} />
-        {nudgeButton}
-      </>
-    );
-  }
   return (
     <>
-      {/* Another group's outcome would seem to describe this group's pin. */}
-      {check?.groupId === groupId && progress && progress !== 'pending' && (
-        <CheckOutcomeCard check={check} progress={progress} target={member} />
+      {check && isPending && <PendingCheckCard check={check} targetName={displayName} />}
+      {queuedRequest && !isPending && (
+        <QueuedCheckCard checkId={queuedRequest.id} targetName={displayName} />
       )}
-      {progress !== 'waiting' && (
+      {outcome && <CheckOutcomeCard {...outcome} target={member} />}
+      {hasNewLocation && locationCard}
+      {!isRunning && progress !== 'waiting' && (
         <Button
           label="Request location check"
           icon="locate"
           onPress={() => checks.requestCheck(groupId, targetId)}
         />
       )}
-      {nudgeButton}
-      {!progress && (
+      <NudgeButton groupId={groupId} toId={targetId} />
+      {!isRunning && !progress && (
         <Text variant="detail" color="muted" className="text-center">
           {displayName} gets {formatTimeout(timeoutMs)} to answer before anything is shared. A
           locked phone may not be able to share.
         </Text>
       )}
+      {!hasNewLocation && locationCard}
     </>
   );
 }

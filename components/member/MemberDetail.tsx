@@ -20,8 +20,9 @@ export function MemberDetail({ group, member }: MemberDetailProps) {
   const userId = useUserId();
   const history = useMemberHistory(group.id, member);
   const contentStyle = useScreenContentStyle('stack');
-  const scrollView = useRef<ScrollView>(null);
-  const mapOffsetY = useRef(0);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const locationCardRef = useRef<View>(null);
   const [selectedCheckInId, setSelectedCheckInId] = useState<string | null>(null);
 
   const isSelf = member.userId === userId;
@@ -29,29 +30,34 @@ export function MemberDetail({ group, member }: MemberDetailProps) {
 
   function showOnMap(checkInId: string) {
     setSelectedCheckInId(checkInId);
-    scrollView.current?.scrollTo({ y: mapOffsetY.current });
+    if (!contentRef.current) return;
+    locationCardRef.current?.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y }),
+    );
   }
 
+  const locationCard = (
+    <MemberLocationCard
+      ref={locationCardRef}
+      member={member}
+      selection={checkIn && { checkIn, title: getEntryTitle(checkIn, group, userId) }}
+      onClearSelection={() => setSelectedCheckInId(null)}
+    />
+  );
+
   return (
-    <ScrollView ref={scrollView} tabIndex={0} contentContainerStyle={contentStyle}>
-      <View
-        className="gap-3"
-        onLayout={({ nativeEvent }) => {
-          mapOffsetY.current = nativeEvent.layout.height;
-        }}
-      >
+    <ScrollView ref={scrollViewRef} tabIndex={0} contentContainerStyle={contentStyle}>
+      <View ref={contentRef} collapsable={false} className="gap-3">
         <MemberSummary group={group} member={member} isSelf={isSelf} />
         {isSelf ? (
-          <OwnCheckInAction groupId={group.id} groupName={group.name} />
+          <>
+            <OwnCheckInAction groupId={group.id} groupName={group.name} />
+            {locationCard}
+          </>
         ) : (
-          <MemberActions groupId={group.id} member={member} />
+          <MemberActions groupId={group.id} member={member} locationCard={locationCard} />
         )}
       </View>
-      <MemberLocationCard
-        member={member}
-        selection={checkIn && { checkIn, title: getEntryTitle(checkIn, group, userId) }}
-        onClearSelection={() => setSelectedCheckInId(null)}
-      />
       <SectionLabel>Check-in history</SectionLabel>
       <CheckInHistory
         group={group}

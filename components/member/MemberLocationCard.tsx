@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, type Ref } from 'react';
 import { View } from 'react-native';
 
 import type { LocationSource, Member } from '@/api/generated';
@@ -20,6 +20,7 @@ const TITLES_BY_SOURCE: Record<LocationSource, string> = {
 };
 
 type MemberLocationCardProps = {
+  ref: Ref<View>;
   member: Member;
   /** Shown in place of the member's pin, under `title`. */
   selection: { checkIn: LocatedCheckIn; title: string } | undefined;
@@ -28,6 +29,7 @@ type MemberLocationCardProps = {
 
 /** Renders nothing for a member who has no pin. */
 export function MemberLocationCard({
+  ref,
   member,
   selection,
   onClearSelection,
@@ -46,7 +48,7 @@ export function MemberLocationCard({
   if (!pin) return null;
 
   return (
-    <View className="mt-2 overflow-hidden rounded-card border border-border bg-surface">
+    <View ref={ref} className="overflow-hidden rounded-card border border-border bg-surface">
       <View className="h-44">
         <MemberMap pins={pins} isInteractive={false} />
       </View>

@@ -61,7 +61,7 @@ export function QueuedCheckCard({ checkId, targetName }: { checkId: string; targ
     <CheckStatusCard
       leading={<IconTile icon="time" tone="neutral" />}
       title="Sending…"
-      message={`${targetName} hasn’t been asked yet.`}
+      message={`This request hasn’t reached ${targetName} yet.`}
     >
       <CancelCheckButton checkId={checkId} />
     </CheckStatusCard>

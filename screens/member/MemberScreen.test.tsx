@@ -115,7 +115,7 @@ describe('a location check', () => {
     await app.setOnline(false);
 
     await pressButton('Request location check');
-    expect(screen.getByText('Maya hasn’t been asked yet.')).toBeVisible();
+    expect(screen.getByText('This request hasn’t reached Maya yet.')).toBeVisible();
     await app.setOnline(true);
 
     expect(screen.getByText('Waiting for Maya')).toBeVisible();
@@ -152,6 +152,14 @@ describe('a location check', () => {
     await publishCheck(app, buildTimedOutCheck(check, 'location_shared'));
 
     expect(screen.getByText('Location shared after timeout')).toBeVisible();
+  });
+
+  test('puts a location that it brought above the buttons', async () => {
+    const app = await openMaya({ groups: [buildGroupWithOldPin()] });
+
+    await publishCheck(app, buildTimedOutCheck(buildOwnCheck(), 'location_shared'));
+
+    expect(screen.root).toHaveTextContent(/Last shared.*Request location check/);
   });
 
   test('gives "No location available" with the last check-in, although an old pin exists', async () => {
