@@ -31,7 +31,8 @@ export function GroupOverview({ group, onSwitchGroup }: GroupOverviewProps) {
   const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const [containerHeight, setContainerHeight] = useState(windowHeight);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
+  const [snapIndex, setSnapIndex] = useState(SNAP_INDEXES.resting);
+  const isSheetCollapsed = snapIndex === SNAP_INDEXES.collapsed;
   const memberCount = group.members.length;
   const sheetLayout = useMemo(
     () =>
@@ -69,12 +70,15 @@ export function GroupOverview({ group, onSwitchGroup }: GroupOverviewProps) {
         {pins.length === 0 && <NoPinsNotice insets={mapInsets} />}
       </View>
       <MemberSheet
+        // The library loses its snap point when the window is resized, as in split screen.
+        key={windowHeight}
         ref={sheetRef}
         group={group}
         layout={sheetLayout}
+        initialSnapIndex={snapIndex}
         selectedUserId={selectedUserId}
         onSelectMember={selectMember}
-        onSnap={(snapIndex) => setIsSheetCollapsed(snapIndex === SNAP_INDEXES.collapsed)}
+        onSnap={setSnapIndex}
       />
     </View>
   );

@@ -4,16 +4,20 @@ import BottomSheet, {
   type BottomSheetFlatListMethods,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type Ref } from 'react';
+import { useCallback, useEffect, useRef, useState, type Ref } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Group } from '@/api/generated';
 import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { FOOTER_FADE_HEIGHT } from '@/components/ui/PinnedFooter';
 import { SheetBackground } from '@/components/ui/Sheet';
 import { SheetHandle } from '@/components/ui/SheetHandle';
+import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
+import { formatCount } from '@/utils/names';
 
 import type { MemberEntry } from './memberEntries';
 import { MemberRow } from './MemberRow';
@@ -21,7 +25,7 @@ import { SNAP_INDEXES, type MemberSheetLayout } from './memberSheetLayout';
 import { useMemberEntries } from './useMemberEntries';
 
 /** A tap does what a drag does, for people who cannot drag. */
-function ToggleHandle() {
+function ToggleHandle({ caption }: { caption: string | null }) {
   const { animatedIndex, animatedPosition, snapToIndex } = useBottomSheet();
   const pressStartYRef = useRef<number | null>(null);
 
@@ -45,6 +49,14 @@ function ToggleHandle() {
       onPress={toggleExpansion}
     >
       <SheetHandle />
+      {caption && (
+        <View aria-hidden className="absolute right-gutter top-1.5 flex-row items-center gap-0.5">
+          <Text variant="label" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+            {caption}
+          </Text>
+          <Icon name="chevron-expand" size={14} color="muted" />
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -94,6 +106,8 @@ type MemberSheetProps = {
   ref: Ref<BottomSheet>;
   group: Group;
   layout: MemberSheetLayout;
+  /** Read when the sheet mounts. */
+  initialSnapIndex: number;
   selectedUserId: string | null;
   onSelectMember: (userId: string) => void;
   onSnap: (snapIndex: number) => void;
@@ -103,6 +117,7 @@ export function MemberSheet({
   ref,
   group,
   layout,
+  initialSnapIndex,
   selectedUserId,
   onSelectMember,
   onSnap,
@@ -114,6 +129,13 @@ export function MemberSheet({
     (userId: string) => navigation.navigate('Member', { groupId: group.id, userId }),
     [navigation, group.id],
   );
+  const [mountSnapIndex] = useState(initialSnapIndex);
+  // The last row in view can end at the sheet's edge, which makes the list look complete.
+  const caption =
+    entries.length > Math.max(1, layout.restingRowCount)
+      ? formatCount(entries.length, 'member')
+      : null;
+  const renderHandle = useCallback(() => <ToggleHandle caption={caption} />, [caption]);
 
   useEffect(() => {
     if (selectedUserId !== null) listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -122,7 +144,7 @@ export function MemberSheet({
   return (
     <BottomSheet
       ref={ref}
-      index={SNAP_INDEXES.resting}
+      index={mountSnapIndex}
       snapPoints={layout.snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
@@ -130,7 +152,7 @@ export function MemberSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       backgroundComponent={SheetBackground}
-      handleComponent={ToggleHandle}
+      handleComponent={renderHandle}
       onChange={onSnap}
     >
       <BottomSheetFlatList

@@ -44,6 +44,16 @@ test('a member who has never shared is in the list only', async () => {
   expect(queryPin('Leo')).not.toBeOnTheScreen();
 });
 
+test('counts the members when the resting list cannot show them all', async () => {
+  const members = Array.from({ length: 12 }, (_, index) =>
+    buildMember({ userId: `user-${index}` }),
+  );
+
+  await renderGroup([buildGroup({ members })]);
+
+  expect(screen.getByText('12 members', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('a row says what the map shows of that member', async () => {
   await renderGroup();
 
