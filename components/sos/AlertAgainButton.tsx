@@ -13,9 +13,8 @@ export function AlertAgainButton() {
   return (
     <GestureDetector gesture={gesture}>
       <View {...accessibilityProps} collapsable={false} className="max-w-full grow">
-        <View className="min-h-touch flex-row items-center justify-center gap-1.5 rounded-field bg-danger-tint px-2.5 py-1">
+        <View className="min-h-touch flex-row items-center justify-center gap-1.5 rounded-field bg-danger-tint px-2.5 py-1.5">
           <Icon name="notifications" size={16} color="danger" />
-
           <View className="shrink">
             <Text variant="detailStrong" color="danger" selectable={false}>
               Alert again from this phone

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { runUserAction } from '@/components/ui/runUserAction';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
 import { useServices } from '@/hooks/useServices';
 import { SOS_RECEIPT_KIND } from '@/services/alerts/alertFormats';
@@ -38,31 +39,26 @@ export function ReceiptStatus({ alert }: { alert: AlertSummary }) {
   );
 }
 
-function useIsOnMyWay(alert: AlertSummary): boolean {
-  return findReceipt(alert, useUserId())?.replyType === 'on_my_way';
-}
-
-export function OnMyWayConfirmation({ alert }: { alert: AlertSummary }) {
-  if (!useIsOnMyWay(alert)) return null;
-  return (
-    <Banner
-      tone="success"
-      icon="walk"
-      title="You said you’re on your way"
-      message="Replying shares no location."
-    />
-  );
-}
-
-export function OnMyWayButton({ alert }: { alert: AlertSummary }) {
+/** The button, and then the confirmation in its position. */
+export function OnMyWayReply({ alert }: { alert: AlertSummary }) {
   const { alerts } = useServices();
-  const isSent = useIsOnMyWay(alert);
+  const isSent = findReceipt(alert, useUserId())?.replyType === 'on_my_way';
+  const isCompact = useIsCompact();
   const isQueued = useQueuedPayloads(SOS_RECEIPT_KIND).some(
     ({ sosId, alertedAt, replyType }) =>
       sosId === alert.id && alertedAt === alert.alertedAt && replyType,
   );
 
-  if (isSent) return null;
+  if (isSent) {
+    return (
+      <Banner
+        tone="success"
+        icon="walk"
+        title={isCompact ? 'You’re on your way' : 'You said you’re on your way'}
+        message={isCompact ? undefined : 'Replying shares no location.'}
+      />
+    );
+  }
   return (
     <Button
       label={isQueued ? 'Sending…' : 'I’m on my way'}

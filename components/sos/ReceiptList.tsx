@@ -70,10 +70,12 @@ function UnseenRow({ people }: { people: Person[] }) {
 type ReceiptListProps = {
   /** Undefined until the server has the alert. */
   alert: AlertSummary | undefined;
+  /** Beside the heading, or above it without room. */
   headerAction: ReactNode;
+  footerAction: ReactNode;
 };
 
-export function ReceiptList({ alert, headerAction }: ReceiptListProps) {
+export function ReceiptList({ alert, headerAction, footerAction }: ReceiptListProps) {
   const viewers = alert ? listViewers(alert) : [];
   const unseenPeople = alert?.recipients.filter(({ userId }) => !findReceipt(alert, userId)) ?? [];
   const title = alert ? `Seen by ${viewers.length} of ${alert.recipients.length}` : 'Not seen yet';
@@ -88,7 +90,7 @@ export function ReceiptList({ alert, headerAction }: ReceiptListProps) {
       className="grow-0"
       contentContainerStyle={SOS_PANEL_CONTENT_STYLE}
       ListHeaderComponent={
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+        <View className="flex-row flex-wrap-reverse items-center justify-between gap-3">
           <Text role="heading" aria-level={2} variant="cardTitle">
             {title}
           </Text>
@@ -103,6 +105,7 @@ export function ReceiptList({ alert, headerAction }: ReceiptListProps) {
             </Text>
           )}
           {unseenPeople.length > 0 && <UnseenRow people={unseenPeople} />}
+          {footerAction}
         </>
       }
     />

@@ -11,6 +11,7 @@ import { SosEndedSummary } from '@/components/sos/SosEndedSummary';
 import { SosLayout } from '@/components/sos/SosLayout';
 import { TextLocationButton } from '@/components/sos/TextLocationButton';
 import { useWatchedAlert } from '@/components/sos/useWatchedAlert';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSessionStore } from '@/store/sessionStore';
 import { selectOwnSosId, useSosStore } from '@/store/sosStore';
 
@@ -19,6 +20,10 @@ function ActiveSos({ sosId }: { sosId: string }) {
   const isSending = useSosStore((state) => state.localSos?.deliveredAtMs === null);
   const { alert } = useWatchedAlert(useSosStore((state) => state.ownAlertId));
   const [isCancelOpen, setIsCancelOpen] = useState(false);
+  const hasLocalSos = useSosStore((state) => state.localSos !== null);
+  // On another phone the button takes over the sharing, so it stays in view on any display.
+  const areReceiptsFirst = useIsCompact() && hasLocalSos;
+  const alertAgainButton = !isSending && <AlertAgainButton />;
 
   return (
     <>
@@ -34,7 +39,11 @@ function ActiveSos({ sosId }: { sosId: string }) {
         map={user && <OwnSosMap sosId={alert?.id ?? sosId} user={user} />}
         actions={<OwnSosActions onCancel={() => setIsCancelOpen(true)} />}
       >
-        <ReceiptList alert={alert} headerAction={!isSending && <AlertAgainButton />} />
+        <ReceiptList
+          alert={alert}
+          headerAction={!areReceiptsFirst && alertAgainButton}
+          footerAction={areReceiptsFirst && alertAgainButton}
+        />
       </SosLayout>
       <CancelSosSheet isOpen={isCancelOpen} onClose={() => setIsCancelOpen(false)} />
     </>

@@ -6,7 +6,7 @@ import { NoticeBanners } from '@/components/banners/NoticeBanners';
 import { AlertActions, AlertLinks, GoToGroupButton } from '@/components/sos/AlertActions';
 import { AlertFigures } from '@/components/sos/AlertFigures';
 import { AlertHeadline } from '@/components/sos/AlertHeadline';
-import { OnMyWayButton, OnMyWayConfirmation, ReceiptStatus } from '@/components/sos/AlertReply';
+import { OnMyWayReply, ReceiptStatus } from '@/components/sos/AlertReply';
 import { AlertSkeleton } from '@/components/sos/AlertSkeleton';
 import { EmergencyCallButton } from '@/components/sos/EmergencyCallButton';
 import { EmergencyNote } from '@/components/sos/EmergencyNote';
@@ -63,7 +63,7 @@ function ActiveAlert({ alert }: { alert: AlertSummary }) {
       map={<SosMap sosId={alert.id} person={alert} isActive emptyMessage="No location available" />}
       actions={
         <>
-          <OnMyWayButton alert={alert} />
+          <OnMyWayReply alert={alert} />
           <AlertActions alert={alert} />
           {!isCompact && <AlertLinks alert={alert} />}
           <EmergencyNote />
@@ -74,7 +74,6 @@ function ActiveAlert({ alert }: { alert: AlertSummary }) {
         <View className="gap-2.5">
           <AlertFigures sosId={alert.id} />
           <ReceiptStatus alert={alert} />
-          <OnMyWayConfirmation alert={alert} />
           {isCompact && <AlertLinks alert={alert} />}
         </View>
       </ScrollView>
