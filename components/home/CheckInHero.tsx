@@ -1,8 +1,9 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import type { Group } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { IconNote } from '@/components/ui/IconNote';
 import { Text } from '@/components/ui/Text';
 import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
 import { useServerNow } from '@/hooks/useServerNow';
@@ -11,11 +12,22 @@ import { useUserId } from '@/store/sessionStore';
 import { radii } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 import { formatCount } from '@/utils/names';
-import { convertToMs, formatTimeAgo } from '@/utils/time';
+import { convertToMs, formatClockTime, formatTimeAgo } from '@/utils/time';
 
 function formatHeadline(checkInTimes: string[], nowMs: number): string {
   if (checkInTimes.length === 0) return 'Let them know you’re OK';
   return `You checked in ${formatTimeAgo(Math.max(...checkInTimes.map(convertToMs)), nowMs)}`;
+}
+
+/** `pinTimes` has one entry for each group whose map has the user's pin. */
+function describePins(pinTimes: string[], nowMs: number): string {
+  const [time] = pinTimes;
+  if (!time) return 'Your location isn’t on any map';
+  const audience = `visible to ${formatCount(pinTimes.length, 'group')}`;
+  if (new Set(pinTimes.map(convertToMs)).size > 1) return `Your pins are ${audience}`;
+  return isSameDay(time, nowMs)
+    ? `Your ${formatClockTime(time)} pin is ${audience}`
+    : `Your pin from ${formatTimeAgo(time, nowMs)} is ${audience}`;
 }
 
 type CheckInHeroProps = { groups: Group[]; onCheckIn: () => void };
@@ -30,7 +42,7 @@ export function CheckInHero({ groups, onCheckIn }: CheckInHeroProps) {
   const memberships = groups.flatMap(({ members }) =>
     members.filter((member) => member.userId === userId),
   );
-  const pinCount = memberships.filter((member) => member.lastLocation).length;
+  const pinTimes = memberships.flatMap((member) => member.lastLocation?.at ?? []);
   const checkInTimes = memberships.flatMap((member) => member.lastCheckInAt ?? []);
 
   return (
@@ -41,14 +53,9 @@ export function CheckInHero({ groups, onCheckIn }: CheckInHeroProps) {
       style={{ borderRadius: radii.hero }}
     >
       <View className="gap-1.5 p-[18px]">
-        <View className="flex-row items-center gap-1.5">
-          <Icon name={pinCount > 0 ? 'location' : 'eye-off'} size={14} color="onPrimaryMuted" />
-          <Text variant="detail" color="onPrimaryMuted" className="flex-1">
-            {pinCount > 0
-              ? `Your pin is visible to ${formatCount(pinCount, 'group')}`
-              : 'Your location isn’t on any map'}
-          </Text>
-        </View>
+        <IconNote icon={pinTimes.length > 0 ? 'location' : 'eye-off'} color="onPrimaryMuted">
+          {describePins(pinTimes, nowMs)}
+        </IconNote>
         <Text variant="heading" color="white">
           {isSending ? 'Sending…' : formatHeadline(checkInTimes, nowMs)}
         </Text>

@@ -14,7 +14,7 @@ import { formatGroupActivity } from './formatGroupActivity';
 import { formatStatusSubject } from './formatStatusSubject';
 
 /** With less room than this beside the avatars, they move under the name. */
-const MIN_NAME_WIDTHS = { short: 120, long: 170 };
+const MIN_NAME_WIDTHS = { short: 105, long: 170 };
 const MAX_SHORT_NAME_LENGTH = 20;
 
 export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {

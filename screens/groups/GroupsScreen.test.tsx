@@ -112,7 +112,21 @@ test('the hero shows the last check-in and how many groups see the pin', async (
   await renderGroups({ groups: [buildGroup({ members: [member] }), buildGroup({ id: 'other' })] });
 
   expect(screen.getByText('You checked in 2 h ago')).toBeOnTheScreen();
-  expect(screen.getByText('Your pin is visible to 1 group')).toBeOnTheScreen();
+  expect(screen.getByText(/^Your 12:00( PM)? pin is visible to 1 group$/)).toBeOnTheScreen();
+});
+
+test.each([
+  { dayCounts: [3, 3], expectedText: 'Your pin from 3 days ago is visible to 2 groups' },
+  { dayCounts: [0, 3], expectedText: 'Your pins are visible to 2 groups' },
+])('the hero describes pins that are $dayCounts days old', async ({ dayCounts, expectedText }) => {
+  const groups = dayCounts.map((dayCount, index) => {
+    const lastLocation = buildLastLocation({ at: buildTime(-dayCount * 24 * HOUR_MS) });
+    return buildGroup({ id: `group-${index}`, members: [buildMember({ ...SAM, lastLocation })] });
+  });
+
+  await renderGroups({ groups });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('the hero reads "Sending…" while a check-in is queued', async () => {
