@@ -33,7 +33,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     >
       <LinearGradient
         colors={[`${background}00`, background]}
-        locations={[0, 0.25]}
+        locations={[0, 0.12]}
         style={StyleSheet.absoluteFill}
       />
       <View

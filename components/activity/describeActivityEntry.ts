@@ -31,7 +31,10 @@ function formatText(
     : (entry.counterpart?.displayName ?? FORMER_MEMBER);
   const counterpartsCheck = isCounterpartViewer ? 'your check' : `${counterpart}’s check`;
   const groupNames = formatNameList(
-    groups.filter(({ id }) => entry.groupIds.includes(id)).map(({ name }) => name),
+    groups
+      .filter(({ id }) => entry.groupIds.includes(id))
+      .map(({ name }) => name)
+      .sort(),
   );
   const checkInDetails = joinDetails(
     entry.hasLocation ? 'With location' : 'No location',

@@ -10,7 +10,7 @@ export function CheckInSharingBanner() {
   const shares = useCheckInStore((state) => state.locationShares);
   const groups = useGroupsStore((state) => state.groups);
   const progress = useSessionStore(({ status }) =>
-    status === 'expired' ? 'after you sign in' : 'Sending…',
+    status === 'expired' ? 'after you sign in' : '· Sending…',
   );
   if (shares.length === 0) return null;
 
@@ -23,7 +23,7 @@ export function CheckInSharingBanner() {
       tone="sharing"
       icon="bulb"
       title={getCheckInShareTitle(shares)}
-      message={areSharesDelivered(shares) ? audience : `${audience} · ${progress}`}
+      message={areSharesDelivered(shares) ? audience : `${audience} ${progress}`}
     />
   );
 }

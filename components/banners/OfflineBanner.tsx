@@ -5,7 +5,6 @@ import { useServerNow } from '@/hooks/useServerNow';
 import { useConnectionStore } from '@/store/connectionStore';
 import { formatTimeAgo } from '@/utils/time';
 
-const HEADLINE = 'You’re offline';
 const ONE_LINE_MIN_WIDTH = 360;
 
 /** States the age of the cached groups and map. */
@@ -14,13 +13,13 @@ export function OfflineBanner() {
   const nowMs = useServerNow();
   const { width, fontScale } = useWindowDimensions();
 
-  function getText() {
-    if (cacheUpdatedAtMs === null) return { title: HEADLINE };
+  function getAgeProps() {
+    if (cacheUpdatedAtMs === null) return {};
     const age = formatTimeAgo(cacheUpdatedAtMs, nowMs);
     return width / fontScale >= ONE_LINE_MIN_WIDTH
-      ? { title: `${HEADLINE} · last synced ${age}` }
-      : { title: HEADLINE, message: `Last synced ${age}` };
+      ? { titleSuffix: ` · last synced ${age}` }
+      : { message: `Last synced ${age}` };
   }
 
-  return <Banner tone="offline" icon="cloud-offline" announcement={HEADLINE} {...getText()} />;
+  return <Banner tone="offline" icon="cloud-offline" title="You’re offline" {...getAgeProps()} />;
 }

@@ -13,6 +13,7 @@ const OTHER_CONTENT_HEIGHT = 590;
 const EXTRA_REQUESTER_HEIGHT = 70;
 const MIN_RING_SIZE = 176;
 const RING_FONT_SCALE_LIMIT = 1.2;
+const COUNTDOWN_STYLE = { letterSpacing: 0 };
 
 /** Returns the time left as "4:07" and as a fraction of the window. Re-renders every second. */
 export function useCheckCountdown({ createdAt, expiresAt }: LocationCheck) {
@@ -41,7 +42,12 @@ export function CheckCountdown({ check, requesterCount }: CheckCountdownProps) {
     return (
       <View {...timerProps} className="flex-row flex-wrap items-center justify-center gap-x-3">
         <ProgressRing progress={fraction} size={36} strokeWidth={6} color="pending" />
-        <Text variant="wordmark" isTabular maxFontSizeMultiplier={RING_FONT_SCALE_LIMIT}>
+        <Text
+          variant="wordmark"
+          style={COUNTDOWN_STYLE}
+          isTabular
+          maxFontSizeMultiplier={RING_FONT_SCALE_LIMIT}
+        >
           {label}
         </Text>
         <Text color="muted" maxFontSizeMultiplier={RING_FONT_SCALE_LIMIT}>

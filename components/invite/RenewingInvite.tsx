@@ -24,7 +24,7 @@ export function RenewingInvite({ groupId }: { groupId: string }) {
     return (
       <ErrorState
         title="Couldn’t get a new code"
-        message={errorMessage}
+        message={`The last one has expired. ${errorMessage}`}
         onRetry={() => setErrorMessage(null)}
       />
     );

@@ -46,7 +46,7 @@ export function PhoneCard({
         icon="phone-portrait"
         tone={isThisPhone ? 'accent' : 'neutral'}
         title={deviceName}
-        subtitle={`${usage} · signed in ${signedInAt}`}
+        subtitle={`${usage}\nSigned in ${signedInAt}`}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {isMainPhone ? (

@@ -3,6 +3,8 @@ import Svg, { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-na
 
 const WIDTH = 390;
 const HEIGHT = 250;
+/** The landscape continues this far on each side. */
+const WIDE_MARGIN = 70;
 const STARS = [
   { cx: 48, cy: 52, r: 1.5 },
   { cx: 104, cy: 66, r: 1 },
@@ -13,10 +15,12 @@ const STARS = [
 ];
 
 /** A house at night with its porch lamp lit. Its colours are the same in both schemes. */
-export function PorchIllustration() {
+export function PorchIllustration({ isWide }: { isWide: boolean }) {
+  const margin = isWide ? WIDE_MARGIN : 0;
+  const width = WIDTH + 2 * margin;
   return (
-    <View aria-hidden className="w-full" style={{ aspectRatio: WIDTH / HEIGHT }}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <View aria-hidden className="w-full" style={{ aspectRatio: width / HEIGHT }}>
+      <Svg width="100%" height="100%" viewBox={`${-margin} 0 ${width} ${HEIGHT}`}>
         <Defs>
           <RadialGradient id="lampGlow">
             <Stop offset={0} stopColor="#FDE68A" stopOpacity={0.95} />
@@ -27,7 +31,10 @@ export function PorchIllustration() {
         {STARS.map((star) => (
           <Circle key={star.cx} {...star} fill="#FFFFFF" opacity={0.7} />
         ))}
-        <Path d="M0 190Q90 150 200 185T390 170V250H0z" fill="#1E40AF" />
+        <Path
+          d="M-70 200Q-30 203 0 190Q90 150 200 185T390 170Q425 145 460 150V250H-70z"
+          fill="#1E40AF"
+        />
         <G id="trees" fill="#172F7C">
           <Rect x={42} y={128} width={40} height={76} rx={20} />
           <Rect x={60} y={190} width={4} height={36} />
@@ -49,7 +56,7 @@ export function PorchIllustration() {
           <Path d="M175 222v-56a20 20 0 0 1 40 0v56z" fill="#3B6CF0" />
           <Circle cx={207} cy={188} r={2.4} fill="#FDE68A" />
         </G>
-        <Path d="M0 220H390V250H0z" fill="#0C1740" />
+        <Path d="M-70 220H460V250H-70z" fill="#0C1740" />
         <G id="lamp">
           <Path d="M175 220h40l26 30h-92z" fill="#FBBF24" opacity={0.3} />
           <Circle cx={195} cy={122} r={78} fill="url(#lampGlow)" />

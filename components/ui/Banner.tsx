@@ -7,13 +7,15 @@ import { ToneView } from './ToneView';
 import { useAnnouncement } from './useAnnouncement';
 
 const CONTENT_CLASS_NAME = 'min-h-touch flex-1 flex-row items-center gap-3 px-4 py-2.5';
-/** On a narrower screen, or with larger text, the icon gives way to the text and a control. */
+/** On a narrower screen, or with larger text, any icon but the amber one gives way to a control. */
 const ICON_AND_CONTROL_MIN_WIDTH = 340;
 
 type BannerProps = {
   tone: Tone;
   icon: IconName;
   title: string;
+  /** Follows `title` on its line, in regular weight. */
+  titleSuffix?: string;
   message?: string;
   /** What a screen reader speaks. Pass a constant if `title` contains a running timer. */
   announcement?: string;
@@ -26,6 +28,7 @@ export function Banner({
   tone,
   icon,
   title,
+  titleSuffix,
   message,
   announcement = title,
   onPress,
@@ -37,14 +40,20 @@ export function Banner({
   const textProps = { color, maxFontSizeMultiplier: PINNED_FONT_SCALE_LIMIT };
   const hasTrailingControl = Boolean(action ?? onDismiss);
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcon = !hasTrailingControl || width / fontScale >= ICON_AND_CONTROL_MIN_WIDTH;
+  const hasIcon =
+    tone === 'sharing' || !hasTrailingControl || width / fontScale >= ICON_AND_CONTROL_MIN_WIDTH;
   const contentClassName = `${CONTENT_CLASS_NAME} ${hasTrailingControl ? 'pr-0' : ''}`;
   const content = (
     <>
-      {hasRoomForIcon && <Icon name={icon} size={22} color={color} />}
+      {hasIcon && <Icon name={icon} size={22} color={color} />}
       <View className="flex-1">
         <Text variant={tone === 'sos' ? 'cardTitle' : 'calloutStrong'} {...textProps}>
           {title}
+          {titleSuffix ? (
+            <Text variant="callout" {...textProps}>
+              {titleSuffix}
+            </Text>
+          ) : null}
         </Text>
         {message ? (
           <Text variant="callout" {...textProps}>

@@ -45,7 +45,7 @@ function CodeValidityRow({ group }: { group: Group }) {
   }
 
   return (
-    <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+    <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
       <Text variant="detail" color="muted">
         Works until {format(group.inviteCodeExpiresAt, 'EEE d MMM')}
       </Text>
@@ -76,22 +76,24 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
     <Screen
       variant={isNewGroup ? 'bare' : 'stack'}
       footer={
-        <>
-          {isCodeValid && (
-            <Button
-              label="Share invite"
-              icon="share-outline"
-              onPress={() => runUserAction(shareInvite)}
-            />
-          )}
-          {isNewGroup && (
-            <Button
-              label="Go to group"
-              variant="outline"
-              onPress={() => navigation.replace('Group', { groupId })}
-            />
-          )}
-        </>
+        (isCodeValid || isNewGroup) && (
+          <>
+            {isCodeValid && (
+              <Button
+                label="Share invite"
+                icon="share-outline"
+                onPress={() => runUserAction(shareInvite)}
+              />
+            )}
+            {isNewGroup && (
+              <Button
+                label="Go to group"
+                variant="outline"
+                onPress={() => navigation.replace('Group', { groupId })}
+              />
+            )}
+          </>
+        )
       }
     >
       <View className="gap-2 pb-1">
@@ -110,8 +112,10 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
       </View>
       {isCodeValid ? (
         <>
+          {/* Below the card, a compact display would hide the row with no sign of it. */}
+          {isCompact && <CodeValidityRow group={group} />}
           <InviteCard inviteCode={group.inviteCode} />
-          <CodeValidityRow group={group} />
+          {!isCompact && <CodeValidityRow group={group} />}
         </>
       ) : (
         <RenewingInvite groupId={groupId} />

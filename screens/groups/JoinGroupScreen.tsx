@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useReplaceScreen } from '@/hooks/useReplaceScreen';
 import { useServices } from '@/hooks/useServices';
+import { useGroup } from '@/store/groupsStore';
 import {
   INVITE_CODE_LENGTH,
   inviteCodeSchema,
@@ -53,6 +54,7 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
   const currentError = fieldState.error && joinError;
   const isCodeNotFound = isRefusal(currentError, 'invite_code_not_found');
   const joinedGroupId = isRefusal(currentError, 'already_member') && currentError.details.groupId;
+  const joinedGroupName = useGroup(joinedGroupId || '')?.name;
 
   function handleChangeText(text: string) {
     const code = parseInviteCode(text) ?? normalizeCode(text);
@@ -100,7 +102,7 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
           tone="success"
           icon="checkmark-circle"
           title="Already a member"
-          message="This code is for one of your groups."
+          message={`This code is for ${joinedGroupName ?? 'one of your groups'}.`}
         />
       ) : (
         <>

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useServices } from '@/hooks/useServices';
+import { useGroupsStore } from '@/store/groupsStore';
 import { isLocationGranted, usePermissionsStore } from '@/store/permissionsStore';
 
 function LocationPermissionCard() {
@@ -29,6 +30,7 @@ function LocationPermissionCard() {
 }
 
 export function LocationSettingsScreen() {
+  const hasGroups = useGroupsStore((state) => state.groups.length > 0);
   return (
     <Screen title="Location" isScrollable={false}>
       <GroupList
@@ -40,9 +42,11 @@ export function LocationSettingsScreen() {
               <LockedPhoneSwitch />
             </ListCard>
             <SectionLabel>After a missed check, share with</SectionLabel>
-            <Footnote>
-              Only you see these switches. A group that you turn off sees “No location available”.
-            </Footnote>
+            {hasGroups && (
+              <Footnote>
+                Only you see these switches. A group that you turn off sees “No location available”.
+              </Footnote>
+            )}
           </>
         }
         renderGroup={(group) => <GroupTimeoutShareSwitch group={group} title={group.name} />}

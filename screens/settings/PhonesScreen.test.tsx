@@ -20,7 +20,7 @@ async function startWithTwoPhones(options?: AppOptions) {
 test('shows the time of day of each sign-in', async () => {
   await renderScreen(await startWithTwoPhones(), 'Phones', PhonesScreen);
 
-  expect(screen.getAllByText(/signed in .+, \d+:\d\d/)).toHaveLength(2);
+  expect(screen.getAllByText(/Signed in .+, \d+:\d\d/)).toHaveLength(2);
 });
 
 test('loads the list by itself once the phone is back online', async () => {

@@ -11,7 +11,7 @@ import { ensureCodeSent } from '@/components/signIn/ensureCodeSent';
 import { SignInHero } from '@/components/signIn/SignInHero';
 import { SignedOutSosNotice } from '@/components/sos/SignedOutSosNotice';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { IconNote } from '@/components/ui/IconNote';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useBottomInset } from '@/components/ui/useBottomInset';
@@ -100,14 +100,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
               <Button label="Send me a code" isLoading={isSubmitting} onPress={submitForm} />
               <SignedOutSosNotice />
               {!isSosRunning && (
-                <View className="flex-row justify-center gap-1.5 py-1">
-                  <View className="pt-0.5">
-                    <Icon name="lock-closed" size={13} color="muted" />
-                  </View>
-                  <Text variant="detail" color="muted" className="shrink">
-                    Each person needs their own address. Nobody in your groups sees it.
-                  </Text>
-                </View>
+                <IconNote icon="lock-closed" color="muted" className="justify-center px-1">
+                  Each person needs their own address. Nobody in your groups sees it.
+                </IconNote>
               )}
             </View>
           </View>
