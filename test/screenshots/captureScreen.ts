@@ -28,6 +28,8 @@ export async function resizePhone(phone: Phone, size: typeof PHONE_SIZES.regular
   await phone.resize({ insets: size.insets, viewport: page.viewportSize() ?? size.viewport });
   await waitForRender(page);
   await phone.resize(size);
+  if (await page.getByRole('button', { name: 'Expand or shrink the member list' }).isVisible())
+    await page.waitForTimeout(SHEET_SPRING_DURATION_MS);
 }
 
 async function setFontScale(phone: Phone, fontScale: number) {

@@ -7,9 +7,9 @@ import { expect, test } from '@/test/e2e/support/fixtures';
 import { openGroup } from '@/test/e2e/support/groupScreen';
 import { createFlatmatePair } from '@/test/e2e/support/flatmates';
 import { getVisibleText, openFlatmate, requestCheck } from '@/test/e2e/support/locationChecks';
-import type { Phone } from '@/test/e2e/support/phone';
+import { PHONE_SIZES, type Phone } from '@/test/e2e/support/phone';
 
-import { captureScreen } from './captureScreen';
+import { captureScreen, resizePhone } from './captureScreen';
 import { stallRequests } from './network';
 
 const HISTORY_URL = '**/members/*/checkins';
@@ -19,6 +19,13 @@ async function captureWhenVisible(phone: Phone, text: string, name: string) {
   await expect(getVisibleText(phone, text).first()).toBeVisible({ timeout: 60_000 });
   await captureScreen(phone, name);
   await expect(getVisibleText(phone, text).first()).toBeVisible();
+}
+
+/** Scrolls to the history, which is below the first viewport of a small phone. */
+async function captureHistory(phone: Phone, text: string, name: string) {
+  await resizePhone(phone, PHONE_SIZES.small);
+  await getVisibleText(phone, text).evaluate((element) => element.scrollIntoView());
+  await captureWhenVisible(phone, text, name);
 }
 
 function sendCheck(requester: Account, groupId: string, target: Account) {
@@ -62,11 +69,11 @@ test('member detail without data', async ({ openPhone }) => {
   const phone = await openPhone(ana);
   await phone.page.route(HISTORY_URL, (route) => route.abort());
   await openFlatmate(phone, LONG_NAME);
-  await captureWhenVisible(phone, 'Couldn’t load the history', 'member-history-error');
+  await captureHistory(phone, 'Couldn’t load the history', 'member-history-error');
 
   await phone.page.unroute(HISTORY_URL);
   await phone.page.getByRole('button', { name: 'Try again' }).click();
-  await captureWhenVisible(phone, 'No check-ins yet', 'member-empty');
+  await captureHistory(phone, 'No check-ins yet', 'member-empty');
 
   await leaveGroup({ client: max.client, path: { id: group.id } });
   await captureWhenVisible(phone, 'no longer in this group', 'member-left');
@@ -111,7 +118,7 @@ test('a check without a reachable phone', async ({ openPhone }) => {
   await captureWhenVisible(phone, 'Result unknown', 'member-check-unknown');
 
   await requestCheck(phone);
-  await captureWhenVisible(phone, 'hasn’t been asked yet', 'member-check-sending');
+  await captureWhenVisible(phone, 'This request hasn’t reached', 'member-check-sending');
 });
 
 test('a check that times out with a share', async ({ openPhone }) => {

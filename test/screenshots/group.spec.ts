@@ -128,6 +128,16 @@ test('group at one position, with an SOS', async ({ openPhone }) => {
   await captureScreen(phone, 'group-household-sos');
 });
 
+test('group outside the street map', async ({ openPhone }) => {
+  const { maya, leo, group } = await createFlatmates();
+  await checkIn(maya, [group], { lat: 45.76, lng: 4.84, placeLabel: 'Work' });
+  await checkIn(leo, [group], { lat: 44.41, lng: 8.93, placeLabel: 'Hotel' });
+  const phone = await openPhone(maya);
+  await openGroup(phone, 'Flat 4');
+  await expect(getPin(phone, 'Leo')).toBeInViewport();
+  await captureScreen(phone, 'group-world-map');
+});
+
 test('group across the antimeridian', async ({ openPhone }) => {
   const { maya, leo, group } = await createFlatmates();
   await checkIn(maya, [group], { lat: -18.14, lng: 178.44, placeLabel: 'Suva' });
@@ -135,7 +145,7 @@ test('group across the antimeridian', async ({ openPhone }) => {
   const phone = await openPhone(maya);
   await openGroup(phone, 'Flat 4');
   await expect(getPin(phone, 'Leo')).toBeInViewport();
-  await captureScreen(phone, 'group-world-map');
+  await captureScreen(phone, 'group-antimeridian');
 });
 
 test('group of 200 with long names', async ({ openPhone }) => {

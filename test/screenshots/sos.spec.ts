@@ -154,13 +154,15 @@ test('the sender, without location permission', async ({ openPhone }) => {
 
 test('the sender, on another phone and on other screens', async ({ openPhone }) => {
   const { ana } = await createFlatmatePair();
+  // The phone shares this session, so it would get no event for points that are added later.
+  await raiseSos(ana);
   const phone = await openPhone(ana);
   const { page } = phone;
-  await raiseSos(ana);
   await page.getByText('Your SOS is on from another phone').last().waitFor();
   await captureScreen(phone, 'sos-other-phone');
 
   await page.getByRole('button', { name: 'Minimise' }).click();
+  await expect(page.getByText(/pin is visible to 1 group/)).toBeVisible();
   await captureScreen(phone, 'sos-minimised');
 });
 
