@@ -97,7 +97,7 @@ function layOutSpreadCluster(
   ];
 }
 
-/** Positions markers apart at `zoom`. Only a bubble that moved off one pin may still meet another. */
+/** Positions markers apart at `zoom`. Only a bubble that moved off one pin may overlap another. */
 export function layOutPins(
   pins: readonly MemberPin[],
   zoom: number,

@@ -23,13 +23,16 @@ export function MemberDetail({ group, member }: MemberDetailProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const locationCardRef = useRef<View>(null);
-  const [selectedCheckInId, setSelectedCheckInId] = useState<string | null>(null);
+  const [selection, setSelection] = useState<{ checkInId: string; pinAt?: string } | null>(null);
+  const pinAt = member.lastLocation?.at;
+  // A new pin ends the selection, so an old location never passes for the answer to a check.
+  const selectedCheckInId = selection?.pinAt === pinAt ? selection?.checkInId : undefined;
 
   const isSelf = member.userId === userId;
   const checkIn = history.checkIns?.filter(isLocated).find(({ id }) => id === selectedCheckInId);
 
   function showOnMap(checkInId: string) {
-    setSelectedCheckInId(checkInId);
+    setSelection({ checkInId, pinAt });
     if (!contentRef.current) return;
     locationCardRef.current?.measureLayout(contentRef.current, (_x, y) =>
       scrollViewRef.current?.scrollTo({ y }),
@@ -38,10 +41,12 @@ export function MemberDetail({ group, member }: MemberDetailProps) {
 
   const locationCard = (
     <MemberLocationCard
+      // Keeps the native map mounted when the card changes position.
+      key="locationCard"
       ref={locationCardRef}
       member={member}
       selection={checkIn && { checkIn, title: getEntryTitle(checkIn, group, userId) }}
-      onClearSelection={() => setSelectedCheckInId(null)}
+      onClearSelection={() => setSelection(null)}
     />
   );
 

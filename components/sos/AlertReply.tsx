@@ -39,7 +39,7 @@ export function ReceiptStatus({ alert }: { alert: AlertSummary }) {
   );
 }
 
-/** The button, and then the confirmation in its position. */
+/** Renders the reply button, or the confirmation once the server has the reply. */
 export function OnMyWayReply({ alert }: { alert: AlertSummary }) {
   const { alerts } = useServices();
   const isSent = findReceipt(alert, useUserId())?.replyType === 'on_my_way';

@@ -105,7 +105,7 @@ export function ReceiptList({ alert, headerAction, footerAction }: ReceiptListPr
             </Text>
           )}
           {unseenPeople.length > 0 && <UnseenRow people={unseenPeople} />}
-          {footerAction}
+          {footerAction ? <View className="pt-1.5">{footerAction}</View> : null}
         </>
       }
     />

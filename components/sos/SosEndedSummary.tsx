@@ -20,7 +20,8 @@ export function SosEndedSummary() {
   const [isRemovedHere, setIsRemovedHere] = useState(false);
   const hasPin = useOwnPinGroupNames().length > 0;
   // A pin that disappears was removed on another phone. One that is absent may only be uncached.
-  const [hadPin] = useState(hasPin);
+  const [hadPin, setHadPin] = useState(hasPin);
+  if (hasPin && !hadPin) setHadPin(true);
   const isRemoved = isRemovedHere || (hadPin && !hasPin);
   const title = isCancelQueued ? 'Sharing has stopped' : 'Your SOS has ended';
   useAnnouncement(title);

@@ -41,7 +41,7 @@ export function ListRow({
   'aria-label': label,
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
-  const basisBesideValue = fontScale >= STACKED_VALUE_MIN_FONT_SCALE ? '100%' : 'auto';
+  const titleFlexBasis = fontScale >= STACKED_VALUE_MIN_FONT_SCALE ? '100%' : 'auto';
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
@@ -49,7 +49,7 @@ export function ListRow({
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View
           className="max-w-full grow"
-          style={{ flexBasis: value ? basisBesideValue : MIN_TEXT_WIDTH * fontScale }}
+          style={{ flexBasis: value ? titleFlexBasis : MIN_TEXT_WIDTH * fontScale }}
         >
           <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
             {title}

@@ -8,6 +8,7 @@ test.each([
   ['Shared once with Flat 4.', 'Shared once with Flat_4.'],
   ['Seen 9:37 AM', 'Seen 9:37_AM'],
   ['visible to 3 groups', 'visible to 3_groups'],
+  ['Try again in 9 s.', 'Try_again_in_9_s.'],
   ['4 members', '4 members'],
 ])('"%s" has the no-break spaces of "%s"', (text, expected) => {
   expect(keepPhrasesTogether(text)).toBe(expected.replaceAll('_', '\u00A0'));

@@ -6,7 +6,7 @@ import { buildSuccess } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderScreen } from '@/test/renderScreen';
 import { startApp, type TestApp } from '@/test/startApp';
-import { HOUR_MS } from '@/utils/time';
+import { HOUR_MS, SECOND_MS } from '@/utils/time';
 
 import { MemberScreen } from './MemberScreen';
 
@@ -50,6 +50,15 @@ test('selects a located event for the map', async () => {
 
   expect(screen.getByRole('button', { name: /shown on the map$/ })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Show latest' })).toBeVisible();
+});
+
+test('a new pin replaces a selected event on the map', async () => {
+  const app = await openMaya([buildParkCheckIn()]);
+  await pressButton(/^Checked in at Park/);
+
+  await app.emitEvent('lastLocation', buildLastLocation({ at: buildTime(SECOND_MS) }));
+
+  expect(screen.queryByRole('button', { name: 'Show latest' })).toBeNull();
 });
 
 test('adds a check-in that arrives while it is open', async () => {

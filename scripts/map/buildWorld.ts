@@ -106,11 +106,13 @@ function buildCountryLabels() {
     if (!rings) return [];
 
     const areaKm2 = geoArea(mainland) * EARTH_RADIUS_KM ** 2;
-    const zooms = islandIds.includes(id) ? ISLAND_ZOOMS_BY_AREA_KM2 : COUNTRY_ZOOMS_BY_AREA_KM2;
+    const zoomsByAreaKm2 = islandIds.includes(id)
+      ? ISLAND_ZOOMS_BY_AREA_KM2
+      : COUNTRY_ZOOMS_BY_AREA_KM2;
     return createFeature(findLabelPoint(rings, 0.05), {
       kind: 'country',
       name: properties.name,
-      min_zoom: getMinZoom(areaKm2, zooms),
+      min_zoom: getMinZoom(areaKm2, zoomsByAreaKm2),
     });
   });
 }

@@ -162,7 +162,7 @@ test('the sender, on another phone and on other screens', async ({ openPhone }) 
   await captureScreen(phone, 'sos-other-phone');
 
   await page.getByRole('button', { name: 'Minimise' }).click();
-  await expect(page.getByText(/pin is visible to 1 group/)).toBeVisible();
+  await expect(page.getByText('pin is visible to 1 group')).toBeVisible();
   await captureScreen(phone, 'sos-minimised');
 });
 

@@ -55,7 +55,7 @@ export function createWorldLabelLayers(palette: MapPalette): LayerSpecification[
       type: 'symbol',
       ...selectLayer('places'),
       maxzoom: 12,
-      // This map has little else to show, so towns appear a zoom early, where they have room.
+      // Shows towns from `min_zoom` - 1, subject to label collision.
       filter: ['all', matchKind('locality'), ['>=', ['zoom'], ['-', ['get', 'min_zoom'], 1]]],
       layout: {
         'text-field': ['get', 'name'],
