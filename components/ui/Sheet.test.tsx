@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { renderElement } from '@/test/renderScreen';
 import { advanceTime, runAndFlush, startApp } from '@/test/startApp';
@@ -11,9 +12,10 @@ async function renderOpenSheet() {
     handlers.add(handler);
     return { remove: () => handlers.delete(handler) };
   });
+  const onClose = jest.fn();
   const navigation = await renderElement(
     await startApp(),
-    <Sheet isOpen onClose={jest.fn()} title="Check in">
+    <Sheet isOpen onClose={onClose} title="Check in">
       {null}
     </Sheet>,
   );
@@ -27,13 +29,24 @@ async function renderOpenSheet() {
     });
     return isHandled;
   }
-  return { navigation, pressBack };
+  return { navigation, onClose, pressBack };
 }
 
 test('an open sheet takes the back button, which would otherwise leave the app', async () => {
   const { pressBack } = await renderOpenSheet();
 
   expect(await pressBack()).toBe(true);
+});
+
+test('a sheet whose closing animation never ends is removed and reports the close', async () => {
+  const { onClose, pressBack } = await renderOpenSheet();
+  await pressBack();
+  expect(screen.getByText('Check in')).toBeOnTheScreen();
+
+  await advanceTime(SECOND_MS);
+
+  expect(screen.queryByText('Check in', { includeHiddenElements: true })).toBeNull();
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 test('a sheet leaves the back button to a screen that opens over it', async () => {

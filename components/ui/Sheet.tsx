@@ -6,16 +6,16 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Pressable, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SharingStrip } from '@/components/banners/SharingStrip';
 import { SheetHandle } from './SheetHandle';
-import { SheetContainer } from './SheetHost';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
 import { useKeyboardHeight } from './useKeyboardHeight';
+import { useSheetPresentation } from './useSheetPresentation';
 
 const SPRING_CONFIG = { damping: 40, stiffness: 380, mass: 1, overshootClamping: true };
 /** After a change of window size, the library ignores a position at the very top. */
@@ -25,7 +25,7 @@ function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
   const { close } = useBottomSheet();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
-    // If the window is resized while a sheet closes, the library leaves it mounted out of view.
+    // A sheet that is out of view but still mounted must not take touches.
     display: animatedIndex.get() <= -1 ? 'none' : 'flex',
   }));
   return (
@@ -65,34 +65,11 @@ type SheetProps = {
 
 /** A modal sheet as tall as its content. It closes when another screen opens over its own. */
 export function Sheet({ isOpen, onClose, title, isTitleCentered, children }: SheetProps) {
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
-  const isVisible = useIsFocused() && isOpen;
+  const { modalRef, modalProps } = useSheetPresentation(useIsFocused() && isOpen, onClose);
   const { top: topInset } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const keyboardHeight = useKeyboardHeight();
-
-  useEffect(() => {
-    if (!isVisible) return;
-    const modal = modalRef.current;
-    isPresentedRef.current = true;
-    modal?.present();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modal?.dismiss();
-      return true;
-    });
-    return () => {
-      backSubscription.remove();
-      // Dismissing an already dismissed modal makes the library ignore the next `present`.
-      if (isPresentedRef.current) modal?.dismiss();
-    };
-  }, [isVisible]);
-
-  function handleDismiss() {
-    isPresentedRef.current = false;
-    onClose();
-  }
 
   return (
     <BottomSheetModal
@@ -103,11 +80,10 @@ export function Sheet({ isOpen, onClose, title, isTitleCentered, children }: She
       topInset={topInset}
       maxDynamicContentSize={windowHeight - topInset - MIN_TOP_GAP}
       animationConfigs={SPRING_CONFIG}
-      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={ModalSheetHandle}
-      onDismiss={handleDismiss}
+      {...modalProps}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
