@@ -67,6 +67,12 @@ test('includes a short trail', () => {
   expect(isUncovered(ACROSS_TOWN, frameWith({ trail: [ACROSS_TOWN, HOME] }))).toBe(true);
 });
 
+test('leaves out a trail that would hide the street names around an SOS pin', () => {
+  const pins = [{ ...buildPin('Ana'), isSos: true }];
+
+  expect(frameWith({ pins, trail: [ACROSS_TOWN, HOME] }).zoom).toBe(STREET_ZOOM);
+});
+
 test('leaves out the start of a long trail', () => {
   const trail = [ACROSS_TOWN, ...Array<Coordinates>(999).fill(HOME)];
 

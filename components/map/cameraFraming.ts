@@ -17,6 +17,8 @@ const MAX_ZOOM_STEP_COUNT = 12;
 const FRAMED_TRAIL_POINT_COUNT = 100;
 /** If nothing fits, a wider frame is preferred only when it lowers the overflow ratio this much. */
 const MIN_OVERFLOW_GAIN = 0.02;
+/** The widest zoom at which main roads have names. */
+const MIN_SOS_ZOOM = 13.5;
 const TRAIL_MARGIN = 20;
 const EMPTY_MAP_CAMERA = { center: { lat: 15, lng: 0 }, zoom: 1.5 };
 
@@ -59,13 +61,7 @@ export function centerCamera(
 }
 
 /** Returns the closest camera that shows the selected pin, or else every pin and the trail. */
-export function frameCamera({
-  pins,
-  trail,
-  selectedUserId,
-  viewport,
-  coverage,
-}: FramingInput): MapCamera {
+function fitCamera({ pins, trail, selectedUserId, viewport, coverage }: FramingInput): MapCamera {
   const selectedPin = pins.find((pin) => pin.person.userId === selectedUserId);
   const framedPins = selectedPin ? [selectedPin] : pins;
   const framedTrail = selectedPin ? [] : trail.slice(-FRAMED_TRAIL_POINT_COUNT);
@@ -116,4 +112,14 @@ export function frameCamera({
     zoom,
     viewport,
   );
+}
+
+/** `fitCamera`, except that the trail of an active SOS gives way to the streets around its pin. */
+export function frameCamera(input: FramingInput): MapCamera {
+  const camera = fitCamera(input);
+  const [pin] = input.pins;
+  const showsSosStreets = pin?.isSos && isCovered(pin, input.coverage) && input.trail.length > 0;
+  return showsSosStreets && camera.zoom < MIN_SOS_ZOOM
+    ? fitCamera({ ...input, trail: [] })
+    : camera;
 }

@@ -32,7 +32,7 @@ function usePointAction(
 export function AlertActions({ alert }: { alert: AlertSummary }) {
   const { launcher } = useServices().adapters;
   const isCompact = useIsCompact();
-  const size = isCompact ? 'small' : 'regular';
+  const size = isCompact ? 'compact' : 'regular';
   const mapsAction = usePointAction(
     alert.id,
     ({ lat, lng }) => launcher.openMaps({ lat, lng, label: alert.displayName }),
@@ -69,6 +69,7 @@ function CopyCoordinatesButton({ sosId }: { sosId: string }) {
   }
 
   const copyAction = usePointAction(sosId, copyCoordinates, 'Couldn’t copy the coordinates.');
+  if (copyAction.isDisabled) return null;
   return (
     <Button
       label="Copy coordinates"
@@ -104,7 +105,7 @@ export function GoToGroupButton({ alert }: { alert: AlertSummary }) {
 
 export function AlertLinks({ alert }: { alert: AlertSummary }) {
   return (
-    <View className="-my-1.5 flex-row flex-wrap justify-evenly gap-x-3">
+    <View className="-mt-1.5 flex-row flex-wrap justify-evenly gap-x-3">
       <CopyCoordinatesButton sosId={alert.id} />
       <GoToGroupButton alert={alert} />
     </View>

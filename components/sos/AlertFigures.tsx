@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServerNow } from '@/hooks/useServerNow';
 import { getContactStatus } from '@/services/alerts/contactStatus';
 import { selectNewestPoint, useAlertsStore } from '@/store/alertsStore';
@@ -14,30 +15,30 @@ const LOW_BATTERY_PERCENT = 15;
 const FIGURE_FONT_SCALE_LIMIT = 1.25;
 const UNKNOWN_VALUE = 'Unknown';
 
-function Figure({
-  label,
-  value,
-  isWarning,
-}: {
-  label: string;
-  value: string;
-  isWarning?: boolean;
-}) {
+type FigureProps = { label: string; value: string; suffix?: string; isWarning?: boolean };
+
+function Figure({ label, value, suffix, isWarning }: FigureProps) {
+  const variant = useIsCompact() ? 'bodyStrong' : 'cardTitle';
+  const color = isWarning ? 'danger' : 'foreground';
   return (
-    <View
-      accessible
-      className="min-w-[26%] grow rounded-field border border-border bg-field px-2.5 py-2.5"
-    >
+    <View accessible className="flex-1 rounded-field border border-border bg-field px-2 py-2.5">
       <Text variant="detail" color="muted" maxFontSizeMultiplier={FIGURE_FONT_SCALE_LIMIT}>
         {label}
       </Text>
       <Text
-        variant="cardTitle"
-        color={isWarning ? 'danger' : 'foreground'}
+        variant={variant}
+        color={color}
         isTabular
         maxFontSizeMultiplier={FIGURE_FONT_SCALE_LIMIT}
       >
         {value}
+        {suffix ? (
+          <Text
+            variant="detail"
+            color={color}
+            maxFontSizeMultiplier={FIGURE_FONT_SCALE_LIMIT}
+          >{` ${suffix}`}</Text>
+        ) : null}
       </Text>
     </View>
   );
@@ -49,7 +50,12 @@ export function AlertFigures({ sosId }: { sosId: string }) {
   const point = useAlertsStore((state) => selectNewestPoint(state, sosId));
   const status = useAlertsStore((state) => getContactStatus(state, sosId, nowMs));
   const isOffline = useConnectionStore((state) => state.status === 'offline');
-  const age = point && formatDuration(nowMs - convertToMs(point.at));
+  const isCompact = useIsCompact();
+  const age = point ? formatDuration(nowMs - convertToMs(point.at)) : '';
+
+  const cause = isOffline
+    ? 'Updates can’t reach you while you’re offline.'
+    : 'Their phone may be off or out of signal.';
 
   return (
     <>
@@ -58,16 +64,13 @@ export function AlertFigures({ sosId }: { sosId: string }) {
           tone="danger"
           icon="warning"
           title={status === 'lost' ? 'Lost contact' : `No update for ${age}`}
-          message={
-            isOffline
-              ? 'Updates can’t reach you while you’re offline.'
-              : 'Their phone may be off or out of signal.'
-          }
+          // On a compact display the cause would push the figures out of view.
+          message={isCompact && point ? undefined : cause}
         />
       )}
       {point && (
-        <View className="flex-row flex-wrap gap-1.5">
-          <Figure label="Updated" value={`${age} ago`} isWarning={status !== 'live'} />
+        <View className="flex-row gap-1.5">
+          <Figure label="Updated" value={age} suffix="ago" isWarning={status !== 'live'} />
           <Figure
             label="Accurate to"
             value={point.accuracyM === null ? UNKNOWN_VALUE : formatAccuracy(point.accuracyM)}

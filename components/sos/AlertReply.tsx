@@ -16,7 +16,8 @@ import { formatNameList } from '@/utils/names';
 /** What the sender has been told about this viewer, and who else is coming. */
 export function ReceiptStatus({ alert }: { alert: AlertSummary }) {
   const userId = useUserId();
-  const isRecorded = findReceipt(alert, userId) !== undefined;
+  const receipt = findReceipt(alert, userId);
+  const isRecorded = receipt !== undefined;
   const names = alert.recipients
     .filter((person) => person.userId !== userId && findReceipt(alert, person.userId)?.replyType)
     .map((person) => person.displayName);
@@ -24,6 +25,8 @@ export function ReceiptStatus({ alert }: { alert: AlertSummary }) {
     names.length > 0
       ? ` ${formatNameList(names)} ${names.length > 1 ? 'are' : 'is'} on the way.`
       : '';
+  // The reply's confirmation already says that the viewer has seen it.
+  if (receipt?.replyType && !others) return null;
 
   return (
     <View className="flex-row items-center gap-2">

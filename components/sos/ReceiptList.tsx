@@ -60,8 +60,7 @@ function UnseenRow({ people }: { people: Person[] }) {
     <View className="flex-row items-center gap-3 py-2.5">
       <AvatarStack people={people} />
       <Text variant="detail" color="muted" className="flex-1">
-        {formatNameList(names, names.length)} {names.length === 1 ? 'hasn’t' : 'haven’t'} seen it
-        yet
+        Not seen yet: {formatNameList(names, names.length)}
       </Text>
     </View>
   );

@@ -15,7 +15,7 @@ export function SosBanners() {
         <Banner
           tone="offline"
           icon="time"
-          title="Sending…"
+          title="Sending your cancellation…"
           message="Anyone who got your SOS doesn’t know yet that it has ended."
         />
       )}

@@ -6,18 +6,28 @@ import { MemberMap } from '@/components/map/MemberMap';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { selectTrail, useAlertsStore } from '@/store/alertsStore';
 import type { UnsentPoint } from '@/store/sosStore';
+import { PINNED_FONT_SCALE_LIMIT } from '@/styles/theme';
 
 import { SOS_MAP_INSETS } from './SosLayout';
 
 const NO_UNSENT_POINTS: UnsentPoint[] = [];
 
 function MapPlaceholder({ message }: { message: string }) {
+  const isCompact = useIsCompact();
   return (
-    <View className="flex-1 items-center justify-center gap-2 bg-neutral-tint px-gutter py-6">
-      <Icon name="location-outline" size={32} color="muted" />
-      <Text variant="bodyStrong" color="muted" className="text-center">
+    <View
+      className={`flex-1 items-center justify-center gap-2 bg-neutral-tint px-gutter py-6 ${isCompact ? 'flex-row' : ''}`}
+    >
+      <Icon name="location-outline" size={isCompact ? 22 : 32} color="muted" />
+      <Text
+        variant="bodyStrong"
+        color="muted"
+        maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
+        className="shrink text-center"
+      >
         {message}
       </Text>
     </View>

@@ -28,6 +28,11 @@ const SIZES = {
     text: 'calloutStrong',
     iconSize: 18,
   },
+  compact: {
+    className: 'min-h-touch gap-1.5 rounded-card px-3 py-1',
+    text: 'calloutStrong',
+    iconSize: 18,
+  },
   regular: {
     className: 'min-h-control gap-2 rounded-card px-3 py-2',
     text: 'button',

@@ -6,6 +6,8 @@ const UNBREAKABLE_PHRASES = new RegExp(
     /\d (?:s|min|minutes?|h|days?|m|km|groups?|maps?|tries)\b(?: ago)?/,
     // A name that ends in a number: "Flat 4".
     /[A-Z][a-z]+ \d{1,2}(?=$|[.,?]| [·a-z])(?! (?:s|min|h|days?|m|km)\b)/,
+    // A verb and its age: "started 2 min ago".
+    /(?:started|ended) (?=\d|just now)/,
     /just now|you’re OK|after you sign in|Try again in (?=\d)| ·(?: Sending…)?| [AP]M\b/,
   ]
     .map(({ source }) => source)

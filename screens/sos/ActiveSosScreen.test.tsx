@@ -156,7 +156,7 @@ test('lists who has seen it with the time and reply, and who has not', async () 
   expect(screen.getByText('Seen by 1 of 2')).toBeOnTheScreen();
   expect(screen.getByText(`Seen ${formatClockTime(seenAt)}`)).toBeOnTheScreen();
   expect(screen.getByText('On my way')).toBeOnTheScreen();
-  expect(screen.getByText('Leo hasn’t seen it yet')).toBeOnTheScreen();
+  expect(screen.getByText('Not seen yet: Leo')).toBeOnTheScreen();
 });
 
 test('a new point moves the trail without re-rendering the receipts', async () => {

@@ -32,7 +32,7 @@ test('9. opening the alert lists the viewer with a time', async ({ openPhone }) 
   const { page } = await openPhone(ana);
   const leoPhone = await openPhone(leo, { isLocked: true });
   await holdSos(page);
-  await expect(page.getByText('Leo hasn’t seen it yet')).toBeVisible();
+  await expect(page.getByText('Not seen yet: Leo')).toBeVisible();
 
   await leoPhone.tapNotification('sos:start');
 
