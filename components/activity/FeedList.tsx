@@ -76,9 +76,9 @@ export function FeedList({ feed, state, rows, header, emptyState }: FeedListProp
         <>
           {header}
           {loadStatus === 'failed' && loadedAtMs !== null && (
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1 pt-2">
               <Text variant="detail" color="muted">
-                Activity from {formatTimeAgo(loadedAtMs, nowMs)}
+                {`Couldn’t refresh · updated ${formatTimeAgo(loadedAtMs, nowMs)}`}
               </Text>
               <Button
                 label="Try again"

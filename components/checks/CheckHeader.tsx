@@ -28,7 +28,7 @@ export function CheckHeader({ title, parties }: CheckHeaderProps) {
 
   return (
     <View className="items-center gap-3">
-      <View aria-hidden className={`flex-row pl-4 ${isCompact ? 'pt-2.5' : 'pt-4'}`}>
+      <View aria-hidden className={`flex-row pl-4 ${isCompact ? 'pt-3.5' : 'pt-4'}`}>
         {requesters.slice(0, MAX_AVATAR_COUNT).map((requester) => (
           <View
             key={requester.userId}
@@ -38,7 +38,7 @@ export function CheckHeader({ title, parties }: CheckHeaderProps) {
           </View>
         ))}
       </View>
-      <View className="absolute right-0 top-1">
+      <View className="absolute right-0 top-2.5">
         <SosButton />
       </View>
       <Text

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { CheckParties } from '@/hooks/useCheckParties';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useIsPushAvailable } from '@/hooks/useIsPushAvailable';
 import { useTimeoutShareCapability } from '@/hooks/useTimeoutShareCapability';
 import {
@@ -29,6 +30,7 @@ export function TimeoutConsequence({ parties }: { parties: CheckParties[] }) {
   const isMainPhone = useSessionStore((state) => state.user?.isMainPhone ?? false);
   const recordsByCheckId = useChecksStore((state) => state.recordsByCheckId);
   const isPushAvailable = useIsPushAvailable();
+  const isCompact = useIsCompact();
 
   const blockers = parties.map(({ check, group }) =>
     findTimeoutShareBlocker(check, {
@@ -57,7 +59,9 @@ export function TimeoutConsequence({ parties }: { parties: CheckParties[] }) {
 
   return (
     <Card accessible className="flex-row items-center gap-3">
-      <IconTile icon={willShare ? 'bulb' : 'eye-off'} tone={willShare ? 'sharing' : 'neutral'} />
+      {!isCompact && (
+        <IconTile icon={willShare ? 'bulb' : 'eye-off'} tone={willShare ? 'sharing' : 'neutral'} />
+      )}
       <View className="flex-1 gap-0.5">
         {willShare ? (
           <Text maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}>

@@ -75,7 +75,7 @@ export function GroupOverview({ group, onSwitchGroup }: GroupOverviewProps) {
         ref={sheetRef}
         group={group}
         layout={sheetLayout}
-        initialSnapIndex={snapIndex}
+        snapIndex={snapIndex}
         selectedUserId={selectedUserId}
         onSelectMember={selectMember}
         onSnap={setSnapIndex}

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetFlatListMethods,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type Ref } from 'react';
+import { createContext, use, useCallback, useEffect, useRef, useState, type Ref } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Group } from '@/api/generated';
@@ -24,8 +24,12 @@ import { MemberRow } from './MemberRow';
 import { SNAP_INDEXES, type MemberSheetLayout } from './memberSheetLayout';
 import { useMemberEntries } from './useMemberEntries';
 
+/** A prop would need a new `handleComponent`, whose remount loses the screen reader's focus. */
+const HandleCaptionContext = createContext<string | null>(null);
+
 /** A tap does what a drag does, for people who cannot drag. */
-function ToggleHandle({ caption }: { caption: string | null }) {
+function ToggleHandle() {
+  const caption = use(HandleCaptionContext);
   const { animatedIndex, animatedPosition, snapToIndex } = useBottomSheet();
   const pressStartYRef = useRef<number | null>(null);
 
@@ -106,8 +110,8 @@ type MemberSheetProps = {
   ref: Ref<BottomSheet>;
   group: Group;
   layout: MemberSheetLayout;
-  /** Read when the sheet mounts. */
-  initialSnapIndex: number;
+  /** The index that `onSnap` last reported, at which the sheet also mounts. */
+  snapIndex: number;
   selectedUserId: string | null;
   onSelectMember: (userId: string) => void;
   onSnap: (snapIndex: number) => void;
@@ -117,7 +121,7 @@ export function MemberSheet({
   ref,
   group,
   layout,
-  initialSnapIndex,
+  snapIndex,
   selectedUserId,
   onSelectMember,
   onSnap,
@@ -129,49 +133,49 @@ export function MemberSheet({
     (userId: string) => navigation.navigate('Member', { groupId: group.id, userId }),
     [navigation, group.id],
   );
-  const [mountSnapIndex] = useState(initialSnapIndex);
+  const [mountSnapIndex] = useState(snapIndex);
+  const visibleRowCount =
+    snapIndex === SNAP_INDEXES.collapsed ? 1 : Math.max(1, layout.restingRowCount);
   // The last row in view can end at the sheet's edge, which makes the list look complete.
-  const caption =
-    entries.length > Math.max(1, layout.restingRowCount)
-      ? formatCount(entries.length, 'member')
-      : null;
-  const renderHandle = useCallback(() => <ToggleHandle caption={caption} />, [caption]);
+  const caption = entries.length > visibleRowCount ? formatCount(entries.length, 'member') : null;
 
   useEffect(() => {
     if (selectedUserId !== null) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [selectedUserId]);
 
   return (
-    <BottomSheet
-      ref={ref}
-      index={mountSnapIndex}
-      snapPoints={layout.snapPoints}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backgroundComponent={SheetBackground}
-      handleComponent={renderHandle}
-      onChange={onSnap}
-    >
-      <BottomSheetFlatList
-        ref={listRef}
-        data={entries}
-        keyExtractor={({ member }: MemberEntry) => member.userId}
-        renderItem={({ item }: { item: MemberEntry }) => (
-          <MemberRow
-            {...item}
-            isSelected={item.member.userId === selectedUserId}
-            onSelect={onSelectMember}
-            onOpenDetails={openDetails}
-          />
-        )}
-        ItemSeparatorComponent={RowDivider}
-        ListFooterComponent={entries.length === 1 ? <InviteRow groupId={group.id} /> : null}
-        contentContainerStyle={{ paddingBottom: FOOTER_FADE_HEIGHT }}
-        windowSize={5}
-      />
-    </BottomSheet>
+    <HandleCaptionContext value={caption}>
+      <BottomSheet
+        ref={ref}
+        index={mountSnapIndex}
+        snapPoints={layout.snapPoints}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={SheetBackground}
+        handleComponent={ToggleHandle}
+        onChange={onSnap}
+      >
+        <BottomSheetFlatList
+          ref={listRef}
+          data={entries}
+          keyExtractor={({ member }: MemberEntry) => member.userId}
+          renderItem={({ item }: { item: MemberEntry }) => (
+            <MemberRow
+              {...item}
+              isSelected={item.member.userId === selectedUserId}
+              onSelect={onSelectMember}
+              onOpenDetails={openDetails}
+            />
+          )}
+          ItemSeparatorComponent={RowDivider}
+          ListFooterComponent={entries.length === 1 ? <InviteRow groupId={group.id} /> : null}
+          contentContainerStyle={{ paddingBottom: FOOTER_FADE_HEIGHT }}
+          windowSize={5}
+        />
+      </BottomSheet>
+    </HandleCaptionContext>
   );
 }

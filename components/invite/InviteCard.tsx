@@ -12,7 +12,7 @@ import { buildInviteLink, INVITE_CODE_LENGTH } from '@/utils/codes';
 import { QrCode } from './QrCode';
 
 const QR_SIZE = 184;
-const COMPACT_QR_SIZE = 132;
+const COMPACT_QR_SIZE = 124;
 
 export function useQrSize(): number {
   return useIsCompact() ? COMPACT_QR_SIZE : QR_SIZE;

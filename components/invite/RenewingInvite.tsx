@@ -6,6 +6,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useServices } from '@/hooks/useServices';
 import { useQrSize } from './InviteCard';
+import { InviteWarning } from './InviteWarning';
 
 /** Renews the expired invite code of `groupId`. The parent unmounts it once the new code arrives. */
 export function RenewingInvite({ groupId }: { groupId: string }) {
@@ -30,13 +31,16 @@ export function RenewingInvite({ groupId }: { groupId: string }) {
     );
   }
   return (
-    <Skeleton label="Getting a new code">
-      <Card className="items-center gap-3 pb-16">
-        <View style={{ width: qrSize, height: qrSize }}>
-          <SkeletonBlock className="flex-1 rounded-field" />
-        </View>
-        <SkeletonBlock className="h-[58px] w-full rounded-field" />
-      </Card>
-    </Skeleton>
+    <>
+      <InviteWarning />
+      <Skeleton label="Getting a new code">
+        <Card className="items-center gap-3 pb-16">
+          <View style={{ width: qrSize, height: qrSize }}>
+            <SkeletonBlock className="flex-1 rounded-field" />
+          </View>
+          <SkeletonBlock className="h-[58px] w-full rounded-field" />
+        </Card>
+      </Skeleton>
+    </>
   );
 }

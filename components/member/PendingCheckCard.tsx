@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessage';
 import type { LocationCheck } from '@/api/generated';
@@ -10,15 +10,24 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
+import { PINNED_FONT_SCALE_LIMIT } from '@/styles/theme';
 
 import { CheckStatusCard } from './CheckStatusCard';
 
+const RING_SIZE = 72;
+
 function CountdownRing({ check }: { check: LocationCheck }) {
   const { label, fraction } = useCheckCountdown(check);
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="timer" aria-label={`${label} left`}>
-      <ProgressRing progress={fraction} size={72} strokeWidth={6} color="pending">
-        <Text variant="cardTitle" isTabular allowFontScaling={false}>
+      <ProgressRing
+        progress={fraction}
+        size={RING_SIZE * Math.min(fontScale, PINNED_FONT_SCALE_LIMIT)}
+        strokeWidth={6}
+        color="pending"
+      >
+        <Text variant="cardTitle" isTabular maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}>
           {label}
         </Text>
       </ProgressRing>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
 import { Text } from './Text';
 
@@ -10,12 +11,13 @@ type CodeCellsProps = {
 
 /** One box per character. Hidden from screen readers: the parent provides the whole code. */
 export function CodeCells({ code, length, getCellClassName }: CodeCellsProps) {
+  const heightClassName = useIsCompact() ? 'h-12' : 'h-[58px]';
   return (
     <View aria-hidden className="flex-row gap-2">
       {Array.from({ length }, (_, index) => (
         <View
           key={index}
-          className={`h-[58px] flex-1 items-center justify-center rounded-field ${getCellClassName(index)}`}
+          className={`${heightClassName} flex-1 items-center justify-center rounded-field ${getCellClassName(index)}`}
         >
           <Text variant="code" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
             {code[index]}

@@ -38,7 +38,7 @@ export function CodeInput({
           length={length}
           getCellClassName={(index) => {
             const isActive = isFocused && index === activeIndex;
-            return `bg-surface ${isActive ? 'border-[2.5px]' : 'border-[1.5px]'} ${getFieldBorderClassName(Boolean(errorMessage), isActive)}`;
+            return `border-2 bg-surface ${getFieldBorderClassName(Boolean(errorMessage), isActive)}`;
           }}
         />
         {/* One input covers the cells, so that paste and autofill work. iOS ignores touches below

@@ -6,7 +6,8 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 py-2.5';
-const MIN_TEXT_WIDTH = 100;
+const MIN_TEXT_WIDTHS = { shortSubtitle: 100, longSubtitle: 160 };
+const MAX_SHORT_SUBTITLE_LENGTH = 50;
 /** From this scale every value is below its title, so that the rows of one list match. */
 const STACKED_VALUE_MIN_FONT_SCALE = 1.5;
 
@@ -42,14 +43,22 @@ export function ListRow({
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
   const titleFlexBasis = fontScale >= STACKED_VALUE_MIN_FONT_SCALE ? '100%' : 'auto';
+  const hasLongSubtitle = subtitle !== undefined && subtitle.length > MAX_SHORT_SUBTITLE_LENGTH;
+  const minTextWidth = MIN_TEXT_WIDTHS[hasLongSubtitle ? 'longSubtitle' : 'shortSubtitle'];
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
+      {icon ? (
+        <View className={hasLongSubtitle ? 'self-start pt-0.5' : ''}>
+          <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />
+        </View>
+      ) : (
+        leading
+      )}
       {/* The value or the control moves below a title that leaves it no room, as with large text. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View
           className="max-w-full grow"
-          style={{ flexBasis: value ? titleFlexBasis : MIN_TEXT_WIDTH * fontScale }}
+          style={{ flexBasis: value ? titleFlexBasis : minTextWidth * fontScale }}
         >
           <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
             {title}

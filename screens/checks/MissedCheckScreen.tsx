@@ -54,9 +54,6 @@ export function MissedCheckScreen() {
       }
     >
       <CheckHeader title="You missed a check" parties={parties} />
-      <Text color="muted" className="px-2 py-1 text-center">
-        {groupNames} will see “No answer” until you check in.
-      </Text>
       <ListCard>
         {parties.map(({ check, group, requester }) => {
           const notice = shareNotices.find(({ checkId }) => checkId === check.id);
@@ -72,6 +69,9 @@ export function MissedCheckScreen() {
           );
         })}
       </ListCard>
+      <Text color="muted" className="px-2 py-1 text-center">
+        {groupNames} will see “No answer” until you check in.
+      </Text>
     </Screen>
   );
 }

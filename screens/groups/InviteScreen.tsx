@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Group } from '@/api/generated';
 import { GroupUnavailable } from '@/components/group/GroupUnavailable';
 import { InviteCard } from '@/components/invite/InviteCard';
+import { InviteWarning } from '@/components/invite/InviteWarning';
 import { RenewingInvite } from '@/components/invite/RenewingInvite';
 import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmDialog';
@@ -45,7 +46,7 @@ function CodeValidityRow({ group }: { group: Group }) {
   }
 
   return (
-    <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+    <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
       <Text variant="detail" color="muted">
         Works until {format(group.inviteCodeExpiresAt, 'EEE d MMM')}
       </Text>
@@ -96,7 +97,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
         )
       }
     >
-      <View className="gap-2 pb-1">
+      <View className="-mb-1 gap-2">
         {isNewGroup && !isCompact && (
           <View className="mb-1 mt-2 h-14 w-14 items-center justify-center self-center rounded-full bg-success-tint">
             <Icon name="checkmark" size={30} color="success" />
@@ -105,17 +106,12 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
         <Text role="heading" variant="title" className="text-center">
           {isNewGroup ? `${group.name} is ready` : `Invite to ${group.name}`}
         </Text>
-        <Text color="muted" className="text-center">
-          Anyone with the code can join and see everyone’s pins and past check-ins. Send it to
-          people you trust.
-        </Text>
       </View>
       {isCodeValid ? (
         <>
-          {/* Below the card, a compact display would hide the row with no sign of it. */}
-          {isCompact && <CodeValidityRow group={group} />}
+          <InviteWarning />
           <InviteCard inviteCode={group.inviteCode} />
-          {!isCompact && <CodeValidityRow group={group} />}
+          <CodeValidityRow group={group} />
         </>
       ) : (
         <RenewingInvite groupId={groupId} />

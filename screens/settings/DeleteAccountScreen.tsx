@@ -49,7 +49,7 @@ export function DeleteAccountScreen() {
         </>
       }
     >
-      <PageIntro title="Delete your account">
+      <PageIntro icon="trash" tone="danger" title="Delete your account">
         Everything that Porchlight holds about you is erased at once.
       </PageIntro>
       <ListCard>

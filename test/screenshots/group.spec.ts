@@ -177,6 +177,7 @@ test('group of 200 with long names', async ({ openPhone }) => {
   await captureScreen(phone, 'group-large');
 
   await phone.page.getByRole('button', { name: 'Expand or shrink the member list' }).click();
+  await phone.page.waitForTimeout(2 * SHEET_SPRING_DURATION_MS);
   await captureScreen(phone, 'group-large-list');
 });
 
@@ -227,5 +228,6 @@ test('group with a photo and a right-to-left name, after a check-in', async ({ o
   await stallRequests(phone.page, '/checkins');
   await checkInFromSheet(phone, 'With location');
   await phone.page.getByText('Your check-in is on its way').waitFor();
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
   await captureScreen(phone, 'group-check-in-banner');
 });
