@@ -2,7 +2,13 @@ import type { Coordinates, MapCamera } from '@/adapters/types';
 import { buildPin, CITY_COVERAGE, HOME } from '@/test/mapBuilders';
 import { createProjection } from '@/utils/mercator';
 
-import { frameCamera, STREET_ZOOM, TOWN_ZOOM, type FramingInput } from './cameraFraming';
+import {
+  frameCamera,
+  MIN_SOS_ZOOM,
+  STREET_ZOOM,
+  TOWN_ZOOM,
+  type FramingInput,
+} from './cameraFraming';
 
 const VIEWPORT = { width: 390, height: 660, top: 110, bottom: 240 };
 const ACROSS_TOWN = { lat: -34.86, lng: -56.05 };
@@ -70,7 +76,7 @@ test('includes a short trail', () => {
 test('leaves out a trail that would hide the street names around an SOS pin', () => {
   const pins = [{ ...buildPin('Ana'), isSos: true }];
 
-  expect(frameWith({ pins, trail: [ACROSS_TOWN, HOME] }).zoom).toBe(STREET_ZOOM);
+  expect(frameWith({ pins, trail: [ACROSS_TOWN, HOME] }).zoom).toBe(MIN_SOS_ZOOM);
 });
 
 test('leaves out the start of a long trail', () => {

@@ -17,8 +17,8 @@ const MAX_ZOOM_STEP_COUNT = 12;
 const FRAMED_TRAIL_POINT_COUNT = 100;
 /** If nothing fits, a wider frame is preferred only when it lowers the overflow ratio this much. */
 const MIN_OVERFLOW_GAIN = 0.02;
-/** The widest zoom at which main roads have names. */
-const MIN_SOS_ZOOM = 13.5;
+/** Main roads have names from about this zoom. */
+export const MIN_SOS_ZOOM = 13.75;
 const TRAIL_MARGIN = 20;
 const EMPTY_MAP_CAMERA = { center: { lat: 15, lng: 0 }, zoom: 1.5 };
 
@@ -61,7 +61,10 @@ export function centerCamera(
 }
 
 /** Returns the closest camera that shows the selected pin, or else every pin and the trail. */
-function fitCamera({ pins, trail, selectedUserId, viewport, coverage }: FramingInput): MapCamera {
+function fitCamera(
+  { pins, trail, selectedUserId, viewport, coverage }: FramingInput,
+  streetZoom: number,
+): MapCamera {
   const selectedPin = pins.find((pin) => pin.person.userId === selectedUserId);
   const framedPins = selectedPin ? [selectedPin] : pins;
   const framedTrail = selectedPin ? [] : trail.slice(-FRAMED_TRAIL_POINT_COUNT);
@@ -89,7 +92,7 @@ function fitCamera({ pins, trail, selectedUserId, viewport, coverage }: FramingI
     return { zoom, box, overflowRatio: getOverflowRatio(box, viewport) };
   }
 
-  const maxZoom = framedPins.every((pin) => isCovered(pin, coverage)) ? STREET_ZOOM : TOWN_ZOOM;
+  const maxZoom = framedPins.every((pin) => isCovered(pin, coverage)) ? streetZoom : TOWN_ZOOM;
   const geometryZoom = -Math.log2(getOverflowRatio(measureGeometry(0, 0), viewport));
   const startZoom = Math.min(maxZoom, Math.floor(geometryZoom / ZOOM_STEP) * ZOOM_STEP);
   let bestFrame = measureFrame(Math.max(minZoom, startZoom));
@@ -116,10 +119,10 @@ function fitCamera({ pins, trail, selectedUserId, viewport, coverage }: FramingI
 
 /** `fitCamera`, except that the trail of an active SOS gives way to the streets around its pin. */
 export function frameCamera(input: FramingInput): MapCamera {
-  const camera = fitCamera(input);
+  const camera = fitCamera(input, STREET_ZOOM);
   const [pin] = input.pins;
   const showsSosStreets = pin?.isSos && isCovered(pin, input.coverage) && input.trail.length > 0;
   return showsSosStreets && camera.zoom < MIN_SOS_ZOOM
-    ? fitCamera({ ...input, trail: [] })
+    ? fitCamera({ ...input, trail: [] }, MIN_SOS_ZOOM)
     : camera;
 }

@@ -52,33 +52,39 @@ export function AlertFigures({ sosId }: { sosId: string }) {
   const isOffline = useConnectionStore((state) => state.status === 'offline');
   const isCompact = useIsCompact();
   const age = point ? formatDuration(nowMs - convertToMs(point.at)) : '';
+  const accuracyM = point?.accuracyM ?? null;
+  const batteryPercent = point?.batteryPercent ?? null;
+  const accuracy = accuracyM === null ? UNKNOWN_VALUE : formatAccuracy(accuracyM);
+  const battery = batteryPercent === null ? UNKNOWN_VALUE : `${batteryPercent}%`;
 
+  const isOverdue = status === 'stale' || status === 'lost';
+  const bannerProps = {
+    tone: 'danger',
+    icon: 'warning',
+    title: status === 'lost' ? 'Lost contact' : `No update for ${age}`,
+  } as const;
   const cause = isOffline
     ? 'Updates can’t reach you while you’re offline.'
     : 'Their phone may be off or out of signal.';
 
+  // A compact display has no room for both the banner and the tiles.
+  if (isOverdue && isCompact && point) {
+    const ageLine = status === 'lost' ? `Updated ${age} ago\n` : '';
+    return (
+      <Banner {...bannerProps} message={`${ageLine}Accuracy ${accuracy} · Battery ${battery}`} />
+    );
+  }
   return (
     <>
-      {(status === 'stale' || status === 'lost') && (
-        <Banner
-          tone="danger"
-          icon="warning"
-          title={status === 'lost' ? 'Lost contact' : `No update for ${age}`}
-          // On a compact display the cause would push the figures out of view.
-          message={isCompact && point ? undefined : cause}
-        />
-      )}
+      {isOverdue && <Banner {...bannerProps} message={cause} />}
       {point && (
         <View className="flex-row gap-1.5">
           <Figure label="Updated" value={age} suffix="ago" isWarning={status !== 'live'} />
-          <Figure
-            label="Accurate to"
-            value={point.accuracyM === null ? UNKNOWN_VALUE : formatAccuracy(point.accuracyM)}
-          />
+          <Figure label="Accurate to" value={accuracy} />
           <Figure
             label="Battery"
-            value={point.batteryPercent === null ? UNKNOWN_VALUE : `${point.batteryPercent}%`}
-            isWarning={point.batteryPercent !== null && point.batteryPercent <= LOW_BATTERY_PERCENT}
+            value={battery}
+            isWarning={batteryPercent !== null && batteryPercent <= LOW_BATTERY_PERCENT}
           />
         </View>
       )}

@@ -34,6 +34,7 @@ export function AlertHeadline({ alert }: { alert: AlertSummary }) {
     : `started ${formatTimeAgo(alert.startedAt, nowMs)}`;
   const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
   const isCompact = useIsCompact();
+  const separator = isCompact && !isTitleLong ? '\n' : ' · ';
   useAnnouncement(title);
 
   return (
@@ -48,7 +49,7 @@ export function AlertHeadline({ alert }: { alert: AlertSummary }) {
           {title}
         </Text>
         <Text variant="callout" {...TEXT_PROPS}>
-          {[formatNameList(groupNames, MAX_GROUP_NAME_COUNT), time].filter(Boolean).join(' · ')}
+          {[formatNameList(groupNames, MAX_GROUP_NAME_COUNT), time].filter(Boolean).join(separator)}
         </Text>
       </View>
     </View>

@@ -69,7 +69,7 @@ export function MissedCheckScreen() {
           );
         })}
       </ListCard>
-      <Text color="muted" className="px-2 py-1 text-center">
+      <Text variant="detail" color="muted" className="text-center">
         {groupNames} will see “No answer” until you check in.
       </Text>
     </Screen>

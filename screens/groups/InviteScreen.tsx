@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Group } from '@/api/generated';
 import { GroupUnavailable } from '@/components/group/GroupUnavailable';
 import { InviteCard } from '@/components/invite/InviteCard';
@@ -21,6 +21,8 @@ import { useGroup } from '@/store/groupsStore';
 import { buildInviteLink } from '@/utils/codes';
 import { isLater } from '@/utils/time';
 
+const STACKED_ROW_MIN_FONT_SCALE = 1.3;
+
 // The message has no group name: one that contained a link would be parsed as the invite.
 function buildInviteMessage(apiUrl: string, inviteCode: string): string {
   const link = buildInviteLink(apiUrl, inviteCode);
@@ -30,6 +32,7 @@ function buildInviteMessage(apiUrl: string, inviteCode: string): string {
 function CodeValidityRow({ group }: { group: Group }) {
   const { groups } = useServices();
   const { runAction, isRunning } = useUserAction();
+  const { fontScale } = useWindowDimensions();
 
   async function replaceCode() {
     const isConfirmed = await requestConfirmation({
@@ -46,7 +49,13 @@ function CodeValidityRow({ group }: { group: Group }) {
   }
 
   return (
-    <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+    <View
+      className={
+        fontScale >= STACKED_ROW_MIN_FONT_SCALE
+          ? 'items-center'
+          : '-mt-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1'
+      }
+    >
       <Text variant="detail" color="muted">
         Works until {format(group.inviteCodeExpiresAt, 'EEE d MMM')}
       </Text>

@@ -65,6 +65,14 @@ test('ages are right when the viewer’s clock is 10 minutes slow', async () => 
   expect(screen.getByText('No update for 2 min')).toBeOnTheScreen();
 });
 
+test('keeps the accuracy and the battery level beside an overdue update', async () => {
+  const at = buildTime(-2 * MINUTE_MS);
+
+  await renderAlert({ points: [buildSosPoint({ at, accuracyM: 8, batteryPercent: 23 })] });
+
+  expect(screen.getByText('Accuracy 8 m · Battery 23%')).toBeOnTheScreen();
+});
+
 test('says "No location available" for an alert without points', async () => {
   await renderAlert({ points: [] });
 
