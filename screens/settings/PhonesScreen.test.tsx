@@ -33,6 +33,17 @@ test('loads the list by itself once the phone is back online', async () => {
   expect(screen.getByText('iPhone 13')).toBeOnTheScreen();
 });
 
+test('keeps the error on screen while a retry is in flight', async () => {
+  const app = await startWithTwoPhones();
+  app.server.respond('GET /me/sessions', 'networkError');
+  await renderScreen(app, 'Phones', PhonesScreen);
+  app.server.respond('GET /me/sessions', () => new Promise(() => {}));
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Couldn’t load your phones')).toBeOnTheScreen();
+});
+
 test('removes a phone from the list after signing it out', async () => {
   const app = await startWithTwoPhones();
   await renderScreen(app, 'Phones', PhonesScreen);

@@ -8,13 +8,14 @@ import { useServices } from '@/hooks/useServices';
 
 function PhoneList() {
   const { account } = useServices();
-  const { sessions, hasFetchFailed } = usePhones();
+  const { sessions, isFetching, hasFetchFailed } = usePhones();
 
   if (hasFetchFailed) {
     return (
       <ErrorState
         title="Couldn’t load your phones"
         message="Check your connection and try again."
+        isRetrying={isFetching}
         onRetry={account.refreshPhones}
       />
     );

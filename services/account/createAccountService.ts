@@ -19,13 +19,17 @@ export function createAccountService(
 ) {
   /** Never rejects: a failure sets `hasFetchFailed` and keeps the previous list. */
   async function refreshPhones() {
-    usePhonesStore.setState({ hasFetchFailed: false });
+    usePhonesStore.setState({ isFetching: true });
     try {
       const { data } = await api.listSessions({ client });
-      usePhonesStore.setState({ sessions: data.sessions });
+      usePhonesStore.setState({
+        sessions: data.sessions,
+        isFetching: false,
+        hasFetchFailed: false,
+      });
     } catch (error) {
       logError('Listing the sessions', error);
-      usePhonesStore.setState({ hasFetchFailed: true });
+      usePhonesStore.setState({ isFetching: false, hasFetchFailed: true });
     }
   }
 
