@@ -60,7 +60,7 @@ test('activity of a busy week', async ({ openPhone }) => {
   await phone.page.getByRole('button', { name: 'Cancel' }).click();
 
   await phone.setState({ isOffline: true });
-  await captureTab(phone, 'Everything', 'Couldn’t refresh', 'activity-offline');
+  await captureTab(phone, 'Everything', 'You’re offline', 'activity-offline');
 });
 
 test('activity that is loading, failed or empty', async ({ openPhone }) => {

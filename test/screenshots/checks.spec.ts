@@ -115,7 +115,7 @@ test('a check without a reachable phone', async ({ openPhone }) => {
   await captureWhenVisible(phone, 'Waiting for location…', 'member-check-waiting');
 
   await phone.setState({ isOffline: true });
-  await captureWhenVisible(phone, 'Result unknown', 'member-check-unknown');
+  await captureWhenVisible(phone, 'Location not known yet', 'member-check-unknown');
 
   await requestCheck(phone);
   await captureWhenVisible(phone, 'This request hasn’t reached', 'member-check-sending');

@@ -1,5 +1,7 @@
 type Fiber = {
-  return: Fiber | null;
+  child: Fiber | null;
+  sibling: Fiber | null;
+  stateNode: unknown;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 };
 
@@ -8,17 +10,20 @@ type Fiber = {
  * drops the scaling props of `Text` from the DOM, so they are read from React's tree.
  */
 export function scaleText(scale: number): void {
-  function getScaleLimit(element: HTMLElement): number {
-    let fiber: Fiber | null = Object.entries(element).find(([key]) =>
-      key.startsWith('__reactFiber'),
-    )?.[1];
-    for (; fiber; fiber = fiber.return) {
+  // A DOM node can refer to an outdated fiber, so the walk starts at the root's current one.
+  const scaleLimits = new Map<unknown, number>();
+  function collectScaleLimits(firstChild: Fiber | null, inheritedLimit: number): void {
+    for (let fiber = firstChild; fiber; fiber = fiber.sibling) {
       const { allowFontScaling = true, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-      if (!allowFontScaling) return 1;
-      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+      const limit = allowFontScaling ? (maxFontSizeMultiplier ?? inheritedLimit) : 1;
+      scaleLimits.set(fiber.stateNode, limit);
+      collectScaleLimits(fiber.child, limit);
     }
-    return Infinity;
   }
+  for (const [key, value] of Object.entries(document.getElementById('root') ?? {})) {
+    if (key.startsWith('__reactContainer')) collectScaleLimits(value.stateNode.current, Infinity);
+  }
+  if (scaleLimits.size === 0) throw new Error('#root has no React tree');
 
   for (const element of document.querySelectorAll<HTMLElement>('[data-unscaled-style]')) {
     element.style.cssText = element.dataset.unscaledStyle ?? '';
@@ -32,7 +37,7 @@ export function scaleText(scale: number): void {
     return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
   });
   for (const { element, fontSize, lineHeight } of measurements) {
-    const factor = Math.min(scale, getScaleLimit(element));
+    const factor = Math.min(scale, scaleLimits.get(element) ?? Infinity);
     element.dataset.unscaledStyle = element.style.cssText;
     element.style.fontSize = `${fontSize * factor}px`;
     element.style.lineHeight = `${lineHeight * factor}px`;

@@ -123,6 +123,10 @@ test('the sender, with receipts and a PIN', async ({ openPhone }) => {
   await captureScreen(phone, 'sos-cancel-locked');
   await page.getByRole('button', { name: 'Can’t cancel?' }).click();
   await captureScreen(phone, 'sos-cancel-help');
+
+  await page.getByRole('button', { name: 'Keep SOS on' }).click();
+  await page.getByRole('button', { name: 'Minimise' }).click();
+  await captureScreen(phone, 'sos-minimised-live');
 });
 
 test('the sender, when it is not getting out', async ({ openPhone }) => {
