@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { PagedFeed } from '@/services/activity/createPagedFeed';
 import type { Feed } from '@/store/activityStore';
+import { useConnectionStore } from '@/store/connectionStore';
 import { formatDay, formatTimeAgo, MINUTE_MS } from '@/utils/time';
 
 import type { ActivityRow } from './activityRow';
@@ -29,6 +30,10 @@ export function FeedList({ feed, state, rows, header, emptyState }: FeedListProp
   const contentStyle = useScreenContentStyle('tab');
   const nowMs = useServerNow(MINUTE_MS);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const isAgeInBanner = useConnectionStore(
+    ({ status, cacheUpdatedAtMs }) =>
+      status === 'offline' && (cacheUpdatedAtMs ?? Infinity) - (loadedAtMs ?? 0) < MINUTE_MS,
+  );
   useFocusEffect(feed.watch);
 
   async function refreshFeed() {
@@ -75,10 +80,10 @@ export function FeedList({ feed, state, rows, header, emptyState }: FeedListProp
       ListHeaderComponent={
         <>
           {header}
-          {loadStatus === 'failed' && loadedAtMs !== null && (
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1 pt-2">
-              <Text variant="detail" color="muted">
-                {`Couldn’t refresh · updated ${formatTimeAgo(loadedAtMs, nowMs)}`}
+          {loadStatus === 'failed' && loadedAtMs !== null && !isAgeInBanner && (
+            <View className="flex-row items-center gap-3 px-1 pt-2">
+              <Text variant="detail" color="muted" className="flex-1">
+                {`Couldn’t refresh. This list is from ${formatTimeAgo(loadedAtMs, nowMs)}.`}
               </Text>
               <Button
                 label="Try again"

@@ -13,7 +13,7 @@ export function NoPinsNotice({ insets }: { insets: MapInsets }) {
       style={insets}
     >
       <View
-        className="max-w-[320px] flex-row items-center gap-3 rounded-hero border border-border bg-surface p-4"
+        className="w-full flex-row items-center gap-3 rounded-hero border border-border bg-surface p-4"
         style={shadows.floating}
       >
         <IconTile icon="location" tone="accent" />

@@ -27,6 +27,8 @@ import { useFollowingCamera } from './useFollowingCamera';
 
 const MOVE_DURATION_MS = 500;
 const CREDIT_HEIGHT = 24;
+/** On a shorter map the full credit would cover an SOS trail. */
+const FULL_CREDIT_MIN_HEIGHT = 150;
 const NO_TRAIL: readonly Coordinates[] = [];
 
 type MapCanvasProps = Omit<MemberMapProps, 'insets'> & { urls: MapSourceUrls; viewport: Viewport };
@@ -81,6 +83,8 @@ export function MapCanvas({
   );
 
   const hasStreets = coverage !== null && view.zoom >= coverage.minZoom;
+  const isShort = viewport.height - viewport.top - viewport.bottom < FULL_CREDIT_MIN_HEIGHT;
+  const streetCredit = isShort ? '© OpenStreetMap' : '© OpenStreetMap contributors';
 
   // While every pin is framed the button has nothing to do, and could cover one of them.
   const canRecenter = pins.length > 0 && (!view.isFollowing || selectedUserId !== null);
@@ -114,7 +118,7 @@ export function MapCanvas({
           allowFontScaling={false}
           style={{ fontSize: 10, lineHeight: 15 }}
         >
-          {hasStreets ? '© OpenStreetMap contributors' : 'Natural Earth · GeoNames'}
+          {hasStreets ? streetCredit : 'Natural Earth · GeoNames'}
         </Text>
       </View>
       {canRecenter && (

@@ -59,7 +59,7 @@ function describeProgress({ check, progress, target }: CheckOutcomeCardProps, no
       return {
         icon: 'cloud-offline',
         tone: 'neutral',
-        title: 'Result unknown',
+        title: check.state === 'timed_out' ? 'Location not known yet' : 'Result unknown',
         message:
           check.state === 'timed_out'
             ? `${name} didn’t answer in time. Reconnect to see whether their phone shared a location.`

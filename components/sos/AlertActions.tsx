@@ -105,7 +105,7 @@ export function GoToGroupButton({ alert }: { alert: AlertSummary }) {
 
 export function AlertLinks({ alert }: { alert: AlertSummary }) {
   return (
-    <View className="-mt-1.5 flex-row flex-wrap justify-evenly gap-x-3">
+    <View className="-my-2.5 flex-row flex-wrap justify-evenly gap-x-3">
       <CopyCoordinatesButton sosId={alert.id} />
       <GoToGroupButton alert={alert} />
     </View>

@@ -81,9 +81,9 @@ export function SosLayout(props: SosLayoutProps) {
         <SharingBanners isOwnSosScreen={isOwnSos} />
       </View>
       {/* When height runs short the panel's content shrinks first, then the map. */}
-      <View className="-my-6 shrink grow basis-[31%]">{map}</View>
+      <View className="-my-6 shrink grow basis-[30%]">{map}</View>
       <View
-        className={`shrink-[1000] rounded-t-sheet bg-surface pt-4 ${isCompact ? 'min-h-20' : 'min-h-14'}`}
+        className={`shrink-[1000] rounded-t-sheet bg-surface ${isCompact ? 'min-h-20 pt-3' : 'min-h-14 pt-4'}`}
       >
         <FontScaleLimitContext value={PINNED_FONT_SCALE_LIMIT}>{children}</FontScaleLimitContext>
       </View>

@@ -61,7 +61,7 @@ export function Banner({
           </Text>
         ) : null}
       </View>
-      {onPress && !hasTrailingControl && <Icon name="chevron-forward" size={18} color={color} />}
+      {onPress && !action && <Icon name="chevron-forward" size={18} color={color} />}
     </>
   );
 

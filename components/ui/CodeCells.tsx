@@ -1,7 +1,8 @@
-import { View } from 'react-native';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useWindowDimensions, View } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/styles/theme';
 import { Text } from './Text';
+
+const TALL_CELL_MIN_WINDOW_WIDTH = 360;
 
 type CodeCellsProps = {
   code: string;
@@ -11,7 +12,8 @@ type CodeCellsProps = {
 
 /** One box per character. Hidden from screen readers: the parent provides the whole code. */
 export function CodeCells({ code, length, getCellClassName }: CodeCellsProps) {
-  const heightClassName = useIsCompact() ? 'h-12' : 'h-[58px]';
+  const heightClassName =
+    useWindowDimensions().width < TALL_CELL_MIN_WINDOW_WIDTH ? 'h-12' : 'h-[58px]';
   return (
     <View aria-hidden className="flex-row gap-2">
       {Array.from({ length }, (_, index) => (

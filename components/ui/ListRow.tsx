@@ -9,7 +9,7 @@ const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 py-2.5';
 const MIN_TEXT_WIDTHS = { shortSubtitle: 100, longSubtitle: 160 };
 const MAX_SHORT_SUBTITLE_LENGTH = 50;
 /** From this scale every value is below its title, so that the rows of one list match. */
-const STACKED_VALUE_MIN_FONT_SCALE = 1.5;
+const LARGE_TEXT_MIN_FONT_SCALE = 1.5;
 
 type ListRowProps = {
   title: string;
@@ -42,13 +42,16 @@ export function ListRow({
   'aria-label': label,
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
-  const titleFlexBasis = fontScale >= STACKED_VALUE_MIN_FONT_SCALE ? '100%' : 'auto';
+  const isTextLarge = fontScale >= LARGE_TEXT_MIN_FONT_SCALE;
+  const titleFlexBasis = isTextLarge ? '100%' : 'auto';
   const hasLongSubtitle = subtitle !== undefined && subtitle.length > MAX_SHORT_SUBTITLE_LENGTH;
   const minTextWidth = MIN_TEXT_WIDTHS[hasLongSubtitle ? 'longSubtitle' : 'shortSubtitle'];
+  const isExplanation = !onPress && !trailing;
+  const isIconAtTop = subtitle !== undefined && (isExplanation || isTextLarge);
   const content = (
     <>
       {icon ? (
-        <View className={hasLongSubtitle ? 'self-start pt-0.5' : ''}>
+        <View className={isIconAtTop ? 'self-start pt-0.5' : ''}>
           <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />
         </View>
       ) : (

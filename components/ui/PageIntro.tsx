@@ -18,7 +18,7 @@ export function PageIntro({ title, icon, tone, children }: PageIntroProps) {
           <IconTile icon={icon} tone={tone} size="large" />
         </View>
       )}
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
         {title}
       </Text>
       {children ? <Text color="muted">{children}</Text> : null}

@@ -8,7 +8,7 @@ const UNBREAKABLE_PHRASES = new RegExp(
     /[A-Z][a-z]+ \d{1,2}(?=$|[.,?]| [·a-z])(?! (?:s|min|h|days?|m|km)\b)/,
     // A verb and its age: "started 2 min ago".
     /(?:started|ended) (?=\d|just now)/,
-    /just now|you’re OK|after you sign in|Try again in (?=\d)| ·(?: Sending…)?| [AP]M\b/,
+    /just now|you’re OK|after you sign in|you check in|Try again in (?=\d)| ·(?: Sending…)?| [AP]M\b/,
   ]
     .map(({ source }) => source)
     .join('|'),

@@ -187,7 +187,21 @@ describe('Everything', () => {
     await renderActivity();
 
     expect(screen.getByText('Maya checked in')).toBeOnTheScreen();
-    expect(screen.getByText('Couldn’t refresh · updated 3 min ago')).toBeOnTheScreen();
+    expect(screen.getByText('You’re offline · last synced 3 min ago')).toBeOnTheScreen();
+  });
+
+  test('states its own age offline when it is older than the last sync', async () => {
+    servePages([{}]);
+    await renderActivity();
+    screen.unmount();
+    await advanceTime(3 * MINUTE_MS);
+    await app.setOnline(false);
+    await app.setOnline(true);
+    await app.setOnline(false);
+
+    await renderActivity();
+
+    expect(screen.getByText('Couldn’t refresh. This list is from 3 min ago.')).toBeOnTheScreen();
   });
 
   test('keeps an empty feed empty offline', async () => {
