@@ -12,10 +12,10 @@ const MAX_AVATAR_COUNT = 3;
 /** A longer title would take a third line. */
 const LARGE_TITLE_MAX_LENGTH = 35;
 
-type CheckHeaderProps = { title: string; parties: CheckParties[] };
+type CheckHeaderProps = { title: string; parties: CheckParties[]; hasChips?: boolean };
 
 /** The top of the prompt and of the missed-check screen: every requester and group, and SOS. */
-export function CheckHeader({ title, parties }: CheckHeaderProps) {
+export function CheckHeader({ title, parties, hasChips = true }: CheckHeaderProps) {
   useAnnouncement(title);
   const isCompact = useIsCompact() || title.length > LARGE_TITLE_MAX_LENGTH;
   const requesters = [
@@ -48,11 +48,13 @@ export function CheckHeader({ title, parties }: CheckHeaderProps) {
       >
         {title}
       </Text>
-      <View className="max-w-full flex-row flex-wrap justify-center gap-2">
-        {[...new Set(chipLabels)].map((label) => (
-          <Chip key={label} icon="people" label={label} />
-        ))}
-      </View>
+      {hasChips && (
+        <View className="max-w-full flex-row flex-wrap justify-center gap-2">
+          {[...new Set(chipLabels)].map((label) => (
+            <Chip key={label} icon="people" label={label} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCheckParties } from '@/hooks/useCheckParties';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
 import { formatDistinctNames } from '@/services/checks/checkMessages';
@@ -33,6 +34,7 @@ export function MissedCheckScreen() {
   const nowMs = useServerNow();
   const missedChecks = useValueFrozenDuringHold(useChecksStore((state) => state.missedChecks));
   const shareNotices = useChecksStore((state) => state.shareNotices);
+  const isCompact = useIsCompact();
   const parties = useCheckParties(missedChecks);
 
   if (parties.length === 0) return <Screen variant="bare">{null}</Screen>;
@@ -53,7 +55,7 @@ export function MissedCheckScreen() {
         </>
       }
     >
-      <CheckHeader title="You missed a check" parties={parties} />
+      <CheckHeader title="You missed a check" parties={parties} hasChips={!isCompact} />
       <ListCard>
         {parties.map(({ check, group, requester }) => {
           const notice = shareNotices.find(({ checkId }) => checkId === check.id);

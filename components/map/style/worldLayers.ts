@@ -58,11 +58,14 @@ export function createWorldLabelLayers(palette: MapPalette): LayerSpecification[
       // Shows towns from `min_zoom` - 1, subject to label collision.
       filter: ['all', matchKind('locality'), ['>=', ['zoom'], ['-', ['get', 'min_zoom'], 1]]],
       layout: {
-        'text-field': ['get', 'name'],
+        // The bullet marks the town, and its name then passes between a pin there and its label.
+        'text-field': ['concat', '•  ', ['get', 'name']],
+        'text-anchor': 'left',
+        'text-offset': [-0.25, -0.55],
         'text-font': [MAP_FONTS.regular],
         'text-size': ['step', ['get', 'min_zoom'], 13, 4, 12, 6, 11],
         'text-padding': 8,
-        'text-max-width': 7,
+        'text-max-width': 20,
         'symbol-sort-key': ['get', 'min_zoom'],
       },
       paint: createTextPaint(palette.townText, palette.land),
