@@ -36,6 +36,7 @@ export const DayRow = memo(function DayRow({ row, dayLabel, isLastOfDay }: DayRo
           title={row.title}
           subtitle={joinDetails(!hasTimeColumn && time, row.subtitle)}
           hasChevron={false}
+          isFeedEntry
           icon={row.icon}
           tone={row.tone}
           onPress={row.onPress}

@@ -55,9 +55,11 @@ function CheckInForm({ groupId, onClose }: Omit<CheckInSheetProps, 'isVisible'>)
         variant={isLocationDenied ? 'primary' : 'tinted'}
         onPress={() => submitCheckIn(false)}
       />
-      {!isLocationDenied && !isSosActive && (
+      {(isSosActive || !isLocationDenied) && (
         <Text variant="caption" color="muted" className="text-center">
-          Your location is sent once. It won’t follow you.
+          {isSosActive
+            ? 'Checking in doesn’t end your SOS.'
+            : 'Your location is sent once. It won’t follow you.'}
         </Text>
       )}
     </>

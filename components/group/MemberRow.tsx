@@ -43,7 +43,7 @@ export const MemberRow = memo(function MemberRow({
 
   return (
     <View
-      className={`mx-2 flex-row items-center rounded-card ${isSelected ? 'bg-accent-tint pr-2' : ''}`}
+      className={`mx-2 flex-row items-center rounded-card ${isSelected ? 'my-1 bg-accent-tint pr-2' : ''}`}
     >
       <Pressable
         role="button"

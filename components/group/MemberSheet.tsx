@@ -54,7 +54,10 @@ function ToggleHandle() {
     >
       <SheetHandle />
       {caption && (
-        <View aria-hidden className="absolute right-gutter top-1.5 flex-row items-center gap-0.5">
+        <View
+          aria-hidden
+          className="-mt-[18px] flex-row items-center gap-0.5 self-end px-gutter pb-1"
+        >
           <Text variant="label" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
             {caption}
           </Text>

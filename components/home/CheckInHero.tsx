@@ -9,6 +9,7 @@ import { useQueuedPayloads } from '@/hooks/useQueuedPayloads';
 import { useServerNow } from '@/hooks/useServerNow';
 import { CHECK_IN_KIND } from '@/services/checkIns/checkInKind';
 import { useUserId } from '@/store/sessionStore';
+import { useIsSosActive } from '@/store/sosStore';
 import { radii } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 import { formatCount } from '@/utils/names';
@@ -37,6 +38,7 @@ export function CheckInHero({ groups, onCheckIn }: CheckInHeroProps) {
   const colors = useThemeColors();
   const userId = useUserId();
   const nowMs = useServerNow();
+  const isSosActive = useIsSosActive();
   const isSending = useQueuedPayloads(CHECK_IN_KIND).length > 0;
 
   const memberships = groups.flatMap(({ members }) =>
@@ -44,6 +46,7 @@ export function CheckInHero({ groups, onCheckIn }: CheckInHeroProps) {
   );
   const pinTimes = memberships.flatMap((member) => member.lastLocation?.at ?? []);
   const checkInTimes = memberships.flatMap((member) => member.lastCheckInAt ?? []);
+  const checkInHeadline = isSending ? 'Sending…' : formatHeadline(checkInTimes, nowMs);
 
   return (
     <LinearGradient
@@ -57,7 +60,7 @@ export function CheckInHero({ groups, onCheckIn }: CheckInHeroProps) {
           {describePins(pinTimes, nowMs)}
         </IconNote>
         <Text variant="heading" color="white">
-          {isSending ? 'Sending…' : formatHeadline(checkInTimes, nowMs)}
+          {isSosActive ? 'Your SOS is on' : checkInHeadline}
         </Text>
         <Button
           label="Check in"

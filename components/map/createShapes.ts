@@ -28,6 +28,14 @@ export function createShapes(
   for (const placement of placements) {
     if (placement.kind === 'overflow')
       placement.hiddenPins.forEach((pin) => addLeaderLine(pin, null));
+    if (placement.kind === 'bubble' && placement.isDisplaced && placement.hiddenPins[0]) {
+      const { lat, lng } = placement.hiddenPins[0];
+      leaderLines.unshift({
+        origin: { lat, lng },
+        target: placement.position,
+        color: colors.primary,
+      });
+    }
     if (!('pin' in placement)) continue;
     const { lat, lng, accuracyM, isSos } = placement.pin;
     if (placement.kind === 'compactPin') addLeaderLine(placement.pin, placement.position);

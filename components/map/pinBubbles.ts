@@ -7,7 +7,7 @@ import type { MemberPin } from './types';
 /** Half of a bubble and of the gap to the next. */
 const BUBBLE_RADIUS = BUBBLE_SIZE / 2 + 4;
 
-type Bubble = { id: string; point: MapPoint; pins: MemberPin[] };
+type Bubble = { id: string; point: MapPoint; isDisplaced: boolean; pins: MemberPin[] };
 
 const getBubbleBox = (point: MapPoint) => createBox(point, BUBBLE_RADIUS);
 
@@ -28,7 +28,13 @@ export function listBubbles(members: readonly ProjectedPin[], pinBoxes: readonly
       doBoxesOverlap(getBubbleBox(each.point), getBubbleBox(point)),
     );
     if (bubble) bubble.pins.push(member.pin);
-    else bubbles.push({ id: `bubble-${member.pin.person.userId}`, point, pins: [member.pin] });
+    else
+      bubbles.push({
+        id: `bubble-${member.pin.person.userId}`,
+        point,
+        isDisplaced: point !== member.point,
+        pins: [member.pin],
+      });
   }
   return bubbles;
 }

@@ -1,11 +1,13 @@
 import * as fc from 'fast-check';
 
+import { colorsByScheme } from '@/styles/theme';
 import { buildTime } from '@/test/builders';
 import { buildPin, buildSpreadPins, HOME } from '@/test/mapBuilders';
 import { createProjection } from '@/utils/mercator';
 import { HOUR_MS } from '@/utils/time';
 
 import { doBoxesOverlap, type Box } from './box';
+import { createShapes } from './createShapes';
 import { BUBBLE_SIZE, COMPACT_PIN_SIZE, getPinWidth, PIN_SIZE } from './pinClusters';
 import { layOutPins, type MarkerPlacement } from './pinLayout';
 
@@ -94,6 +96,18 @@ test('200 members across a city become bubbles, and the newest share keeps its p
   const placements = layOutPins(pins, 12, null);
 
   expect(listIds(placements.filter(({ kind }) => kind !== 'bubble'))).toEqual(['Ana']);
+});
+
+test('a bubble that a pin displaced has a leader line from its first member', () => {
+  const placements = layOutPins(buildSpreadPins(200), 12, null);
+  const displaced = placements.filter((each) => each.kind === 'bubble' && each.isDisplaced);
+
+  const { leaderLines } = createShapes(placements, [], colorsByScheme.light);
+
+  expect(displaced).not.toHaveLength(0);
+  expect(leaderLines.map(({ target }) => target).reverse()).toEqual(
+    displaced.map(({ position }) => position),
+  );
 });
 
 test('bubbles keep clear of a pin among them', () => {

@@ -16,7 +16,7 @@ import type { MemberPin } from './types';
 /** `position` is a pin's tip, a bubble's centre, and else the middle of the bottom edge. */
 export type MarkerPlacement = { id: string; position: Coordinates } & (
   | { kind: 'pin' | 'compactPin'; pin: MemberPin }
-  | { kind: 'overflow' | 'bubble'; hiddenPins: MemberPin[] }
+  | { kind: 'overflow' | 'bubble'; hiddenPins: MemberPin[]; isDisplaced?: boolean }
 );
 
 /** Negative if `first` has the higher priority for a cell: an SOS, the selection, then the newest. */
@@ -85,10 +85,11 @@ function layOutSpreadCluster(
     keptClusters.map(({ box }) => box),
   );
   return [
-    ...bubbles.map(({ id, point, pins }): MarkerPlacement => ({
+    ...bubbles.map(({ id, point, isDisplaced, pins }): MarkerPlacement => ({
       kind: 'bubble',
       id,
       position: projection.unproject(point),
+      isDisplaced,
       hiddenPins: pins,
     })),
     ...keptClusters.flatMap((cluster) =>

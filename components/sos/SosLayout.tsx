@@ -13,7 +13,7 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { PINNED_FONT_SCALE_LIMIT, radii, sizes } from '@/styles/theme';
 import { useThemeColors } from '@/styles/useThemeColors';
 
-const PIN_HEADER_GAP = 16;
+const PIN_HEADER_GAP = 24;
 /** The header and the panel overlap the map by their corner radius. */
 export const SOS_MAP_INSETS = { top: radii.sheet + PIN_HEADER_GAP, bottom: radii.sheet };
 
@@ -81,7 +81,11 @@ export function SosLayout(props: SosLayoutProps) {
         <SharingBanners isOwnSosScreen={isOwnSos} />
       </View>
       {/* When height runs short the panel's content shrinks first, then the map. */}
-      <View className="-my-6 shrink grow basis-[30%]">{map}</View>
+      <View
+        className={`-my-6 shrink grow ${isOwnSos && isCompact ? 'basis-[35%]' : 'basis-[30%]'}`}
+      >
+        {map}
+      </View>
       <View
         className={`shrink-[1000] rounded-t-sheet bg-surface ${isCompact ? 'min-h-20 pt-3' : 'min-h-14 pt-4'}`}
       >

@@ -10,6 +10,7 @@ import { useSharingFacts } from './useSharingFacts';
 import { useSosAudience } from './useSosAudience';
 
 const MIN_WIDTHS = { fullMessage: 375, oneLine: 300 };
+const CHEVRON_WIDTH = 30;
 const NO_LOCATION_TITLE = 'No location available';
 const STALLED_TITLE = 'Your location isn’t getting through';
 
@@ -40,7 +41,7 @@ export function SosSharingBanner({ onPress }: SosSharingBannerProps) {
   const facts = useSharingFacts();
   const status = getSharingStatus(facts);
   const { width, fontScale } = useWindowDimensions();
-  const ageSeparator = getAgeSeparator(width / fontScale);
+  const ageSeparator = getAgeSeparator((width - (onPress ? CHEVRON_WIDTH : 0)) / fontScale);
 
   if (status === 'live') {
     const age = formatDuration(facts.nowMs - (facts.uploadedPointAtMs ?? facts.nowMs));

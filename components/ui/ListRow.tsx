@@ -24,6 +24,8 @@ type ListRowProps = {
   onPress?: () => void;
   hasChevron?: boolean;
   isDestructive?: boolean;
+  /** Centres the icon as on a pressable row, so that all entries of a feed match. */
+  isFeedEntry?: boolean;
   'aria-label'?: string;
 };
 
@@ -39,6 +41,7 @@ export function ListRow({
   onPress,
   hasChevron = onPress !== undefined && !trailing,
   isDestructive = false,
+  isFeedEntry = false,
   'aria-label': label,
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
@@ -46,7 +49,7 @@ export function ListRow({
   const titleFlexBasis = isTextLarge ? '100%' : 'auto';
   const hasLongSubtitle = subtitle !== undefined && subtitle.length > MAX_SHORT_SUBTITLE_LENGTH;
   const minTextWidth = MIN_TEXT_WIDTHS[hasLongSubtitle ? 'longSubtitle' : 'shortSubtitle'];
-  const isExplanation = !onPress && !trailing;
+  const isExplanation = !onPress && !isFeedEntry && (!trailing || hasLongSubtitle);
   const isIconAtTop = subtitle !== undefined && (isExplanation || isTextLarge);
   const content = (
     <>

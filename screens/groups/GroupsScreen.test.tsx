@@ -13,6 +13,7 @@ import {
 import { createHeldResponse } from '@/test/fakeHttpServer';
 import { pressButton } from '@/test/pressButton';
 import { renderElement } from '@/test/renderScreen';
+import { openSheet } from '@/test/sheetActions';
 import { advanceTime, runAndFlush, startApp, type AppOptions } from '@/test/startApp';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 import { GroupsScreen } from './GroupsScreen';
@@ -127,6 +128,15 @@ test.each([
   await renderGroups({ groups });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('during the user’s SOS, says that a check-in does not end it', async () => {
+  await renderGroups({ alerts: [buildSosAlert(SAM)] });
+  expect(screen.getByText('Your SOS is on')).toBeOnTheScreen();
+
+  await openSheet('Check in');
+
+  expect(screen.getByText('Checking in doesn’t end your SOS.')).toBeOnTheScreen();
 });
 
 test('the hero reads "Sending…" while a check-in is queued', async () => {
