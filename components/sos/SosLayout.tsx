@@ -82,7 +82,7 @@ export function SosLayout(props: SosLayoutProps) {
       </View>
       {/* When height runs short the panel's content shrinks first, then the map. */}
       <View
-        className={`-my-6 shrink grow ${isOwnSos && isCompact ? 'basis-[35%]' : 'basis-[30%]'}`}
+        className={`-my-6 shrink grow ${isOwnSos && isCompact ? 'basis-[31.5%]' : 'basis-[30%]'}`}
       >
         {map}
       </View>
