@@ -16,6 +16,15 @@ test('changes once per interval', () => {
   expect(result.current).toBe(10 * SECOND_MS);
 });
 
+test('gives a later mount the same time as an earlier one', () => {
+  const first = renderHook(() => useServerNow(10 * SECOND_MS));
+  act(() => jest.advanceTimersByTime(4 * SECOND_MS));
+
+  const second = renderHook(() => useServerNow(10 * SECOND_MS));
+
+  expect(second.result.current).toBe(first.result.current);
+});
+
 test('follows a corrected clock offset at once', () => {
   const { result } = renderHook(() => useServerNow());
 

@@ -1,44 +1,43 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { getServerNowMs, useConnectionStore } from '@/store/connectionStore';
 import { SECOND_MS } from '@/utils/time';
 
 const DEFAULT_INTERVAL_MS = 10 * SECOND_MS;
 
-const tickListeners = new Set<() => void>();
+const listeners = new Set<() => void>();
+const samplesByIntervalMs = new Map<number, number>();
 let tickTimer: ReturnType<typeof setInterval> | undefined;
 
-function subscribeToTicks(listener: () => void) {
-  if (tickListeners.size === 0) {
-    tickTimer = setInterval(() => tickListeners.forEach((each) => each()), SECOND_MS);
+/** Calls `listener` each second, and whenever the clock offset may have changed. */
+function subscribeToClock(listener: () => void) {
+  if (listeners.size === 0) {
+    tickTimer = setInterval(() => listeners.forEach((each) => each()), SECOND_MS);
   }
-  tickListeners.add(listener);
+  listeners.add(listener);
+  const unsubscribeFromOffset = useConnectionStore.subscribe(listener);
   return () => {
-    tickListeners.delete(listener);
-    if (tickListeners.size === 0) clearInterval(tickTimer);
+    unsubscribeFromOffset();
+    listeners.delete(listener);
+    if (listeners.size > 0) return;
+    clearInterval(tickTimer);
+    samplesByIntervalMs.clear();
   };
+}
+
+/** All callers get one sample per interval, so two ages of the same event agree. */
+function getSampleMs(intervalMs: number): number {
+  const nowMs = getServerNowMs();
+  const sampleMs = samplesByIntervalMs.get(intervalMs);
+  const getIntervalIndex = (timeMs: number) => Math.floor(timeMs / intervalMs);
+  if (sampleMs !== undefined && getIntervalIndex(sampleMs) === getIntervalIndex(nowMs)) {
+    return sampleMs;
+  }
+  samplesByIntervalMs.set(intervalMs, nowMs);
+  return nowMs;
 }
 
 /** Returns server time in Unix milliseconds, and re-renders once per `intervalMs` (1 s at least). */
 export function useServerNow(intervalMs = DEFAULT_INTERVAL_MS): number {
-  const [nowMs, setNowMs] = useState(getServerNowMs);
-
-  useEffect(() => {
-    let renderedIntervalIndex = Math.floor(getServerNowMs() / intervalMs);
-    function updateWhenDue() {
-      const currentMs = getServerNowMs();
-      const intervalIndex = Math.floor(currentMs / intervalMs);
-      if (intervalIndex === renderedIntervalIndex) return;
-      renderedIntervalIndex = intervalIndex;
-      setNowMs(currentMs);
-    }
-    const unsubscribeFromTicks = subscribeToTicks(updateWhenDue);
-    const unsubscribeFromOffset = useConnectionStore.subscribe(updateWhenDue);
-    return () => {
-      unsubscribeFromTicks();
-      unsubscribeFromOffset();
-    };
-  }, [intervalMs]);
-
-  return nowMs;
+  return useSyncExternalStore(subscribeToClock, () => getSampleMs(intervalMs));
 }
