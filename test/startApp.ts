@@ -9,19 +9,10 @@ import { buildConfig, buildGroup, buildUser } from './builders';
 import { createFakeAdapters, type FakeAdapters } from './fakeAdapters';
 import { createFakeApi, type FakeApi, type ServerData } from './fakeApi';
 import { createFakeSocket } from './fakeSocket';
+import './frozenClock';
 import { resetStores } from './storeRegistry';
 
 export const API_URL = 'https://porchlight.test';
-
-/** Local noon, so that no fixture's age crosses midnight. */
-const START_TIME = new Date(2027, 0, 12, 12);
-
-function freezeClock(): void {
-  jest.useFakeTimers({ now: START_TIME });
-}
-
-// Fixtures at the top level of a test file read the clock before any `beforeEach` runs.
-freezeClock();
 
 export type AppOptions = Partial<ServerData> & {
   isSignedIn?: boolean;
@@ -169,7 +160,6 @@ const EXPECTED_WARNINGS = [
 const printWarning = console.warn;
 
 beforeEach(() => {
-  freezeClock();
   jest.spyOn(console, 'warn').mockImplementation((...parts: unknown[]) => {
     if (!EXPECTED_WARNINGS.some((pattern) => pattern.test(String(parts[0]))))
       printWarning(...parts);

@@ -1,5 +1,6 @@
 import type { Member } from '@/api/generated';
 import { buildGroup, buildLastLocation, buildMember, buildTime, MAYA, SAM } from '@/test/builders';
+import '@/test/frozenClock';
 
 import { getLatestActivity } from './latestActivity';
 import { HOUR_MS } from './time';

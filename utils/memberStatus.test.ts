@@ -8,6 +8,7 @@ import {
   MAYA,
   SAM,
 } from '@/test/builders';
+import '@/test/frozenClock';
 
 import { getGroupStatus, getMemberStatus } from './memberStatus';
 import { HOUR_MS, MINUTE_MS } from './time';

@@ -10,12 +10,11 @@ import {
   MAYA,
   SAM,
 } from '@/test/builders';
+import '@/test/frozenClock';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 
 import { listMemberEntries, type EntryContext } from './memberEntries';
 import { listMemberPins } from './memberPins';
-
-jest.useFakeTimers();
 
 const NOW = buildTime();
 const THREE_HOURS_AGO = buildTime(-3 * HOUR_MS);

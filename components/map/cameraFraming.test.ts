@@ -1,5 +1,6 @@
 import type { Coordinates, MapCamera } from '@/adapters/types';
 import { buildPin, CITY_COVERAGE, HOME } from '@/test/mapBuilders';
+import '@/test/frozenClock';
 import { createProjection } from '@/utils/mercator';
 
 import {

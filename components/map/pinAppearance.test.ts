@@ -1,4 +1,5 @@
 import { buildPin } from '@/test/mapBuilders';
+import '@/test/frozenClock';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/utils/time';
 
 import { getPinAppearance } from './pinAppearance';

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { colorsByScheme } from '@/styles/theme';
 import { buildTime } from '@/test/builders';
+import '@/test/frozenClock';
 import { buildPin, buildSpreadPins, HOME } from '@/test/mapBuilders';
 import { createProjection } from '@/utils/mercator';
 import { HOUR_MS } from '@/utils/time';
@@ -98,8 +99,15 @@ test('200 members across a city become bubbles, and the newest share keeps its p
   expect(listIds(placements.filter(({ kind }) => kind !== 'bubble'))).toEqual(['Ana']);
 });
 
+/** Returns 200 spread pins, of which the one in the middle is the newest. */
+function buildPinsAroundNewest() {
+  return buildSpreadPins(200).map((pin, index) =>
+    index === 110 ? { ...pin, at: buildTime(HOUR_MS) } : pin,
+  );
+}
+
 test('a bubble that a pin displaced has a leader line from its first member', () => {
-  const placements = layOutPins(buildSpreadPins(200), 12, null);
+  const placements = layOutPins(buildPinsAroundNewest(), 12, null);
   const displaced = placements.filter((each) => each.kind === 'bubble' && each.isDisplaced);
 
   const { leaderLines } = createShapes(placements, [], colorsByScheme.light);
@@ -111,7 +119,9 @@ test('a bubble that a pin displaced has a leader line from its first member', ()
 });
 
 test('bubbles keep clear of a pin among them', () => {
-  expect(countOverlaps(layOutPins(buildSpreadPins(200), 12, null), 12)).toBe(0);
+  const pins = buildPinsAroundNewest();
+
+  expect(countOverlaps(layOutPins(pins, 12, null), 12)).toBe(0);
 });
 
 test('an SOS and the selected member keep their pins among bubbles', () => {
