@@ -12,6 +12,7 @@ import { useActiveAlerts, useAlertsStore, type AlertSummary } from '@/store/aler
 import { useConnectionStore } from '@/store/connectionStore';
 import { useUserId } from '@/store/sessionStore';
 import { formatNameList } from '@/utils/names';
+import { SECOND_MS } from '@/utils/time';
 
 import { IsOnRedContext } from './SosLayout';
 
@@ -31,7 +32,7 @@ function useBannerTone() {
 
 function AlertBanner({ alert, onPress }: { alert: AlertSummary; onPress: () => void }) {
   const tone = useBannerTone();
-  const nowMs = useServerNow();
+  const nowMs = useServerNow(SECOND_MS);
   const status = useAlertsStore((state) => getContactStatus(state, alert.id, nowMs));
   const isOffline = useConnectionStore((state) => state.status === 'offline');
   const message = MESSAGES_BY_STATUS[isOffline && status === 'live' ? 'stale' : status];

@@ -75,7 +75,7 @@ test('a queued cancel is marked "Sending…"', async () => {
 
 test('after a 401 the banner stays, and "Stop sharing" stops location updates', async () => {
   const app = await renderExpiredSos();
-  expect(screen.getByText('Your SOS is still on. Sign in to send it.')).toBeOnTheScreen();
+  expect(screen.getByText('Your SOS is still on. Sign in again.')).toBeOnTheScreen();
 
   await pressButton('Stop sharing');
 

@@ -16,7 +16,7 @@ const STALLED_TITLE = 'Your location isn’t getting through';
 
 const TEXTS_BY_STATUS: Record<Exclude<SharingStatus, 'live'>, [title: string, message: string]> = {
   otherPhone: ['Your SOS is on from another phone', 'This phone isn’t sharing its location.'],
-  sessionExpired: [STALLED_TITLE, 'Your SOS is still on. Sign in to send it.'],
+  sessionExpired: [STALLED_TITLE, 'Your SOS is still on. Sign in again.'],
   permissionDenied: [NO_LOCATION_TITLE, 'Porchlight isn’t allowed to use your location.'],
   servicesDisabled: [NO_LOCATION_TITLE, 'Location is switched off on this phone.'],
   startFailed: [NO_LOCATION_TITLE, 'This phone couldn’t start sharing it.'],

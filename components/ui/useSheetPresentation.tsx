@@ -1,6 +1,7 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { create } from 'zustand';
 import { SheetContainer } from './SheetHost';
 
@@ -10,12 +11,15 @@ import { SheetContainer } from './SheetHost';
  */
 const CLOSE_TIMEOUT_MS = 1000;
 const CLOSED_INDEX = -1;
+const HALF_OPEN_INDEX = -0.5;
 
 /** The library passes no new props to a closing sheet, so the container reads a store. */
 function createContainer() {
-  const usePresentedStore = create(() => ({ isPresented: false }));
+  const usePresentedStore = create(() => ({ isPresented: false, presentCount: 0 }));
   function Container({ children }: { children?: ReactNode }) {
-    return usePresentedStore().isPresented ? <SheetContainer>{children}</SheetContainer> : null;
+    const { isPresented, presentCount } = usePresentedStore();
+    // The key replaces a sheet that is still closing, which the library would not open again.
+    return isPresented ? <SheetContainer key={presentCount}>{children}</SheetContainer> : null;
   }
   return { Container, presentedStore: usePresentedStore };
 }
@@ -25,6 +29,7 @@ export function useSheetPresentation(isVisible: boolean, onClose: () => void) {
   const modalRef = useRef<BottomSheetModal>(null);
   const closeTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [{ Container, presentedStore }] = useState(createContainer);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
 
   function handleDismiss() {
     clearTimeout(closeTimerRef.current);
@@ -32,15 +37,25 @@ export function useSheetPresentation(isVisible: boolean, onClose: () => void) {
     onClose();
   }
 
-  function handleAnimate(toIndex: number) {
+  function startCloseTimer(onTimeout: () => void) {
     clearTimeout(closeTimerRef.current);
-    if (toIndex === CLOSED_INDEX)
-      closeTimerRef.current = setTimeout(handleDismiss, CLOSE_TIMEOUT_MS);
+    closeTimerRef.current = setTimeout(onTimeout, CLOSE_TIMEOUT_MS);
+  }
+
+  function handleAnimate(_fromIndex: number, toIndex: number) {
+    if (toIndex !== CLOSED_INDEX) return;
+    startCloseTimer(() => {
+      // The library does not report that the user dragged a closing sheet back up.
+      if (animatedIndex.get() < HALF_OPEN_INDEX) handleDismiss();
+    });
   }
 
   const presentSheet = useEffectEvent(() => {
     clearTimeout(closeTimerRef.current);
-    presentedStore.setState({ isPresented: true });
+    presentedStore.setState(({ presentCount }) => ({
+      isPresented: true,
+      presentCount: presentCount + 1,
+    }));
     modalRef.current?.present();
   });
 
@@ -48,7 +63,7 @@ export function useSheetPresentation(isVisible: boolean, onClose: () => void) {
     // Dismissing an already dismissed modal makes the library ignore the next `present`.
     if (!presentedStore.getState().isPresented) return;
     modal?.dismiss();
-    handleAnimate(CLOSED_INDEX);
+    startCloseTimer(handleDismiss);
   });
 
   useEffect(() => {
@@ -69,7 +84,8 @@ export function useSheetPresentation(isVisible: boolean, onClose: () => void) {
     modalRef,
     modalProps: {
       containerComponent: Container,
-      onAnimate: (_fromIndex: number, toIndex: number) => handleAnimate(toIndex),
+      animatedIndex,
+      onAnimate: handleAnimate,
       onDismiss: handleDismiss,
     },
   };
